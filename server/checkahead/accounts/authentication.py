@@ -1,0 +1,87 @@
+"""Session tokens: issuing one, and resolving a request's bearer token to an Actor."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from flask_jwt_extended import create_access_token, get_jwt_identity, verify_jwt_in_request
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import bindparam, select, update
+
+from checkahead.accounts.actor import Access, Actor, Membership, Role
+from checkahead.accounts.models import User, UserSession
+from checkahead.database import commit_transaction, db
+from checkahead.errors import ForbiddenError, UnauthorizedError
+from checkahead.organisations.models import Organisation
+
+STAFF_SESSION_LIFETIME = timedelta(hours=12)
+IDLE_TIMEOUT = timedelta(days=30)
+# Bounds how often a read-only request writes to its session row.
+ACTIVITY_UPDATE_INTERVAL = timedelta(minutes=10)
+
+SELECT_ACTIVE_SESSION = (
+    select(
+        UserSession.user_id,
+        UserSession.role,
+        UserSession.kiosk_location_id,
+        UserSession.last_seen_at,
+        User.org_id,
+        Organisation.timezone,
+    )
+    .join(User, User.id == UserSession.user_id)
+    .outerjoin(Organisation, Organisation.id == User.org_id)
+    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
+)
+
+
+def create_session(
+    user_id: UUID, role: Role, now: datetime, kiosk_location_id: UUID | None = None
+) -> str:
+    """Insert a session row and return its bearer token."""
+    lifetime = STAFF_SESSION_LIFETIME if role is Role.STAFF else IDLE_TIMEOUT
+    session = UserSession(
+        user_id=user_id,
+        role=role,
+        kiosk_location_id=kiosk_location_id,
+        created_at=now,
+        last_seen_at=now,
+        expires_at=now + lifetime,
+    )
+    db.session.add(session)
+    db.session.flush()
+    token: str = create_access_token(identity=str(session.id))
+    return token
+
+
+def authenticate_request(access: Access, now: datetime) -> Actor:
+    try:
+        verify_jwt_in_request()
+    except (JWTExtendedException, PyJWTError):
+        raise UnauthorizedError() from None
+    actor = load_actor(UUID(get_jwt_identity()), now)
+    if actor.role not in access.value:
+        raise ForbiddenError()
+    return actor
+
+
+def load_actor(session_id: UUID, now: datetime) -> Actor:
+    """Raise UnauthorizedError when the session is revoked or expired."""
+    parameters = {"session_id": session_id, "now": now}
+    row = db.session.connection().execute(SELECT_ACTIVE_SESSION, parameters).one_or_none()
+    if row is None:
+        raise UnauthorizedError()
+    if row.role is not Role.STAFF and now - row.last_seen_at > ACTIVITY_UPDATE_INTERVAL:
+        renew_session(session_id, now)
+    membership = Membership(row.org_id, ZoneInfo(row.timezone)) if row.org_id else None
+    return Actor(session_id, row.user_id, row.role, membership, row.kiosk_location_id)
+
+
+def renew_session(session_id: UUID, now: datetime) -> None:
+    """Commit separately, so that the operation neither holds this row lock nor rolls it back."""
+    db.session.execute(
+        update(UserSession)
+        .where(UserSession.id == session_id)
+        .values(last_seen_at=now, expires_at=now + IDLE_TIMEOUT)
+    )
+    commit_transaction()

@@ -1,0 +1,1 @@
+"""Appointments, their status transitions and reminders."""

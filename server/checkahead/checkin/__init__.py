@@ -1,0 +1,1 @@
+"""Pre check-in submissions and barcode scans."""

@@ -1,0 +1,1 @@
+"""PDF and FHIR exports of a visit."""

@@ -1,0 +1,1 @@
+"""Versioned consent forms and questionnaires."""

@@ -1,0 +1,1 @@
+"""Messages from a clinic to its patients."""

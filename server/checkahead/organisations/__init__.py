@@ -1,0 +1,1 @@
+"""Organisations, their locations and invite codes."""

@@ -1,0 +1,1 @@
+"""Patient profiles, insurance cards and the staff's patient directory."""

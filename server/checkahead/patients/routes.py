@@ -1,0 +1,3 @@
+from checkahead.web.routing import ApiBlueprint
+
+blueprint = ApiBlueprint("patients")

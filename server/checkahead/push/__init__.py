@@ -1,0 +1,1 @@
+"""Device registrations and push delivery."""

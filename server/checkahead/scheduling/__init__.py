@@ -1,0 +1,1 @@
+"""Providers, weekly hours, time off and bookable slots."""

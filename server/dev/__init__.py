@@ -1,0 +1,1 @@
+"""Development tooling. The production server does not import it."""
