@@ -20,6 +20,14 @@ class AppointmentStatus(StrEnum):
     DECLINED = "Declined"
 
 
+# The visit has a time, and the clinic still expects the patient.
+BOOKED_STATUSES = (
+    AppointmentStatus.CONFIRMED,
+    AppointmentStatus.PRECHECKIN_READY,
+    AppointmentStatus.PRECHECKED_IN,
+)
+OPEN_STATUSES = (AppointmentStatus.REQUESTED, *BOOKED_STATUSES)
+
 HOLDS_SLOT = text("status NOT IN ('Requested', 'Cancelled', 'Declined')")
 
 
@@ -40,7 +48,8 @@ class Appointment(Base):
         Index(None, "patient_id", "sort_at", "id"),
         Index(None, "org_id", "sort_at", "id"),
         Index(None, "org_id", "status", "sort_at", "id"),
-        Index(None, "provider_id", "scheduled_at"),
+        Index(None, "org_id", "arrived_at"),
+        Index(None, "provider_id", "ends_at"),
         Index(None, "status", "scheduled_at"),
     )
 
@@ -67,9 +76,17 @@ class Appointment(Base):
     has_flagged_answer: Mapped[bool] = mapped_column(default=False)
     arrived_at: Mapped[datetime | None]
     arrival_location_id: Mapped[UUID | None] = mapped_column(ForeignKey("locations.id"))
+    cancelled_by_time_off_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("time_off.id", ondelete="SET NULL"), index=True
+    )
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
+
+    def require_scheduled_at(self) -> datetime:
+        if self.scheduled_at is None:
+            raise ValueError(f"appointment id={self.id} status={self.status} has no scheduled_at")
+        return self.scheduled_at
 
 
 class CheckinToken(Base):

@@ -137,130 +137,6 @@ def upgrade() -> None:
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.create_table(
-        "appointments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("org_id", sa.Uuid(), nullable=False),
-        sa.Column("patient_id", sa.Uuid(), nullable=False),
-        sa.Column("location_id", sa.Uuid(), nullable=False),
-        sa.Column("provider_id", sa.Uuid(), nullable=False),
-        sa.Column("reason", sa.Text(), nullable=False),
-        sa.Column("preferred_slots", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
-        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("booked_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column(
-            "sort_at",
-            sa.DateTime(timezone=True),
-            sa.Computed("COALESCE(scheduled_at, preferred_slots[1])", persisted=True),
-            nullable=False,
-        ),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "Requested",
-                "Confirmed",
-                "PreCheckinReady",
-                "PreCheckedIn",
-                "Arrived",
-                "NoShow",
-                "Cancelled",
-                "Declined",
-                name="appointmentstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "previous_status",
-            sa.Enum(
-                "Requested",
-                "Confirmed",
-                "PreCheckinReady",
-                "PreCheckedIn",
-                "Arrived",
-                "NoShow",
-                "Cancelled",
-                "Declined",
-                name="appointmentstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=True,
-        ),
-        sa.Column("decline_reason", sa.Text(), nullable=True),
-        sa.Column("precheckin_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("has_declined_consent", sa.Boolean(), nullable=False),
-        sa.Column("has_flagged_answer", sa.Boolean(), nullable=False),
-        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("arrival_location_id", sa.Uuid(), nullable=True),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        postgresql.ExcludeConstraint(
-            (sa.column("patient_id"), "="),
-            (sa.literal_column("tstzrange(scheduled_at, ends_at)"), "&&"),
-            where=sa.text("status NOT IN ('Requested', 'Cancelled', 'Declined')"),
-            using="gist",
-            name="ex_appointments_patient_id",
-        ),
-        postgresql.ExcludeConstraint(
-            (sa.column("provider_id"), "="),
-            (sa.literal_column("tstzrange(scheduled_at, ends_at)"), "&&"),
-            where=sa.text("status NOT IN ('Requested', 'Cancelled', 'Declined')"),
-            using="gist",
-            name="ex_appointments_provider_id",
-        ),
-        sa.ForeignKeyConstraint(
-            ["arrival_location_id"],
-            ["locations.id"],
-            name=op.f("fk_appointments_arrival_location_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["location_id"], ["locations.id"], name=op.f("fk_appointments_location_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["org_id"], ["organisations.id"], name=op.f("fk_appointments_org_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["patient_id"], ["users.id"], name=op.f("fk_appointments_patient_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["provider_id"], ["providers.id"], name=op.f("fk_appointments_provider_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
-    )
-    op.create_index(
-        op.f("ix_appointments_org_id_sort_at_id"),
-        "appointments",
-        ["org_id", "sort_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_appointments_org_id_status_sort_at_id"),
-        "appointments",
-        ["org_id", "status", "sort_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_appointments_patient_id_sort_at_id"),
-        "appointments",
-        ["patient_id", "sort_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_appointments_provider_id_scheduled_at"),
-        "appointments",
-        ["provider_id", "scheduled_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_appointments_status_scheduled_at"),
-        "appointments",
-        ["status", "scheduled_at"],
-        unique=False,
-    )
-    op.create_table(
         "audit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=True),
@@ -455,16 +331,147 @@ def upgrade() -> None:
         op.f("ix_weekly_hours_provider_id"), "weekly_hours", ["provider_id"], unique=False
     )
     op.create_table(
-        "checkin_tokens",
-        sa.Column("appointment_id", sa.Uuid(), nullable=False),
-        sa.Column("token", sa.Text(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["appointment_id"], ["appointments.id"], name=op.f("fk_checkin_tokens_appointment_id")
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("preferred_slots", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("booked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "sort_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("COALESCE(scheduled_at, preferred_slots[1])", persisted=True),
+            nullable=False,
         ),
-        sa.PrimaryKeyConstraint("appointment_id", name=op.f("pk_checkin_tokens")),
-        sa.UniqueConstraint("token", name=op.f("uq_checkin_tokens_token")),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "Requested",
+                "Confirmed",
+                "PreCheckinReady",
+                "PreCheckedIn",
+                "Arrived",
+                "NoShow",
+                "Cancelled",
+                "Declined",
+                name="appointmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "Requested",
+                "Confirmed",
+                "PreCheckinReady",
+                "PreCheckedIn",
+                "Arrived",
+                "NoShow",
+                "Cancelled",
+                "Declined",
+                name="appointmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("precheckin_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_declined_consent", sa.Boolean(), nullable=False),
+        sa.Column("has_flagged_answer", sa.Boolean(), nullable=False),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("arrival_location_id", sa.Uuid(), nullable=True),
+        sa.Column("cancelled_by_time_off_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("patient_id"), "="),
+            (sa.literal_column("tstzrange(scheduled_at, ends_at)"), "&&"),
+            where=sa.text("status NOT IN ('Requested', 'Cancelled', 'Declined')"),
+            using="gist",
+            name="ex_appointments_patient_id",
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("provider_id"), "="),
+            (sa.literal_column("tstzrange(scheduled_at, ends_at)"), "&&"),
+            where=sa.text("status NOT IN ('Requested', 'Cancelled', 'Declined')"),
+            using="gist",
+            name="ex_appointments_provider_id",
+        ),
+        sa.ForeignKeyConstraint(
+            ["arrival_location_id"],
+            ["locations.id"],
+            name=op.f("fk_appointments_arrival_location_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by_time_off_id"],
+            ["time_off.id"],
+            name=op.f("fk_appointments_cancelled_by_time_off_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"], ["locations.id"], name=op.f("fk_appointments_location_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_appointments_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["users.id"], name=op.f("fk_appointments_patient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_appointments_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_cancelled_by_time_off_id"),
+        "appointments",
+        ["cancelled_by_time_off_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_org_id_arrived_at"),
+        "appointments",
+        ["org_id", "arrived_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_org_id_sort_at_id"),
+        "appointments",
+        ["org_id", "sort_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_org_id_status_sort_at_id"),
+        "appointments",
+        ["org_id", "status", "sort_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_patient_id_sort_at_id"),
+        "appointments",
+        ["patient_id", "sort_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_provider_id_ends_at"),
+        "appointments",
+        ["provider_id", "ends_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_status_scheduled_at"),
+        "appointments",
+        ["status", "scheduled_at"],
+        unique=False,
     )
     op.create_table(
         "devices",
@@ -487,6 +494,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_session_id"), "devices", ["session_id"], unique=False)
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("address_line", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("insurance_payer", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Text(), nullable=False),
+        sa.Column("group_number", sa.Text(), nullable=False),
+        sa.Column("card_front_id", sa.Uuid(), nullable=True),
+        sa.Column("card_back_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["card_back_id"], ["card_images.id"], name=op.f("fk_profiles_card_back_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["card_front_id"], ["card_images.id"], name=op.f("fk_profiles_card_front_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
+    )
+    op.create_index(op.f("ix_profiles_card_back_id"), "profiles", ["card_back_id"], unique=False)
+    op.create_index(op.f("ix_profiles_card_front_id"), "profiles", ["card_front_id"], unique=False)
+    op.create_index(
+        "ix_profiles_phone_trigram",
+        "profiles",
+        ["phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"phone": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "checkin_tokens",
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"], ["appointments.id"], name=op.f("fk_checkin_tokens_appointment_id")
+        ),
+        sa.PrimaryKeyConstraint("appointment_id", name=op.f("pk_checkin_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_checkin_tokens_token")),
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -531,39 +583,6 @@ def upgrade() -> None:
         ["recipient_id"],
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
-    )
-    op.create_table(
-        "profiles",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("address_line", sa.Text(), nullable=False),
-        sa.Column("city", sa.Text(), nullable=False),
-        sa.Column("postcode", sa.Text(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("phone", sa.Text(), nullable=False),
-        sa.Column("insurance_payer", sa.Text(), nullable=False),
-        sa.Column("member_id", sa.Text(), nullable=False),
-        sa.Column("group_number", sa.Text(), nullable=False),
-        sa.Column("card_front_id", sa.Uuid(), nullable=True),
-        sa.Column("card_back_id", sa.Uuid(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["card_back_id"], ["card_images.id"], name=op.f("fk_profiles_card_back_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["card_front_id"], ["card_images.id"], name=op.f("fk_profiles_card_front_id")
-        ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_profiles_user_id")),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
-    )
-    op.create_index(op.f("ix_profiles_card_back_id"), "profiles", ["card_back_id"], unique=False)
-    op.create_index(op.f("ix_profiles_card_front_id"), "profiles", ["card_front_id"], unique=False)
-    op.create_index(
-        "ix_profiles_phone_trigram",
-        "profiles",
-        ["phone"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"phone": "gin_trgm_ops"},
     )
     op.create_table(
         "sent_reminders",
@@ -683,6 +702,12 @@ def downgrade() -> None:
     op.drop_table("submissions")
     op.drop_table("sent_reminders")
     op.drop_index(
+        "ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(op.f("ix_messages_recipient_id_sent_at_id"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_table("checkin_tokens")
+    op.drop_index(
         "ix_profiles_phone_trigram",
         table_name="profiles",
         postgresql_using="gin",
@@ -691,15 +716,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_profiles_card_front_id"), table_name="profiles")
     op.drop_index(op.f("ix_profiles_card_back_id"), table_name="profiles")
     op.drop_table("profiles")
-    op.drop_index(
-        "ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL")
-    )
-    op.drop_index(op.f("ix_messages_recipient_id_sent_at_id"), table_name="messages")
-    op.drop_table("messages")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_table("devices")
-    op.drop_table("checkin_tokens")
+    op.drop_index(op.f("ix_appointments_status_scheduled_at"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_provider_id_ends_at"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_patient_id_sort_at_id"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_org_id_status_sort_at_id"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_org_id_sort_at_id"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_org_id_arrived_at"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_cancelled_by_time_off_id"), table_name="appointments")
+    op.drop_table("appointments")
     op.drop_index(op.f("ix_weekly_hours_provider_id"), table_name="weekly_hours")
     op.drop_table("weekly_hours")
     op.drop_index(op.f("ix_time_off_provider_id_ends_at"), table_name="time_off")
@@ -716,12 +743,6 @@ def downgrade() -> None:
     op.drop_table("card_images")
     op.drop_index(op.f("ix_audit_events_patient_id_occurred_at_id"), table_name="audit_events")
     op.drop_table("audit_events")
-    op.drop_index(op.f("ix_appointments_status_scheduled_at"), table_name="appointments")
-    op.drop_index(op.f("ix_appointments_provider_id_scheduled_at"), table_name="appointments")
-    op.drop_index(op.f("ix_appointments_patient_id_sort_at_id"), table_name="appointments")
-    op.drop_index(op.f("ix_appointments_org_id_status_sort_at_id"), table_name="appointments")
-    op.drop_index(op.f("ix_appointments_org_id_sort_at_id"), table_name="appointments")
-    op.drop_table("appointments")
     op.drop_index(
         "ix_users_search_name_trigram",
         table_name="users",

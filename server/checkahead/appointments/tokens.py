@@ -1,0 +1,49 @@
+"""Check-in tokens. The caller of each function holds the appointment's row lock."""
+
+import secrets
+from datetime import datetime
+from string import ascii_letters, digits
+
+from sqlalchemy import delete, insert, update
+
+from checkahead.appointments.models import Appointment, CheckinToken
+from checkahead.appointments.transitions import GRACE_PERIOD
+from checkahead.database import db
+
+TOKEN_LENGTH = 32
+TOKEN_ALPHABET = ascii_letters + digits
+
+INSERT_TOKEN = insert(CheckinToken)
+
+
+def issue_checkin_token(appointment: Appointment) -> None:
+    values = {
+        "appointment_id": appointment.id,
+        "token": "".join(secrets.choice(TOKEN_ALPHABET) for _ in range(TOKEN_LENGTH)),
+        "expires_at": appointment.require_scheduled_at() + GRACE_PERIOD,
+    }
+    db.session.connection().execute(INSERT_TOKEN, values)
+
+
+def revoke_checkin_token(appointment: Appointment) -> None:
+    db.session.connection().execute(delete(CheckinToken).filter_by(appointment_id=appointment.id))
+
+
+def update_token_expiry(appointment: Appointment) -> None:
+    db.session.connection().execute(
+        update(CheckinToken)
+        .filter_by(appointment_id=appointment.id)
+        .values(expires_at=appointment.require_scheduled_at() + GRACE_PERIOD)
+    )
+
+
+def mark_token_used(appointment: Appointment, now: datetime, token: str | None = None) -> bool:
+    """Return whether the visit had an unused, unexpired token that equals `token`, if given."""
+    statement = update(CheckinToken).where(
+        CheckinToken.appointment_id == appointment.id,
+        CheckinToken.used_at.is_(None),
+        CheckinToken.expires_at > now,
+    )
+    if token is not None:
+        statement = statement.where(CheckinToken.token == token)
+    return db.session.connection().execute(statement.values(used_at=now)).rowcount == 1
