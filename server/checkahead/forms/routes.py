@@ -1,3 +1,74 @@
+from datetime import datetime
+from http import HTTPStatus
+from uuid import UUID
+
+from checkahead.accounts.actor import Access, Actor
+from checkahead.forms import operations, queries
+from checkahead.forms.schemas import (
+    ConsentFormPage,
+    ConsentFormRequest,
+    ConsentFormResponse,
+    FormListQuery,
+    QuestionnairePage,
+    QuestionnaireRequest,
+    QuestionnaireResponse,
+)
 from checkahead.web.routing import ApiBlueprint
 
 blueprint = ApiBlueprint("forms")
+
+
+@blueprint.operation("GET", "/staff/consent-forms", Access.STAFF)
+def list_consent_forms(actor: Actor, query: FormListQuery) -> ConsentFormPage:
+    """List the clinic's consent forms, oldest first, without their text."""
+    return queries.list_consent_forms(actor, query)
+
+
+@blueprint.operation("POST", "/staff/consent-forms", Access.STAFF, status=HTTPStatus.CREATED)
+def create_consent_form(
+    actor: Actor, body: ConsentFormRequest, now: datetime
+) -> ConsentFormResponse:
+    """Publish version 1 of a consent form."""
+    return operations.create_consent_form(actor, body, now)
+
+
+@blueprint.operation("GET", "/staff/consent-forms/<uuid:form_id>", Access.STAFF)
+def get_consent_form(actor: Actor, form_id: UUID) -> ConsentFormResponse:
+    """Return the current version of a consent form."""
+    return queries.get_consent_form(actor, form_id)
+
+
+@blueprint.operation("PUT", "/staff/consent-forms/<uuid:form_id>", Access.STAFF)
+def update_consent_form(
+    actor: Actor, form_id: UUID, body: ConsentFormRequest, now: datetime
+) -> ConsentFormResponse:
+    """Edit, retire or restore a consent form. A changed title or text makes a new version."""
+    return operations.update_consent_form(actor, form_id, body, now)
+
+
+@blueprint.operation("GET", "/staff/questionnaires", Access.STAFF)
+def list_questionnaires(actor: Actor, query: FormListQuery) -> QuestionnairePage:
+    """List the clinic's questionnaires, oldest first, without their questions."""
+    return queries.list_questionnaires(actor, query)
+
+
+@blueprint.operation("POST", "/staff/questionnaires", Access.STAFF, status=HTTPStatus.CREATED)
+def create_questionnaire(
+    actor: Actor, body: QuestionnaireRequest, now: datetime
+) -> QuestionnaireResponse:
+    """Publish version 1 of a questionnaire."""
+    return operations.create_questionnaire(actor, body, now)
+
+
+@blueprint.operation("GET", "/staff/questionnaires/<uuid:questionnaire_id>", Access.STAFF)
+def get_questionnaire(actor: Actor, questionnaire_id: UUID) -> QuestionnaireResponse:
+    """Return the current version of a questionnaire."""
+    return queries.get_questionnaire(actor, questionnaire_id)
+
+
+@blueprint.operation("PUT", "/staff/questionnaires/<uuid:questionnaire_id>", Access.STAFF)
+def update_questionnaire(
+    actor: Actor, questionnaire_id: UUID, body: QuestionnaireRequest, now: datetime
+) -> QuestionnaireResponse:
+    """Edit, retire or restore a questionnaire. A changed title or question makes a new version."""
+    return operations.update_questionnaire(actor, questionnaire_id, body, now)
