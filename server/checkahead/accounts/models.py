@@ -31,7 +31,7 @@ class User(Base):
     )
 
     id: Mapped[UuidPrimaryKey]
-    # Null for a patient registered at the desk, and after account deletion.
+    # Null for a patient registered at the desk, and after account deletion or deactivation.
     auth_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("credentials.id", ondelete="SET NULL"), unique=True
     )
@@ -40,7 +40,7 @@ class User(Base):
     first_name: Mapped[str]
     middle_name: Mapped[str] = mapped_column(default="")
     last_name: Mapped[str]
-    # Last, first and middle name without case, accents or apostrophes.
+    # The result of `build_search_name`: the sort key and the words that search matches.
     search_name: Mapped[str]
     dob: Mapped[date | None]
     created_at: Mapped[datetime]

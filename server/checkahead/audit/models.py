@@ -15,6 +15,9 @@ class AuditAction(StrEnum):
     CHANGED = "changed"
     DELETED = "deleted"
     EXPORTED = "exported"
+    LINKED = "linked"
+    REDEEMED = "redeemed"
+    MERGED = "merged"
 
 
 class AuditResource(StrEnum):

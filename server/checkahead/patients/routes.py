@@ -1,3 +1,64 @@
+from datetime import datetime
+from http import HTTPStatus
+from uuid import UUID
+
+from checkahead.accounts.actor import Access, Actor
+from checkahead.patients import operations, queries, search
+from checkahead.patients.schemas import (
+    PatientMatchQuery,
+    PatientPage,
+    PatientRecordRequest,
+    PatientRecordResponse,
+    PatientSearchQuery,
+    ProfileRequest,
+    ProfileResponse,
+)
 from checkahead.web.routing import ApiBlueprint
 
 blueprint = ApiBlueprint("patients")
+
+
+@blueprint.operation("GET", "/profile", Access.PATIENT)
+def get_profile(actor: Actor) -> ProfileResponse:
+    """Return the patient's own profile. A field that was not given is an empty string."""
+    return queries.get_profile(actor.user_id)
+
+
+@blueprint.operation("PUT", "/profile", Access.PATIENT)
+def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> ProfileResponse:
+    """Change the patient's name, contact details and insurance."""
+    return operations.update_profile(actor, body, now)
+
+
+@blueprint.operation("GET", "/staff/patients", Access.STAFF)
+def search_patients(actor: Actor, query: PatientSearchQuery) -> PatientPage:
+    """List patients by last name. `query` takes name words, a birth date or phone digits."""
+    return search.search_patients(actor, query)
+
+
+@blueprint.operation("GET", "/staff/patients/matches", Access.STAFF)
+def list_matching_patients(actor: Actor, query: PatientMatchQuery) -> PatientPage:
+    """List patients with this name and birth date, to warn of a duplicate before registration."""
+    return search.list_matching_patients(actor, query)
+
+
+@blueprint.operation("POST", "/staff/patients", Access.STAFF, status=HTTPStatus.CREATED)
+def register_patient(
+    actor: Actor, body: PatientRecordRequest, now: datetime
+) -> PatientRecordResponse:
+    """Register a patient who has no account."""
+    return operations.register_patient(actor, body, now)
+
+
+@blueprint.operation("GET", "/staff/patients/<uuid:patient_id>", Access.STAFF)
+def get_patient_record(actor: Actor, patient_id: UUID, now: datetime) -> PatientRecordResponse:
+    """Return one patient's details, and record the view in the audit log."""
+    return operations.view_patient_record(actor, patient_id, now)
+
+
+@blueprint.operation("PUT", "/staff/patients/<uuid:patient_id>", Access.STAFF)
+def update_patient_record(
+    actor: Actor, patient_id: UUID, body: PatientRecordRequest, now: datetime
+) -> PatientRecordResponse:
+    """Correct a patient's name, birth date, contact details and insurance."""
+    return operations.update_patient_record(actor, patient_id, body, now)

@@ -15,6 +15,11 @@ MAX_YEAR = 2200
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f]")
 # Word processors put a vertical tab or form feed into pasted text for a line or page break.
 LINE_BREAK_PATTERN = re.compile(r"\r\n|[\r\x0b\x0c]")
+# Soft hyphen, zero-width space, direction marks and byte-order mark, which copied text carries.
+# The zero-width joiner and non-joiner are absent, because Persian and Indic spelling needs them.
+INVISIBLE_MARK_PATTERN = re.compile(
+    r"[\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]"
+)
 ISO_DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
 
 DateOrDatetime = TypeVar("DateOrDatetime", bound=date)
@@ -48,6 +53,15 @@ def normalize_text(value: str) -> str:
     return unicodedata.normalize("NFC", LINE_BREAK_PATTERN.sub("\n", value)).strip()
 
 
+def normalize_line(value: str) -> str:
+    """Return single-line text without invisible marks or repeated whitespace."""
+    return " ".join(normalize_text(INVISIBLE_MARK_PATTERN.sub("", value)).split())
+
+
+def convert_null_to_empty(value: object) -> object:
+    return "" if value is None else value
+
+
 def reject_unix_timestamp(value: object) -> object:
     """Pydantic would read a number such as 19560301 as seconds since 1970."""
     if isinstance(value, date) or (isinstance(value, str) and ISO_DATE_PATTERN.match(value)):
@@ -67,6 +81,8 @@ def convert_to_utc(value: datetime) -> datetime:
 
 # A validator's ValueError reaches the user unchanged, so it is written in the user's words.
 Text = Annotated[str, AfterValidator(normalize_text)]
+Line = Annotated[str, AfterValidator(normalize_line)]
+NULL_AS_EMPTY = BeforeValidator(convert_null_to_empty)
 CalendarDate = Annotated[
     date, BeforeValidator(reject_unix_timestamp), AfterValidator(check_year_range)
 ]

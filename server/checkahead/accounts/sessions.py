@@ -1,0 +1,42 @@
+"""Revocation and clean-up of sessions."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete
+
+from checkahead.accounts.actor import Role
+from checkahead.accounts.models import UserSession
+from checkahead.database import db
+from checkahead.push.models import Device
+from checkahead.realtime.events import disconnect_sessions
+
+
+def revoke_session(session_id: UUID) -> None:
+    """End one session, with its push registrations."""
+    db.session.execute(delete(Device).where(Device.session_id == session_id))
+    delete_sessions(UserSession.id == session_id)
+
+
+def revoke_user_sessions(user_id: UUID, *, except_session_id: UUID | None = None) -> None:
+    """End the sessions and push registrations of `user_id`.
+
+    Kiosks that the user started keep running, because they serve the clinic's lobby.
+    """
+    is_revoked_device = Device.user_id == user_id
+    is_revoked_session = (UserSession.user_id == user_id) & (UserSession.role != Role.KIOSK)
+    if except_session_id:
+        is_revoked_device &= Device.session_id.is_distinct_from(except_session_id)
+        is_revoked_session &= UserSession.id != except_session_id
+    db.session.execute(delete(Device).where(is_revoked_device))
+    delete_sessions(is_revoked_session)
+
+
+def delete_expired_sessions(now: datetime) -> None:
+    """Push registrations stay, because expiry alone does not stop reminders."""
+    delete_sessions(UserSession.expires_at <= now)
+
+
+def delete_sessions(condition: ColumnElement[bool]) -> None:
+    session_ids = db.session.scalars(delete(UserSession).where(condition).returning(UserSession.id))
+    disconnect_sessions(list(session_ids))

@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, select
+
+from checkahead.accounts.actor import Actor, Role
+from checkahead.accounts.models import Credentials, User
+from checkahead.database import db
+from checkahead.errors import NotFoundError
+from checkahead.patients.models import Profile
+from checkahead.patients.schemas import PatientRecordResponse, ProfileResponse
+from checkahead.push.models import Device
+
+IS_CLINIC_PATIENT = (User.org_id == bindparam("org_id")) & (User.role == Role.PATIENT)
+IDENTITY_COLUMNS = (User.id, User.first_name, User.middle_name, User.last_name, User.dob)
+HAS_ACCOUNT = User.auth_id.is_not(None).label("has_account")
+
+SELECT_PROFILE = (
+    select(*IDENTITY_COLUMNS, Profile.__table__)
+    .join_from(User, Profile)
+    .where(User.id == bindparam("patient_id"))
+)
+SELECT_PATIENT_RECORD = (
+    SELECT_PROFILE.add_columns(
+        User.created_at,
+        Credentials.username,
+        HAS_ACCOUNT,
+        exists().where(Device.user_id == User.id).label("notifications_enabled"),
+    )
+    .outerjoin(Credentials, Credentials.id == User.auth_id)
+    .where(IS_CLINIC_PATIENT)
+)
+
+
+def get_profile(patient_id: UUID) -> ProfileResponse:
+    row = db.session.connection().execute(SELECT_PROFILE, {"patient_id": patient_id}).one()
+    return ProfileResponse.model_validate(row)
+
+
+def get_patient_record(actor: Actor, patient_id: UUID) -> PatientRecordResponse:
+    parameters = {"patient_id": patient_id, "org_id": actor.org_id}
+    row = db.session.connection().execute(SELECT_PATIENT_RECORD, parameters).one_or_none()
+    if row is None:
+        raise NotFoundError("patient")
+    return PatientRecordResponse.model_validate(row)
+
+
+def lock_clinic_patient(actor: Actor, patient_id: UUID) -> User:
+    """Return a patient of the actor's organisation, locked against a merge or a clinic change."""
+    statement = select(User).where(User.id == patient_id, IS_CLINIC_PATIENT)
+    user = db.session.scalar(statement.with_for_update(key_share=True), {"org_id": actor.org_id})
+    if user is None:
+        raise NotFoundError("patient")
+    return user
