@@ -71,8 +71,9 @@ BELONGS_TO_ORGANISATION = Appointment.org_id == bindparam("org_id")
 IS_BEFORE_CLOSE = (
     Appointment.sort_at > bindparam("now", type_=Appointment.sort_at.type) - GRACE_PERIOD
 )
+IS_REQUESTED = Appointment.status == AppointmentStatus.REQUESTED
 IS_UPCOMING = or_(
-    Appointment.status == AppointmentStatus.REQUESTED,
+    IS_REQUESTED,
     and_(Appointment.status.in_((*BOOKED_STATUSES, AppointmentStatus.ARRIVED)), IS_BEFORE_CLOSE),
 )
 SCOPE_CONDITIONS: dict[AppointmentScope | None, ColumnElement[bool]] = {

@@ -1,0 +1,129 @@
+"""Request, reschedule and cancel."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select, update
+
+from checkahead.accounts.actor import Actor, Role
+from checkahead.accounts.models import User
+from checkahead.appointments import notifications
+from checkahead.appointments.lifecycle import apply_transition, lock_appointment, save_appointment
+from checkahead.appointments.models import Appointment, AppointmentStatus
+from checkahead.appointments.queries import BELONGS_TO_PATIENT, IS_REQUESTED
+from checkahead.appointments.schemas import AppointmentRequestBody, RescheduleBody
+from checkahead.appointments.tokens import revoke_checkin_token
+from checkahead.appointments.transitions import AppointmentAction
+from checkahead.audit.models import AuditAction
+from checkahead.checkin.models import Submission
+from checkahead.database import db
+from checkahead.errors import InvalidInputError, NotFoundError, RateLimitError
+from checkahead.formatting import format_visit_time
+from checkahead.scheduling.slots import find_unavailable_slot, load_schedule
+
+MAX_OPEN_REQUESTS = 10
+
+LOCK_PATIENT = (
+    select(User.id)
+    .where(User.id == bindparam("patient_id"), User.org_id == bindparam("org_id"))
+    .where(User.role == Role.PATIENT, User.merged_into_id.is_(None))
+    .with_for_update(key_share=True)
+)
+COUNT_OPEN_REQUESTS = select(func.count()).where(BELONGS_TO_PATIENT, IS_REQUESTED)
+
+
+def request_appointment(actor: Actor, body: AppointmentRequestBody, now: datetime) -> Appointment:
+    lock_patient(actor, actor.user_id)
+    check_open_request_limit(actor)
+    check_preferred_slots(actor, body, now)
+    appointment = Appointment(
+        org_id=actor.org_id,
+        patient_id=actor.user_id,
+        status=AppointmentStatus.REQUESTED,
+        created_at=now,
+        updated_at=now,
+    )
+    set_request_fields(appointment, body)
+    save_appointment(actor, appointment, AuditAction.CREATED, now)
+    return appointment
+
+
+def reschedule_appointment(
+    actor: Actor, appointment_id: UUID, body: RescheduleBody, now: datetime
+) -> None:
+    action = AppointmentAction.RESCHEDULE
+    lock_patient(actor, actor.user_id)
+    appointment = lock_appointment(actor, appointment_id, action, now, body.expected_version)
+    if appointment.status is not AppointmentStatus.REQUESTED:
+        check_open_request_limit(actor)
+    check_preferred_slots(actor, body, now, appointment.id)
+    discard_precheckin(appointment, now)
+    set_request_fields(appointment, body)
+    appointment.scheduled_at = None
+    appointment.ends_at = None
+    appointment.booked_at = None
+    apply_transition(actor, appointment, action, now)
+
+
+def cancel_appointment(
+    actor: Actor, appointment_id: UUID, now: datetime, expected_version: int | None = None
+) -> None:
+    action = AppointmentAction.CANCEL
+    appointment = lock_appointment(actor, appointment_id, action, now, expected_version)
+    apply_cancellation(actor, appointment, now)
+    if actor.role is Role.STAFF:
+        was_booked = appointment.scheduled_at is not None
+        template = notifications.VISIT_CANCELLED if was_booked else notifications.REQUEST_CANCELLED
+        notifications.notify_patients([appointment], template, now)
+
+
+def apply_cancellation(actor: Actor, appointment: Appointment, now: datetime) -> None:
+    apply_transition(actor, appointment, AppointmentAction.CANCEL, now)
+    revoke_checkin_token(appointment)
+
+
+def lock_patient(actor: Actor, patient_id: UUID) -> None:
+    """Block the patient's other requests, a change of clinic and a merge, until the commit."""
+    parameters = {"patient_id": patient_id, "org_id": actor.org_id}
+    if db.session.connection().scalar(LOCK_PATIENT, parameters) is None:
+        raise NotFoundError("patient")
+
+
+def check_open_request_limit(actor: Actor) -> None:
+    result = db.session.connection().execute(COUNT_OPEN_REQUESTS, {"patient_id": actor.user_id})
+    if result.scalar_one() >= MAX_OPEN_REQUESTS:
+        raise RateLimitError(
+            f"You can have up to {MAX_OPEN_REQUESTS} open requests. "
+            "Cancel one, or wait for the clinic to answer."
+        )
+
+
+def check_preferred_slots(
+    actor: Actor, body: AppointmentRequestBody, now: datetime, excluded_id: UUID | None = None
+) -> None:
+    schedule = load_schedule(actor, body.provider_id, body.location_id)
+    if not schedule.weekly_hours:
+        raise InvalidInputError({"providerId": "This provider doesn't work at that location."})
+    if slot := find_unavailable_slot(schedule, body.preferred_slots, now, excluded_id):
+        message = f"{format_visit_time(slot, actor.timezone)} is not available. Pick another time."
+        raise InvalidInputError({"preferredSlots": message})
+
+
+def set_request_fields(appointment: Appointment, body: AppointmentRequestBody) -> None:
+    appointment.location_id = body.location_id
+    appointment.provider_id = body.provider_id
+    appointment.reason = body.reason
+    appointment.preferred_slots = body.preferred_slots
+
+
+def discard_precheckin(appointment: Appointment, now: datetime) -> None:
+    """Void the signed submission, which stays in the clinic's history."""
+    db.session.execute(
+        update(Submission)
+        .filter_by(appointment_id=appointment.id, voided_at=None)
+        .values(voided_at=now)
+    )
+    revoke_checkin_token(appointment)
+    appointment.precheckin_at = None
+    appointment.has_declined_consent = False
+    appointment.has_flagged_answer = False
