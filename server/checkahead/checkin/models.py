@@ -32,7 +32,7 @@ class Submission(Base):
     id: Mapped[UuidPrimaryKey]
     appointment_id: Mapped[UUID] = mapped_column(ForeignKey("appointments.id"), index=True)
     patient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # The names, `dob`, contact and insurance fields of GET /profile, with camelCase keys.
+    # The response of GET /profile at `submitted_at`.
     profile: Mapped[dict[str, Any]] = mapped_column(JSONB)
     card_front_id: Mapped[UUID | None] = mapped_column(ForeignKey("card_images.id"), index=True)
     card_back_id: Mapped[UUID | None] = mapped_column(ForeignKey("card_images.id"), index=True)

@@ -1,10 +1,18 @@
 """Validation of answers against questions. A ValueError holds text for the app's user."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 
 from checkahead.forms.parsing import parse_date, parse_number
-from checkahead.forms.questions import Answer, Question, QuestionType, list_selectable_answers
+from checkahead.forms.questions import (
+    MAX_ANSWER_LENGTH,
+    Answer,
+    Question,
+    QuestionType,
+    list_selectable_answers,
+)
 from checkahead.forms.visibility import list_visible_questions
+from checkahead.web.schemas import normalize_text
 
 ANSWER_PROMPTS = {
     QuestionType.TEXT: "Please type an answer.",
@@ -29,7 +37,10 @@ def validate_answers(
             errors[answer.question_id] = "This question is not on the form."
         elif answer.question_id in values_by_id:
             errors[answer.question_id] = "This question was answered twice."
-        values_by_id[answer.question_id] = answer.list_values()
+        elif any(len(value) > MAX_ANSWER_LENGTH for value in answer.list_values()):
+            errors[answer.question_id] = f"Use at most {MAX_ANSWER_LENGTH:,} characters."
+        else:
+            values_by_id[answer.question_id] = answer.list_values()
 
     normalized_answers = []
     for question in list_visible_questions(questions, values_by_id):
@@ -39,7 +50,7 @@ def validate_answers(
             except ValueError as error:
                 errors[question.id] = str(error)
         elif question.required:
-            errors[question.id] = f"Required. {ANSWER_PROMPTS[question.type]}"
+            errors.setdefault(question.id, f"Required. {ANSWER_PROMPTS[question.type]}")
     return normalized_answers, errors
 
 
@@ -55,6 +66,7 @@ def normalize_answer(question: Question, values: Sequence[str]) -> Answer:
 
 
 def normalize_answer_value(question: Question, value: str) -> str:
+    value = normalize_text(value)
     match question.type:
         case QuestionType.TEXT:
             return value
@@ -91,3 +103,16 @@ def list_flagged_question_ids(
         for answer in answers
         if flagged_answers[answer.question_id].intersection(answer.list_values())
     ]
+
+
+def list_carried_answers(
+    questions: Sequence[Question], previous_answers: Sequence[Answer]
+) -> list[Answer]:
+    """Return the `previous_answers` that carry over and that the current `questions` accept."""
+    carried_questions = {question.id: question for question in questions if question.carry_over}
+    carried_answers = []
+    for answer in previous_answers:
+        if question := carried_questions.get(answer.question_id):
+            with suppress(ValueError):
+                carried_answers.append(normalize_answer(question, answer.list_values()))
+    return carried_answers

@@ -26,6 +26,7 @@ class VersionedForm:
     current_version: Mapped[int] = mapped_column(default=1)
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
 
 
 class ConsentForm(VersionedForm, Base):

@@ -33,11 +33,11 @@ Form = TypeVar("Form", bound=VersionedForm)
 def create_consent_form(
     actor: Actor, body: ConsentFormRequest, now: datetime
 ) -> ConsentFormResponse:
-    form = ConsentForm(org_id=actor.org_id, created_at=now)
+    form = ConsentForm(org_id=actor.org_id, created_at=now, updated_at=now)
     db.session.add(form)
     db.session.flush()
     add_consent_version(form, body, now)
-    save_form(form, body.active)
+    save_form(form, body.active, now)
     return get_consent_form(actor, form.id)
 
 
@@ -49,7 +49,7 @@ def update_consent_form(
     if (body.title, body.body) != (current.title, current.body):
         form.current_version += 1
         add_consent_version(form, body, now)
-    save_form(form, body.active)
+    save_form(form, body.active, now)
     return get_consent_form(actor, form_id)
 
 
@@ -70,13 +70,17 @@ def create_questionnaire(
 ) -> QuestionnaireResponse:
     questions = normalize_questions(body.questions)
     questionnaire = Questionnaire(
-        org_id=actor.org_id, audience=Audience.ALL_VISITS, provider_ids=[], created_at=now
+        org_id=actor.org_id,
+        audience=Audience.ALL_VISITS,
+        provider_ids=[],
+        created_at=now,
+        updated_at=now,
     )
     set_audience(questionnaire, body)
     db.session.add(questionnaire)
     db.session.flush()
     add_questionnaire_version(questionnaire, body.title, questions, body.source_url, now)
-    save_form(questionnaire, body.active)
+    save_form(questionnaire, body.active, now)
     return get_questionnaire(actor, questionnaire.id)
 
 
@@ -92,7 +96,7 @@ def update_questionnaire(
     if (body.title, questions, source_url) != current_content:
         questionnaire.current_version += 1
         add_questionnaire_version(questionnaire, body.title, questions, source_url, now)
-    save_form(questionnaire, body.active)
+    save_form(questionnaire, body.active, now)
     return get_questionnaire(actor, questionnaire_id)
 
 
@@ -136,12 +140,13 @@ def lock_form(actor: Actor, model: type[Form], form_id: UUID, expected_version: 
         raise NotFoundError("form")
     if expected_version not in (None, form.current_version):
         message = "Someone else just changed this form. Reopen it to see their version."
-        raise ConflictError("version_conflict", message)
+        raise ConflictError("version_mismatch", message)
     return form
 
 
-def save_form(form: VersionedForm, active: bool | None) -> None:
+def save_form(form: VersionedForm, active: bool | None, now: datetime) -> None:
     if active is not None:
         form.active = active
+    form.updated_at = now
     db.session.flush()
     publish_event(Event.FORM_CHANGED, form.id, org_id=form.org_id)

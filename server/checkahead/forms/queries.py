@@ -33,19 +33,19 @@ ANSWERABLE_QUESTIONS = func.jsonb_path_query_array(
     QuestionnaireVersion.questions, cast('$[*].type ? (@ != "section")', JSONPATH)
 )
 
-CONSENT_FORM_SUMMARIES = (
+SELECT_CONSENT_SUMMARIES = (
     select(
         ConsentForm.id,
         ConsentForm.active,
         ConsentForm.created_at,
         ConsentFormVersion.version,
         ConsentFormVersion.title,
-        ConsentFormVersion.created_at.label("updated_at"),
+        ConsentForm.updated_at,
     )
     .join(ConsentFormVersion, IS_CURRENT_CONSENT_VERSION)
     .where(ConsentForm.org_id == bindparam("org_id"))
 )
-QUESTIONNAIRE_SUMMARIES = (
+SELECT_QUESTIONNAIRE_SUMMARIES = (
     select(
         Questionnaire.id,
         Questionnaire.active,
@@ -55,20 +55,22 @@ QUESTIONNAIRE_SUMMARIES = (
         QuestionnaireVersion.version,
         QuestionnaireVersion.title,
         QuestionnaireVersion.source_url,
-        QuestionnaireVersion.created_at.label("updated_at"),
+        Questionnaire.updated_at,
         func.jsonb_array_length(ANSWERABLE_QUESTIONS).label("question_count"),
     )
     .join(QuestionnaireVersion, IS_CURRENT_QUESTIONNAIRE_VERSION)
     .where(Questionnaire.org_id == bindparam("org_id"))
 )
+SELECT_CONSENT_FORMS = SELECT_CONSENT_SUMMARIES.add_columns(ConsentFormVersion.body)
+SELECT_QUESTIONNAIRES = SELECT_QUESTIONNAIRE_SUMMARIES.add_columns(QuestionnaireVersion.questions)
 
 CONSENT_FORM_PAGINATOR = Paginator(
-    CONSENT_FORM_SUMMARIES.where(ConsentForm.active.in_(bindparam("active_values"))),
+    SELECT_CONSENT_SUMMARIES.where(ConsentForm.active.in_(bindparam("active_values"))),
     ConsentForm.created_at,
     ConsentForm.id,
 )
 QUESTIONNAIRE_PAGINATOR = Paginator(
-    QUESTIONNAIRE_SUMMARIES.where(Questionnaire.active.in_(bindparam("active_values"))),
+    SELECT_QUESTIONNAIRE_SUMMARIES.where(Questionnaire.active.in_(bindparam("active_values"))),
     Questionnaire.created_at,
     Questionnaire.id,
 )
@@ -93,8 +95,7 @@ def list_active_values(query: FormListQuery) -> list[bool]:
 
 
 def get_consent_form(actor: Actor, form_id: UUID) -> ConsentFormResponse:
-    statement = CONSENT_FORM_SUMMARIES.add_columns(ConsentFormVersion.body)
-    statement = statement.where(ConsentForm.id == form_id)
+    statement = SELECT_CONSENT_FORMS.where(ConsentForm.id == form_id)
     row = db.session.execute(statement, {"org_id": actor.org_id}).one_or_none()
     if row is None:
         raise NotFoundError("form")
@@ -102,8 +103,7 @@ def get_consent_form(actor: Actor, form_id: UUID) -> ConsentFormResponse:
 
 
 def get_questionnaire(actor: Actor, questionnaire_id: UUID) -> QuestionnaireResponse:
-    statement = QUESTIONNAIRE_SUMMARIES.add_columns(QuestionnaireVersion.questions)
-    statement = statement.where(Questionnaire.id == questionnaire_id)
+    statement = SELECT_QUESTIONNAIRES.where(Questionnaire.id == questionnaire_id)
     row = db.session.execute(statement, {"org_id": actor.org_id}).one_or_none()
     if row is None:
         raise NotFoundError("form")

@@ -22,6 +22,9 @@ Identifier = Annotated[Text, Field(min_length=1, max_length=MAX_IDENTIFIER_LENGT
 Url = Annotated[Text, Field(min_length=1, max_length=MAX_URL_LENGTH)]
 AnswerText = Annotated[Text, Field(max_length=MAX_ANSWER_LENGTH)]
 OptionText = Annotated[AnswerText, Field(min_length=1)]
+# Wizard input that the submit operation validates, so that each error is keyed by its question or
+# field and all are reported together.
+UncheckedText = Annotated[str, Field(max_length=1024 * 1024)]
 ConditionMode = Literal["all", "any"]
 
 
@@ -104,12 +107,12 @@ class Answer(ApiModel):
     """A multiple choice answer has `values`. Every other answer has `value`."""
 
     question_id: Identifier
-    value: AnswerText | None = None
-    values: Annotated[list[AnswerText], Field(max_length=MAX_OPTION_COUNT)] | None = None
+    value: UncheckedText | None = None
+    values: Annotated[list[UncheckedText], Field(max_length=MAX_OPTION_COUNT)] | None = None
 
     def list_values(self) -> list[str]:
         """Return the non-blank entries of `value` and `values`."""
-        return [value for value in (self.value, *(self.values or [])) if value]
+        return [value for value in (self.value, *(self.values or [])) if value and value.strip()]
 
 
 QUESTION_LIST = TypeAdapter(list[Question])

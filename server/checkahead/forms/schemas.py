@@ -45,7 +45,7 @@ class FormSummary(ResponseModel):
     title: str
     active: bool
     created_at: datetime
-    updated_at: datetime = Field(description="When the current version was published.")
+    updated_at: datetime
 
 
 class ConsentFormResponse(FormSummary):

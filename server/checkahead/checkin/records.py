@@ -1,0 +1,152 @@
+"""The signed record of a pre check-in, for review and export."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, select
+
+from checkahead.accounts.actor import Actor, Role
+from checkahead.appointments.lifecycle import load_appointment, select_visible_appointments
+from checkahead.audit.models import AuditAction, AuditResource
+from checkahead.audit.operations import record_audit_event
+from checkahead.checkin.models import ConsentDecision, QuestionnaireAnswers, Submission
+from checkahead.checkin.schemas import (
+    SubmissionPage,
+    SubmissionRecord,
+    SubmittedConsent,
+    SubmittedQuestionnaire,
+    SubmittedSignature,
+)
+from checkahead.database import db
+from checkahead.errors import NotFoundError
+from checkahead.forms.answers import list_flagged_question_ids
+from checkahead.forms.models import (
+    ConsentForm,
+    ConsentFormVersion,
+    Questionnaire,
+    QuestionnaireVersion,
+)
+from checkahead.forms.questions import ANSWER_LIST, QUESTION_LIST
+from checkahead.forms.visibility import list_visible_questions
+from checkahead.patients.schemas import ProfileResponse
+from checkahead.web.pagination import PageQuery, Paginator
+
+SUBMISSION_PAGINATOR = Paginator(
+    select(
+        Submission.id, Submission.appointment_id, Submission.submitted_at, Submission.voided_at
+    ).where(Submission.appointment_id == bindparam("appointment_id")),
+    Submission.submitted_at,
+    Submission.id,
+    descending=True,
+)
+
+
+def list_submissions(actor: Actor, appointment_id: UUID, query: PageQuery) -> SubmissionPage:
+    appointment = load_appointment(actor, appointment_id)
+    rows, next_cursor = SUBMISSION_PAGINATOR.fetch_page(query, appointment_id=appointment.id)
+    return SubmissionPage.model_validate({"items": rows, "next_cursor": next_cursor})
+
+
+def view_current_submission(actor: Actor, appointment_id: UUID, now: datetime) -> SubmissionRecord:
+    return record_view(actor, find_current_submission(actor, appointment_id), now)
+
+
+def view_submission(actor: Actor, submission_id: UUID, now: datetime) -> SubmissionRecord:
+    return record_view(actor, find_submission(actor, Submission.id == submission_id), now)
+
+
+def record_view(actor: Actor, record: SubmissionRecord | None, now: datetime) -> SubmissionRecord:
+    """Return `record`, with an audit event when `actor` is staff. None raises NotFoundError."""
+    if record is None:
+        raise NotFoundError("pre check-in")
+    if actor.role is Role.STAFF:
+        action, resource = AuditAction.VIEWED, AuditResource.SUBMISSION
+        record_audit_event(
+            actor, action, resource, now, patient_id=record.patient_id, resource_id=record.id
+        )
+    return record
+
+
+def find_current_submission(actor: Actor, appointment_id: UUID) -> SubmissionRecord | None:
+    return find_submission(
+        actor, Submission.appointment_id == appointment_id, Submission.voided_at.is_(None)
+    )
+
+
+def find_submission(actor: Actor, *conditions: ColumnElement[bool]) -> SubmissionRecord | None:
+    statement = select_visible_appointments(actor).join(Submission).with_only_columns(Submission)
+    submission = db.session.scalar(statement.where(*conditions))
+    if submission is None:
+        return None
+    return SubmissionRecord(
+        id=submission.id,
+        appointment_id=submission.appointment_id,
+        patient_id=submission.patient_id,
+        submitted_at=submission.submitted_at,
+        voided_at=submission.voided_at,
+        profile=ProfileResponse.model_validate(submission.profile),
+        card_front_id=submission.card_front_id,
+        card_back_id=submission.card_back_id,
+        questionnaires=list_submitted_questionnaires(actor, submission.id),
+        consents=list_submitted_consents(submission.id),
+        signature=SubmittedSignature(
+            svg_path=submission.signature_path,
+            signer_name=submission.signer_name,
+            signer_relationship=submission.signer_relationship,
+            signed_at=submission.submitted_at,
+        ),
+    )
+
+
+def list_submitted_questionnaires(
+    actor: Actor, submission_id: UUID
+) -> list[SubmittedQuestionnaire]:
+    statement = (
+        select(QuestionnaireAnswers, QuestionnaireVersion)
+        .join_from(QuestionnaireAnswers, QuestionnaireVersion)
+        .join(Questionnaire)
+        .where(QuestionnaireAnswers.submission_id == submission_id)
+        .order_by(Questionnaire.created_at, Questionnaire.id)
+    )
+    return [
+        build_submitted_questionnaire(actor, stored_answers, version)
+        for stored_answers, version in db.session.execute(statement)
+    ]
+
+
+def build_submitted_questionnaire(
+    actor: Actor, stored_answers: QuestionnaireAnswers, version: QuestionnaireVersion
+) -> SubmittedQuestionnaire:
+    answers = ANSWER_LIST.validate_python(stored_answers.answers)
+    questions = QUESTION_LIST.validate_python(version.questions)
+    if actor.role is not Role.STAFF:
+        questions = [question.model_copy(update={"flagged_answers": []}) for question in questions]
+    values_by_id = {answer.question_id: answer.list_values() for answer in answers}
+    return SubmittedQuestionnaire(
+        id=version.questionnaire_id,
+        version=version.version,
+        title=version.title,
+        source_url=version.source_url,
+        questions=list_visible_questions(questions, values_by_id),
+        answers=answers,
+        flagged_question_ids=list_flagged_question_ids(questions, answers),
+    )
+
+
+def list_submitted_consents(submission_id: UUID) -> list[SubmittedConsent]:
+    statement = (
+        select(
+            ConsentDecision.form_id,
+            ConsentDecision.form_version,
+            ConsentDecision.decision,
+            ConsentFormVersion.title,
+            ConsentFormVersion.body,
+            Submission.submitted_at.label("decided_at"),
+        )
+        .join_from(Submission, ConsentDecision)
+        .join(ConsentFormVersion)
+        .join(ConsentForm)
+        .where(Submission.id == submission_id)
+        .order_by(ConsentForm.created_at, ConsentForm.id)
+    )
+    return [SubmittedConsent.model_validate(row) for row in db.session.execute(statement)]
