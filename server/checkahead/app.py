@@ -7,15 +7,19 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from checkahead.blueprints import BLUEPRINTS
 from checkahead.config import Settings
 from checkahead.database import init_database
-from checkahead.realtime.events import socketio
+from checkahead.push.sender import PushSenders
+from checkahead.push.tasks import init_celery
+from checkahead.realtime.sockets import init_sockets
 from checkahead.web.error_handlers import register_error_handlers
+from checkahead.web.middleware import RequestMiddleware
 
 MAX_JSON_BYTES = 1024 * 1024
 
 
-def create_app(settings: Settings) -> Flask:
+def create_app(settings: Settings, push_senders: PushSenders) -> Flask:
     app = Flask("checkahead", static_folder=None)
     app.config.update(
+        SETTINGS=settings,
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         # A token only names a session row, and that row decides when it ends.
@@ -27,8 +31,11 @@ def create_app(settings: Settings) -> Flask:
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
-    socketio.init_app(app, message_queue=settings.redis_url)
+    init_celery(app, settings, push_senders)
+    init_sockets(app, settings)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+        RequestMiddleware(app.wsgi_app),
+        x_for=settings.trusted_proxy_count,
+        x_proto=settings.trusted_proxy_count,
     )
     return app

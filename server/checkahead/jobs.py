@@ -7,22 +7,35 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.base import BaseScheduler
 from flask import Flask
 
+from checkahead.accounts.sessions import delete_expired_sessions
+from checkahead.appointments.timers import open_due_precheckins, send_due_reminders
 from checkahead.database import commit_transaction
+from checkahead.push.delivery import delete_finished_deliveries
+from checkahead.push.tasks import retry_due_deliveries
 from checkahead.web.idempotency import delete_expired_idempotency_records
 
 
 @dataclass(frozen=True)
 class PeriodicJob:
-    operation: Callable[[datetime], object]
+    """Runs `operations` in order. One that returns a row count is repeated until that is 0."""
+
+    operations: list[Callable[[datetime], int | None]]
     interval: timedelta
 
     def run(self, now: datetime) -> None:
-        self.operation(now)
-        commit_transaction()
+        for operation in self.operations:
+            while operation(now):
+                commit_transaction()
+            commit_transaction()
 
 
 PERIODIC_JOBS = [
-    PeriodicJob(delete_expired_idempotency_records, timedelta(hours=1)),
+    PeriodicJob([open_due_precheckins, send_due_reminders], timedelta(seconds=30)),
+    PeriodicJob([retry_due_deliveries], timedelta(seconds=10)),
+    PeriodicJob(
+        [delete_expired_sessions, delete_expired_idempotency_records, delete_finished_deliveries],
+        timedelta(hours=1),
+    ),
 ]
 
 
@@ -38,7 +51,6 @@ def schedule_periodic_jobs(scheduler: BaseScheduler, app: Flask) -> None:
             run_in_app_context,
             "interval",
             args=[job],
-            name=job.operation.__name__,
             seconds=job.interval.total_seconds(),
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,

@@ -4,6 +4,7 @@ import argparse
 import logging
 import os
 import signal
+from datetime import UTC
 
 import gevent
 from apscheduler.schedulers.gevent import GeventScheduler
@@ -14,7 +15,9 @@ from gevent.pywsgi import WSGIServer
 
 from checkahead.app import create_app
 from checkahead.jobs import schedule_periodic_jobs
+from checkahead.realtime.revocation import watch_sessions
 from dev.databases import connect_to_server, create_database, drop_database
+from dev.push import FAKE_PUSH_SENDERS
 from dev.routes import blueprint as dev_blueprint
 from dev.settings import load_dev_settings
 
@@ -42,7 +45,7 @@ def main() -> None:
     if arguments.reset:
         drop_database(settings.database_url)
     create_database(settings.database_url)
-    app = create_app(settings)
+    app = create_app(settings, FAKE_PUSH_SENDERS)
     app.register_blueprint(dev_blueprint)
     with app.app_context():
         upgrade()
@@ -57,7 +60,8 @@ def serve_until_interrupted(app: Flask, port: int) -> None:
         reason = os.strerror(error.errno)
         raise SystemExit(f"Cannot listen on port {port} ({reason}): set API_PORT.") from None
 
-    scheduler = GeventScheduler()
+    gevent.spawn(watch_sessions, app)
+    scheduler = GeventScheduler(timezone=UTC)
     schedule_periodic_jobs(scheduler, app)
     scheduler.start()
 

@@ -14,7 +14,8 @@ OUTPUT_PATH = Path(__file__).parent.parent / "openapi.json"
 def main() -> None:
     # Building the document opens no connection and signs no token.
     settings = Settings(database_url="postgresql://", secret_key="0" * 32, redis_url=None)
-    content = json.dumps(build_openapi_document(create_app(settings)), indent=2) + "\n"
+    app = create_app(settings, push_senders={})
+    content = json.dumps(build_openapi_document(app), indent=2) + "\n"
     if "--check" not in sys.argv:
         OUTPUT_PATH.write_text(content)
     elif OUTPUT_PATH.read_text() != content:

@@ -7,6 +7,7 @@ from checkahead.accounts.actor import Role
 from checkahead.app import create_app
 from checkahead.database import Base, db
 from dev.databases import drop_database, recreate_database
+from dev.push import FAKE_PUSH_SENDERS, fake_push_sender
 from dev.settings import load_dev_settings
 from tests.support.clients import IsolatedClient, create_client
 from tests.support.clock import NOW
@@ -24,7 +25,7 @@ from tests.support.factories import (
 def app(worker_id):
     settings = load_dev_settings(database_suffix=f"_test_{worker_id}")
     recreate_database(settings.database_url)
-    app = create_app(settings)
+    app = create_app(settings, FAKE_PUSH_SENDERS)
     app.test_client_class = IsolatedClient
     with app.app_context():
         upgrade()
@@ -53,6 +54,13 @@ def delete_all_rows():
     db.session.execute(text(";".join(deletions)))
     db.session.execute(text("ALTER TABLE audit_events ENABLE TRIGGER append_only"))
     db.session.commit()
+
+
+@pytest.fixture(autouse=True)
+def push_sender():
+    """Records every push. Tests set `push_sender.result` to make the push service fail."""
+    fake_push_sender.reset()
+    return fake_push_sender
 
 
 @pytest.fixture

@@ -3,11 +3,15 @@
 from enum import StrEnum
 from uuid import UUID
 
-from flask_socketio import SocketIO
-
 from checkahead.database import run_after_commit
-
-socketio = SocketIO()
+from checkahead.publishing import publish_after_commit
+from checkahead.realtime.revocation import notify_revocations
+from checkahead.realtime.sockets import (
+    disconnect_local_sockets,
+    get_patient_room,
+    get_staff_room,
+    socketio,
+)
 
 
 class Event(StrEnum):
@@ -24,14 +28,16 @@ def publish_event(
     """After the commit, emit `event` to the devices of `patient_id` and the staff of `org_id`."""
     rooms = []
     if patient_id:
-        rooms.append(f"user:{patient_id}")
+        rooms.append(get_patient_room(patient_id))
     if org_id:
-        rooms.append(f"staff:{org_id}")
-    for room in rooms:
-        run_after_commit(lambda room=room: socketio.emit(event, {"id": str(record_id)}, to=room))  # type: ignore[misc]
+        rooms.append(get_staff_room(org_id))
+    # Socket.IO broadcasts an event that has no room to every client.
+    if rooms:
+        payload = {"id": str(record_id)}
+        publish_after_commit(lambda: socketio.emit(event.value, payload, to=rooms))
 
 
 def disconnect_sessions(session_ids: list[UUID]) -> None:
-    """After the commit, stop sending events to the sockets of the revoked `session_ids`."""
-    for session_id in session_ids:
-        run_after_commit(lambda id_=session_id: socketio.close_room(f"session:{id_}"))  # type: ignore[misc]
+    """After the commit, disconnect the sockets of the revoked `session_ids` in every process."""
+    notify_revocations(session_ids)
+    run_after_commit(lambda: disconnect_local_sockets(session_ids))

@@ -489,6 +489,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("public_key", sa.Text(), nullable=False),
+        sa.Column("auth_secret", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=True),
+        sa.Column("os_version", sa.Text(), nullable=True),
+        sa.Column("app_version", sa.Text(), nullable=True),
         sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"], ["sessions.id"], name=op.f("fk_devices_session_id"), ondelete="SET NULL"
@@ -671,6 +676,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("submission_id", "form_id", name=op.f("pk_consent_decisions")),
     )
     op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "rejected",
+                "obsolete",
+                "unconfigured",
+                name="deliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="pending",
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"],
+            ["devices.id"],
+            name=op.f("fk_push_deliveries_device_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_push_deliveries_message_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_device_id"), "push_deliveries", ["device_id"], unique=False
+    )
+    op.create_index(
+        "ix_push_deliveries_pending",
+        "push_deliveries",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_table(
         "questionnaire_answers",
         sa.Column("submission_id", sa.Uuid(), nullable=False),
         sa.Column("questionnaire_id", sa.Uuid(), nullable=False),
@@ -694,6 +744,13 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("questionnaire_answers")
+    op.drop_index(
+        "ix_push_deliveries_pending",
+        table_name="push_deliveries",
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_push_deliveries_device_id"), table_name="push_deliveries")
+    op.drop_table("push_deliveries")
     op.drop_table("consent_decisions")
     op.drop_index(
         "uq_submissions_current",

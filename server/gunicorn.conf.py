@@ -1,0 +1,16 @@
+"""gunicorn reads this file from its working directory. Pass --bind and --workers to it."""
+
+from checkahead.logs import LOGGING_CONFIG
+
+wsgi_app = "checkahead.entrypoints.api:app"
+# A websocket would occupy one thread of a threaded worker for as long as it stays open.
+worker_class = "gevent"
+worker_connections = 4000
+# The app must be imported after gevent has patched the worker.
+preload_app = False
+# Longer than the 60 s for which common proxies reuse an idle connection.
+keepalive = 75
+# Websockets never finish, so a stopping worker waits for this long.
+graceful_timeout = 10
+control_socket_disable = True
+logconfig_dict = LOGGING_CONFIG
