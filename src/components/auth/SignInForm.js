@@ -1,0 +1,46 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormErrorNotice, FormTextField, useFormSubmit } from '../form';
+import { Button, Column } from '../ui';
+
+/** Submits `{ username, password }` to `mutation`. */
+const SignInForm = ({ mutation }) => {
+  const { t } = useTranslation('auth');
+  const form = useForm({ defaultValues: { username: '', password: '' } });
+  const submitForm = useFormSubmit(form, mutation);
+
+  return (
+    <Column gap="lg">
+      <FormTextField
+        form={form}
+        name="username"
+        nextField="password"
+        isRequired
+        label={t('username')}
+        icon="account-outline"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="username"
+      />
+      <FormTextField
+        form={form}
+        name="password"
+        isRequired
+        isPassword
+        label={t('password')}
+        icon="lock-outline"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      <FormErrorNotice form={form} />
+      <Button
+        label={t('signIn.submit')}
+        isBusy={mutation.isPending}
+        onPress={submitForm}
+      />
+    </Column>
+  );
+};
+
+export default SignInForm;

@@ -1,0 +1,2 @@
+export { default as ErrorBoundary } from './ErrorBoundary';
+export { default as QueryContent } from './QueryContent';

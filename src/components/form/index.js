@@ -1,0 +1,5 @@
+export { default as DiscardChangesGuard } from './DiscardChangesGuard';
+export { default as FormDateField } from './FormDateField';
+export { default as FormErrorNotice } from './FormErrorNotice';
+export { default as FormTextField } from './FormTextField';
+export { default as useFormSubmit } from './useFormSubmit';

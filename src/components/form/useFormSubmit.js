@@ -1,0 +1,51 @@
+import { Keyboard } from 'react-native';
+import { usePlatform } from '../../platform/PlatformContext';
+
+const applyRejection = (form, { message, fields }) => {
+  const fieldNames = Object.keys(fields);
+  if (fieldNames.length === 0) {
+    form.setError('root.server', { message });
+  }
+  fieldNames.forEach((name, index) => {
+    const errorPath = form.getValues(name) === undefined ? 'root.server' : name;
+    form.setError(
+      errorPath,
+      { message: fields[name] },
+      { shouldFocus: index === 0 },
+    );
+  });
+};
+
+/**
+ * Returns the handler that validates `form` and runs `mutation`. The server's field errors appear
+ * on their fields, and its other rejections in FormErrorNotice.
+ */
+const useFormSubmit = (
+  form,
+  mutation,
+  { buildVariables = values => values, onSuccess } = {},
+) => {
+  const { haptics } = usePlatform();
+
+  const handleError = error => {
+    haptics.trigger('error');
+    if (error.kind === 'rejected') {
+      applyRejection(form, error);
+    }
+  };
+
+  const submitValues = values => {
+    // The keyboard's return key still works while the button is busy.
+    if (!mutation.isPending) {
+      Keyboard.dismiss();
+      mutation.mutate(buildVariables(values), {
+        onSuccess,
+        onError: handleError,
+      });
+    }
+  };
+
+  return form.handleSubmit(submitValues, () => haptics.trigger('error'));
+};
+
+export default useFormSubmit;

@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useReducedMotion from '../../hooks/useReducedMotion';
+import {
+  createThemedStyles,
+  durations,
+  maxWidths,
+  radii,
+  spacing,
+} from '../../theme';
+import IconButton from './IconButton';
+import Row from './Row';
+import ThemedText from './ThemedText';
+import ToastHost from './ToastHost';
+
+/**
+ * `children` scroll, and `footer` stays in view. iOS cannot present a modal while another one is
+ * closing, so open a following sheet or a system picker from `onHidden`.
+ */
+const BottomSheet = ({
+  isOpen,
+  title,
+  footer,
+  onClose,
+  onHidden,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The library reads a duration of 0 as its default of one second.
+  const duration = useReducedMotion() ? 1 : durations.medium;
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropOpacity={0.5}
+      useNativeDriver
+      statusBarTranslucent
+      navigationBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          ]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <ThemedText role="heading" variant="heading">
+              {title}
+            </ThemedText>
+            <IconButton
+              icon="close"
+              tone="neutral"
+              label={t('actions.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      {/* A native modal covers the root's ToastHost. */}
+      {isOpen && <ToastHost />}
+    </Modal>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  modal: { margin: 0 },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: maxWidths.form,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.sheetBackground,
+  },
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+}));
+
+export default BottomSheet;

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import { radii, spacing, useTheme } from '../../theme';
+import Column from './Column';
+import Icon from './Icon';
+import Row from './Row';
+import ThemedText from './ThemedText';
+
+const DEFAULT_ICONS = {
+  accent: 'information-outline',
+  neutral: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+/** An inline banner. `children` go under the text. The danger tone is announced as an alert. */
+const Notice = ({
+  tone = 'accent',
+  icon = DEFAULT_ICONS[tone],
+  title,
+  message,
+  children,
+}) => {
+  const { tones } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && message);
+
+  return (
+    <Column
+      role={isAlert ? 'alert' : undefined}
+      gap="md"
+      style={[styles.notice, { backgroundColor: tones[tone].background }]}
+    >
+      <Row gap="md" align="flex-start">
+        <Icon name={icon} size={20} tone={tone} />
+        <Column fill>
+          {Boolean(title) && (
+            <ThemedText weight="semibold" tone={tone}>
+              {title}
+            </ThemedText>
+          )}
+          {Boolean(message) && (
+            <ThemedText variant="small" tone={tone}>
+              {message}
+            </ThemedText>
+          )}
+        </Column>
+      </Row>
+      {children}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+  },
+});
+
+export default Notice;

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { radii, sizes, spacing, useTheme } from '../../theme';
+import Icon from './Icon';
+import ThemedText from './ThemedText';
+import Touchable from './Touchable';
+
+const ShortcutTile = ({ icon, label, tone = 'accent', onPress }) => {
+  const { tones } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor: tones[tone].background }]}
+    >
+      <Icon name={icon} tone={tone} />
+      <ThemedText variant="small" weight="semibold" align="center" tone={tone}>
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: sizes.shortcutTile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+});
+
+export default ShortcutTile;

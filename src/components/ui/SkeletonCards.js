@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles, radii } from '../../theme';
+import Card from './Card';
+import Column from './Column';
+import Row from './Row';
+
+const LINE_WIDTHS = ['70%', '90%', '45%'];
+
+/** The loading state of a list or widget. */
+const SkeletonCards = ({ count = 3 }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Column accessible role="progressbar" aria-label={t('loading')} gap="md">
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <Row gap="md">
+            <View style={styles.tile} />
+            <Column fill gap="sm">
+              {LINE_WIDTHS.map(width => (
+                <View key={width} style={[styles.line, { width }]} />
+              ))}
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Column>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  tile: {
+    width: 60,
+    height: 64,
+    borderRadius: radii.control,
+    backgroundColor: colors.skeletonFill,
+  },
+  line: {
+    height: 14,
+    borderRadius: radii.round,
+    backgroundColor: colors.skeletonFill,
+  },
+}));
+
+export default SkeletonCards;

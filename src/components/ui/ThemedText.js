@@ -1,0 +1,34 @@
+import { StyleSheet, Text } from 'react-native';
+import { fontFamilies, textVariants, useTheme } from '../../theme';
+
+const MAX_FONT_SCALE = 2;
+
+/** `color` names a theme colour. `tone` overrides it with that tone's text colour. */
+const ThemedText = ({
+  variant = 'body',
+  weight,
+  color = 'textDefault',
+  tone,
+  align,
+  style,
+  ...textProps
+}) => {
+  const { colors, tones } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: tone ? tones[tone].text : colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 }, ...textVariants });
+
+export default ThemedText;

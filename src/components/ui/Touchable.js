@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { PRESSED_OPACITY, sizes } from '../../theme';
+
+/** A Pressable with the app's pressed state and minimum target size. */
+const Touchable = ({ role = 'button', style, ...pressableProps }) => (
+  <Pressable
+    role={role}
+    {...pressableProps}
+    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+  />
+);
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  pressed: { opacity: PRESSED_OPACITY },
+});
+
+export default Touchable;

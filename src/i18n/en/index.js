@@ -1,0 +1,15 @@
+export { default as account } from './account.json';
+export { default as appointments } from './appointments.json';
+export { default as auth } from './auth.json';
+export { default as clinic } from './clinic.json';
+export { default as common } from './common.json';
+export { default as compose } from './compose.json';
+export { default as directions } from './directions.json';
+export { default as forms } from './forms.json';
+export { default as frontDesk } from './frontDesk.json';
+export { default as home } from './home.json';
+export { default as kiosk } from './kiosk.json';
+export { default as messages } from './messages.json';
+export { default as patients } from './patients.json';
+export { default as precheckin } from './precheckin.json';
+export { default as profile } from './profile.json';

@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+/**
+ * @typedef {object} Session
+ * @property {string} token
+ * @property {import('../api/schema').UserResponse} user Its `role` selects the navigator.
+ * @property {string} encryptionKey Hex key of the user's cache and drafts.
+ */
+
+/** `session` is a Session, or null while signed out. */
+export const useSessionStore = create(() => ({ session: null }));
+
+export const getSession = () => useSessionStore.getState().session;
+
+export const setSession = session => useSessionStore.setState({ session });
+
+export const clearSession = () => setSession(null);
+
+export const updateSessionUser = changes =>
+  useSessionStore.setState(({ session }) => ({
+    session: session && { ...session, user: { ...session.user, ...changes } },
+  }));
+
+export const useSessionUser = () =>
+  useSessionStore(state => state.session?.user);

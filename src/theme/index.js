@@ -1,0 +1,3 @@
+export * from './metrics';
+export * from './typography';
+export * from './useTheme';

@@ -1,0 +1,75 @@
+import { TZDate, tzName, tzOffset } from '@date-fns/tz';
+import i18next from '../i18n';
+import {
+  convertToCalendarDate,
+  countDaysBetween,
+  formatCalendarDate,
+  formatWithPattern,
+} from './calendarDate';
+
+const RELATIVE_DAY_KEYS = {
+  [-1]: 'time.yesterday',
+  0: 'time.today',
+  1: 'time.tomorrow',
+};
+
+/**
+ * Returns functions that show instants (ISO strings or timestamps) in the clinic's `timeZone`.
+ * A `patternName` is a key of `time.patterns` in the common translations.
+ */
+export const createClinicTime = (timeZone, deviceTimeZone) => {
+  const formatInstant = (instant, patternName) =>
+    formatWithPattern(new TZDate(instant, timeZone), patternName);
+
+  const getCalendarDate = (instant = Date.now()) =>
+    convertToCalendarDate(new TZDate(instant, timeZone));
+
+  /** Returns an abbreviation such as "EST", or '' when the device's clock shows the same time. */
+  const getZoneLabel = instant => {
+    const date = new Date(instant);
+    return tzOffset(timeZone, date) === tzOffset(deviceTimeZone, date)
+      ? ''
+      : tzName(timeZone, date, 'short');
+  };
+
+  /** Returns "10:00 AM" or "10:00 AM EST". */
+  const formatTime = instant =>
+    `${formatInstant(instant, 'time')} ${getZoneLabel(instant)}`.trim();
+
+  /** Returns "Today", "Tomorrow", "Yesterday" or the date, with its year if that is not this one. */
+  const formatRelativeDate = (calendarDate, patternName = 'shortDay') => {
+    const today = getCalendarDate();
+    const relativeKey =
+      RELATIVE_DAY_KEYS[countDaysBetween(today, calendarDate)];
+    if (relativeKey) {
+      return i18next.t(relativeKey);
+    }
+    const isThisYear = calendarDate.slice(0, 4) === today.slice(0, 4);
+    return formatCalendarDate(calendarDate, isThisYear ? patternName : 'date');
+  };
+
+  /** Returns "Today at 10:30 AM" or "Mon, Jan 11 at 10:30 AM". */
+  const formatVisitTime = instant =>
+    i18next.t('time.dayAtTime', {
+      day: formatRelativeDate(getCalendarDate(instant)),
+      time: formatTime(instant),
+    });
+
+  /** Returns the ISO instant at which the clinic's clocks show `wallClockTime` on `calendarDate`. */
+  const convertToInstant = (calendarDate, wallClockTime) => {
+    const [year, month, day] = calendarDate.split('-').map(Number);
+    const [hour, minute] = wallClockTime.split(':').map(Number);
+    const date = new TZDate(year, month - 1, day, hour, minute, timeZone);
+    return new Date(date.getTime()).toISOString();
+  };
+
+  return {
+    formatInstant,
+    formatTime,
+    formatRelativeDate,
+    formatVisitTime,
+    getCalendarDate,
+    getZoneLabel,
+    convertToInstant,
+  };
+};

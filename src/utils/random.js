@@ -1,0 +1,4 @@
+import { bytesToHex, randomBytes } from '@noble/ciphers/utils.js';
+
+export const generateRandomHex = byteCount =>
+  bytesToHex(randomBytes(byteCount));
