@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const globals = require('globals');
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', 'react-dom', 'react-native-web'],
@@ -38,12 +39,17 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'server/', 'build/', '**/*.d.ts'] },
   ...reactNativeConfig,
   {
+    languageOptions: { globals: { Response: 'readonly' } },
     rules: {
       'no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
     },
+  },
+  {
+    files: ['dev/**', 'e2e/**', 'scripts/**', '__tests__/**'],
+    languageOptions: { globals: { ...globals.browser, ...globals.node } },
   },
   {
     files: ['src/**'],

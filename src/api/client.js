@@ -1,0 +1,45 @@
+import axios from 'axios';
+import { useConnectionStore } from '../store/connectionStore';
+import { clearSession, getSession } from '../store/sessionStore';
+import { ApiError, convertAxiosError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 15000;
+
+const httpClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+export const setApiUrl = apiUrl => {
+  httpClient.defaults.baseURL = apiUrl;
+};
+
+/**
+ * Sends an axios request `config` with the session's token. Resolves to the response body, or
+ * rejects with an ApiError.
+ */
+export const sendRequest = async ({ method = 'GET', headers, ...config }) => {
+  if (method !== 'GET' && !useConnectionStore.getState().isDeviceOnline) {
+    throw new ApiError('offline');
+  }
+  const token = getSession()?.token;
+  try {
+    const response = await httpClient.request({
+      ...config,
+      method,
+      headers: { Authorization: token && `Bearer ${token}`, ...headers },
+    });
+    useConnectionStore.setState({ isServerReachable: true });
+    return response.data;
+  } catch (axiosError) {
+    const error = await convertAxiosError(axiosError);
+    useConnectionStore.setState({
+      isServerReachable: error.kind !== 'offline',
+    });
+    // A late 401 for an earlier session must not end the current one.
+    if (error.status === 401 && token === getSession()?.token) {
+      clearSession();
+    }
+    throw error;
+  }
+};

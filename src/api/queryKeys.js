@@ -1,0 +1,14 @@
+/**
+ * The root key of each resource. A service appends to its root, so invalidating a root refetches
+ * every query of that resource.
+ */
+export const queryKeys = {
+  sessionUser: ['sessionUser'],
+  profile: ['profile'],
+  appointments: ['appointments'],
+  slots: ['slots'],
+  messages: ['messages'],
+  patients: ['patients'],
+  forms: ['forms'],
+  clinic: ['clinic'],
+};

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { usePlatform } from '../../platform/PlatformContext';
+import { endSession, startSession } from '../../session/lifecycle';
+import { sendRequest } from '../client';
+import { queryKeys } from '../queryKeys';
+import useApiMutation from '../useApiMutation';
+
+const useStartSessionMutation = url => {
+  const platform = usePlatform();
+  return useApiMutation({
+    buildRequest: data => ({ url, data }),
+    onSuccess: ({ token, user }) => startSession(platform, { token, user }),
+  });
+};
+
+/** Variables: {@link import('../schema').SignInRequest}. */
+export const useSignInMutation = () => useStartSessionMutation('/auth/signin');
+
+/** Returns a function that signs out at once, also when the server cannot be reached. */
+export const useSignOut = () => {
+  const platform = usePlatform();
+  return () => {
+    // If this request fails, the token is deleted from the device and expires on the server.
+    sendRequest({ method: 'POST', url: '/auth/signout' }).catch(() => {});
+    return endSession(platform);
+  };
+};
+
+/** Data: {@link import('../schema').UserResponse}. */
+export const useSessionUserQuery = () =>
+  useQuery({
+    queryKey: queryKeys.sessionUser,
+    queryFn: () => sendRequest({ url: '/auth/me' }),
+  });

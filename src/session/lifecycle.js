@@ -1,0 +1,87 @@
+import i18next from '../i18n';
+import {
+  clearSession,
+  setSession,
+  useSessionStore,
+} from '../store/sessionStore';
+import { dismissToast, enqueueToast } from '../store/toastStore';
+import { generateEncryptionKey } from './encryptedStorage';
+
+// In secure storage. The owner record, { userId, encryptionKey }, outlives an expired session, so
+// that the same user finds their drafts after signing in again.
+const SESSION_KEY = 'session';
+const DATA_OWNER_KEY = 'dataOwner';
+// In cache storage, which an uninstall erases. The iOS Keychain survives an uninstall.
+const INSTALL_MARKER_KEY = 'isInstalled';
+
+/** An unreadable item reads as absent, which leads to Sign in. */
+const readSecureItem = (platform, key) =>
+  platform.secureStorage
+    .getItem(key)
+    .then(JSON.parse)
+    .catch(() => null);
+
+const reportUnsavedSession = () =>
+  enqueueToast({
+    message: i18next.t('errors.sessionNotSaved'),
+    icon: 'alert-circle-outline',
+  });
+
+const writeSecureItem = (platform, key, value) =>
+  platform.secureStorage
+    .setItem(key, JSON.stringify(value))
+    .catch(reportUnsavedSession);
+
+const resetCacheStorage = async cacheStorage => {
+  await cacheStorage.clear();
+  await cacheStorage.setItem(INSTALL_MARKER_KEY, 'true');
+};
+
+/** Each step runs even if another fails. */
+const eraseDeviceData = ({ secureStorage, cacheStorage, push }) => {
+  push.setBadge(0);
+  return Promise.allSettled([
+    secureStorage.removeItem(SESSION_KEY),
+    secureStorage.removeItem(DATA_OWNER_KEY),
+    resetCacheStorage(cacheStorage),
+    push.unregister(),
+  ]);
+};
+
+export const restoreSession = async platform => {
+  const installMarker = await platform.cacheStorage
+    .getItem(INSTALL_MARKER_KEY)
+    .catch(() => null);
+  if (!installMarker) {
+    await eraseDeviceData(platform);
+  }
+  setSession(await readSecureItem(platform, SESSION_KEY));
+};
+
+/** Saves each later change of the session. Returns the function that stops it. */
+export const subscribeToSessionChanges = platform =>
+  useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (session?.token !== previousSession?.token) {
+      // A Retry action must not send one user's request with another user's token.
+      dismissToast();
+    }
+    if (session !== previousSession) {
+      writeSecureItem(platform, SESSION_KEY, session);
+    }
+  });
+
+/** Erases the device's data first, unless it belongs to `user`. */
+export const startSession = async (platform, { token, user }) => {
+  let dataOwner = await readSecureItem(platform, DATA_OWNER_KEY);
+  if (!dataOwner || dataOwner.userId !== user.id) {
+    await eraseDeviceData(platform);
+    dataOwner = { userId: user.id, encryptionKey: generateEncryptionKey() };
+    await writeSecureItem(platform, DATA_OWNER_KEY, dataOwner);
+  }
+  setSession({ token, user, encryptionKey: dataOwner.encryptionKey });
+};
+
+export const endSession = async platform => {
+  clearSession();
+  await eraseDeviceData(platform);
+};
