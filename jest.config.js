@@ -13,7 +13,11 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   // The first test of a run includes Babel's compilation of React Native.
   testTimeout: 60000,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],

@@ -1,0 +1,19 @@
+import { configure } from '@testing-library/react-native';
+import '../../src/i18n';
+import { useConnectionStore } from '../../src/store/connectionStore';
+import { useSessionStore } from '../../src/store/sessionStore';
+import { useToastStore } from '../../src/store/toastStore';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../../src/hooks/useReducedMotion', () => () => true);
+
+configure({ asyncUtilTimeout: 10000 });
+
+beforeEach(() => {
+  for (const store of [useConnectionStore, useSessionStore, useToastStore]) {
+    store.setState(store.getInitialState());
+  }
+});

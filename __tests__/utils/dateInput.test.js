@@ -1,0 +1,18 @@
+import { normalizeDateInput, updateDateInput } from '../../src/utils/dateInput';
+
+it.each(['3/1/1956', '03.01.1956', '1956-03-01', ' 1956/3/1 '])(
+  'reads the pasted date %p',
+  text => {
+    expect(normalizeDateInput(updateDateInput('', 'month', text))).toBe(
+      '1956-03-01',
+    );
+  },
+);
+
+it('keeps only the digits of a part', () => {
+  expect(updateDateInput('1956--14', 'month', '3/')).toBe('1956-3-14');
+});
+
+it('is empty once its last part is cleared', () => {
+  expect(updateDateInput('-3-', 'month', '')).toBe('');
+});

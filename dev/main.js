@@ -1,0 +1,23 @@
+import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+import App from '../src/App';
+import { createBrowserDevice } from './browser/device';
+import PreviewShell from './panel/PreviewShell';
+
+const MIN_SHELL_WIDTH = 800;
+
+// The shell shows this page again, with `?device`, in a frame of the phone's size.
+const isDevicePage =
+  new URLSearchParams(location.search).has('device') ||
+  window.innerWidth < MIN_SHELL_WIDTH;
+const root = createRoot(document.getElementById('root'));
+
+if (isDevicePage) {
+  // Hides the unselected tabs' screens, as on a phone.
+  enableScreens();
+  // The side panel and the end-to-end tests operate the phone through this global.
+  window.device = createBrowserDevice();
+  root.render(<App platform={window.device.platform} />);
+} else {
+  root.render(<PreviewShell />);
+}

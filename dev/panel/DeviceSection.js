@@ -1,0 +1,64 @@
+import { useStore } from 'zustand';
+import LabelledSelect from './LabelledSelect';
+
+const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'];
+
+const SETTINGS = [
+  {
+    key: 'appState',
+    label: 'App state',
+    options: ['active', 'inactive', 'background'],
+  },
+  {
+    key: 'pushPermission',
+    label: 'Notifications',
+    options: PERMISSION_STATUSES,
+  },
+  { key: 'cameraPermission', label: 'Camera', options: PERMISSION_STATUSES },
+  {
+    key: 'permissionAnswer',
+    label: 'Answer to prompts',
+    options: ['granted', 'denied'],
+  },
+  {
+    key: 'biometricResult',
+    label: 'Biometrics',
+    options: ['success', 'failure', 'unavailable'],
+  },
+];
+
+const DeviceSection = ({ device: { store }, restartApp, children }) => {
+  const state = useStore(store);
+  const lastLink = state.openedLinks.at(-1);
+  const lastSharedText = state.sharedItems.at(-1)?.text;
+
+  return (
+    <section>
+      <h2>This device</h2>
+      <label>
+        Network
+        <input
+          type="checkbox"
+          checked={state.isOnline}
+          onChange={event => store.setState({ isOnline: event.target.checked })}
+        />
+      </label>
+      {children}
+      {SETTINGS.map(({ key, ...setting }) => (
+        <LabelledSelect
+          key={key}
+          {...setting}
+          value={state[key]}
+          onChange={value => store.setState({ [key]: value })}
+        />
+      ))}
+      <button onClick={restartApp}>Restart the app</button>
+      {state.isBrightnessMaximized && <p>Brightness is at maximum.</p>}
+      {state.isKeptAwake && <p>The screen is kept awake.</p>}
+      {lastLink && <p>Opened {lastLink}</p>}
+      {lastSharedText && <p>Shared: {lastSharedText}</p>}
+    </section>
+  );
+};
+
+export default DeviceSection;

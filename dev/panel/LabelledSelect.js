@@ -1,0 +1,12 @@
+const LabelledSelect = ({ label, options, value, onChange }) => (
+  <label>
+    {label}
+    <select value={value} onChange={event => onChange(event.target.value)}>
+      {options.map(option => (
+        <option key={option}>{option}</option>
+      ))}
+    </select>
+  </label>
+);
+
+export default LabelledSelect;
