@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 import time_machine
 from flask_migrate import upgrade
@@ -9,6 +11,7 @@ from checkahead.database import Base, db
 from dev.databases import drop_database, recreate_database
 from dev.push import FAKE_PUSH_SENDERS, fake_push_sender
 from dev.settings import load_dev_settings
+from tests.support.appointments import insert_visit
 from tests.support.clients import IsolatedClient, create_client
 from tests.support.clock import NOW
 from tests.support.factories import (
@@ -90,6 +93,12 @@ def patient(organisation):
 @pytest.fixture
 def staff(organisation):
     return StaffFactory(org_id=organisation.id)
+
+
+@pytest.fixture
+def create_visit(patient, provider, location):
+    """Return a function that takes a clinic time and AppointmentFactory's fields."""
+    return partial(insert_visit, patient=patient, provider=provider, location=location)
 
 
 @pytest.fixture

@@ -3,10 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import func, select, update
 
 from checkahead.accounts.actor import Actor, Role
-from checkahead.accounts.models import User
 from checkahead.appointments import notifications
 from checkahead.appointments.lifecycle import apply_transition, lock_appointment, save_appointment
 from checkahead.appointments.models import Appointment, AppointmentStatus
@@ -17,23 +16,18 @@ from checkahead.appointments.transitions import AppointmentAction
 from checkahead.audit.models import AuditAction
 from checkahead.checkin.models import Submission
 from checkahead.database import db
-from checkahead.errors import InvalidInputError, NotFoundError, RateLimitError
+from checkahead.errors import InvalidInputError, RateLimitError
 from checkahead.formatting import format_visit_time
+from checkahead.patients.queries import lock_clinic_patient
 from checkahead.scheduling.slots import find_unavailable_slot, load_schedule
 
 MAX_OPEN_REQUESTS = 10
 
-LOCK_PATIENT = (
-    select(User.id)
-    .where(User.id == bindparam("patient_id"), User.org_id == bindparam("org_id"))
-    .where(User.role == Role.PATIENT, User.merged_into_id.is_(None))
-    .with_for_update(key_share=True)
-)
 COUNT_OPEN_REQUESTS = select(func.count()).where(BELONGS_TO_PATIENT, IS_REQUESTED)
 
 
 def request_appointment(actor: Actor, body: AppointmentRequestBody, now: datetime) -> Appointment:
-    lock_patient(actor, actor.user_id)
+    lock_clinic_patient(actor, actor.user_id)
     check_open_request_limit(actor)
     check_preferred_slots(actor, body, now)
     appointment = Appointment(
@@ -52,7 +46,7 @@ def reschedule_appointment(
     actor: Actor, appointment_id: UUID, body: RescheduleBody, now: datetime
 ) -> None:
     action = AppointmentAction.RESCHEDULE
-    lock_patient(actor, actor.user_id)
+    lock_clinic_patient(actor, actor.user_id)
     appointment = lock_appointment(actor, appointment_id, action, now, body.expected_version)
     if appointment.status is not AppointmentStatus.REQUESTED:
         check_open_request_limit(actor)
@@ -80,13 +74,6 @@ def cancel_appointment(
 def apply_cancellation(actor: Actor, appointment: Appointment, now: datetime) -> None:
     apply_transition(actor, appointment, AppointmentAction.CANCEL, now)
     revoke_checkin_token(appointment)
-
-
-def lock_patient(actor: Actor, patient_id: UUID) -> None:
-    """Block the patient's other requests, a change of clinic and a merge, until the commit."""
-    parameters = {"patient_id": patient_id, "org_id": actor.org_id}
-    if db.session.connection().scalar(LOCK_PATIENT, parameters) is None:
-        raise NotFoundError("patient")
 
 
 def check_open_request_limit(actor: Actor) -> None:

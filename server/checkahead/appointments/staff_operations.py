@@ -14,7 +14,6 @@ from checkahead.appointments.lifecycle import (
 )
 from checkahead.appointments.models import Appointment, AppointmentStatus
 from checkahead.appointments.notifications import notify_patients
-from checkahead.appointments.operations import lock_patient
 from checkahead.appointments.schemas import (
     AppointmentTimeBody,
     DeclineBody,
@@ -27,6 +26,7 @@ from checkahead.appointments.transitions import AppointmentAction
 from checkahead.audit.models import AuditAction, AuditResource
 from checkahead.audit.operations import record_audit_event
 from checkahead.errors import InvalidInputError
+from checkahead.patients.queries import lock_clinic_patient
 
 
 def view_appointment(actor: Actor, appointment_id: UUID, now: datetime) -> StaffAppointmentDetail:
@@ -37,7 +37,7 @@ def view_appointment(actor: Actor, appointment_id: UUID, now: datetime) -> Staff
 
 def book_appointment(actor: Actor, body: StaffBookingBody, now: datetime) -> Appointment:
     lock_schedule(actor)
-    lock_patient(actor, body.patient_id)
+    lock_clinic_patient(actor, body.patient_id)
     appointment = Appointment(
         org_id=actor.org_id,
         patient_id=body.patient_id,

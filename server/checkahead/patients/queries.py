@@ -13,6 +13,7 @@ from checkahead.push.models import Device
 IS_CLINIC_PATIENT = (User.org_id == bindparam("org_id")) & (User.role == Role.PATIENT)
 IDENTITY_COLUMNS = (User.id, User.first_name, User.middle_name, User.last_name, User.dob)
 HAS_ACCOUNT = User.auth_id.is_not(None).label("has_account")
+NOTIFICATIONS_ENABLED = exists().where(Device.user_id == User.id).label("notifications_enabled")
 
 SELECT_PROFILE = (
     select(*IDENTITY_COLUMNS, Profile.__table__)
@@ -24,7 +25,7 @@ SELECT_PATIENT_RECORD = (
         User.created_at,
         Credentials.username,
         HAS_ACCOUNT,
-        exists().where(Device.user_id == User.id).label("notifications_enabled"),
+        NOTIFICATIONS_ENABLED,
     )
     .outerjoin(Credentials, Credentials.id == User.auth_id)
     .where(IS_CLINIC_PATIENT)

@@ -5,16 +5,15 @@ from datetime import datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 
 from checkahead.accounts.actor import Actor
-from checkahead.accounts.models import User
 from checkahead.appointments.models import BOOKED_STATUSES, Appointment
 from checkahead.appointments.queries import IS_BEFORE_CLOSE, build_appointment_paginator
 from checkahead.appointments.staff_queries import SELECT_STAFF_APPOINTMENTS, build_staff_fields
 from checkahead.database import db
 from checkahead.errors import NotFoundError
-from checkahead.push.models import Device
+from checkahead.patients.queries import HAS_ACCOUNT, NOTIFICATIONS_ENABLED
 from checkahead.scheduling.intervals import ONE_DAY, Interval, resolve_time_off
 from checkahead.scheduling.models import Provider, TimeOff, WeeklyHours
 from checkahead.scheduling.schemas import (
@@ -46,10 +45,7 @@ IS_BOOKED_DURING_INTERVAL = and_(
     VISIT_OVERLAPS,
 )
 AFFECTED_VISIT_PAGINATOR = build_appointment_paginator(
-    SELECT_STAFF_APPOINTMENTS.add_columns(
-        User.auth_id.is_not(None).label("has_account"),
-        exists().where(Device.user_id == User.id).label("notifications_enabled"),
-    ).where(
+    SELECT_STAFF_APPOINTMENTS.add_columns(HAS_ACCOUNT, NOTIFICATIONS_ENABLED).where(
         or_(
             IS_BOOKED_DURING_INTERVAL,
             Appointment.cancelled_by_time_off_id == bindparam("time_off_id"),

@@ -16,7 +16,7 @@ from pydantic import (
 
 from checkahead.appointments.schemas import StaffAppointmentResponse
 from checkahead.web.pagination import Page, PageQuery
-from checkahead.web.schemas import ApiModel, CalendarDate, ResponseModel, Text
+from checkahead.web.schemas import NULL_AS_EMPTY, ApiModel, CalendarDate, Line, ResponseModel, Text
 
 CLOCK_TIME_PATTERN = re.compile(
     r"(?P<hour>[01]?\d|2[0-3])(?:[:.]?(?P<minute>[0-5]\d)(?::00)?)?\s*(?:(?P<period>[ap])\.?m?\.?)?"
@@ -99,8 +99,8 @@ def reject_overlapping_intervals(intervals: list[WeeklyInterval]) -> list[Weekly
 
 
 class ProviderBody(ApiModel):
-    display_name: Annotated[Text, Field(min_length=1, max_length=100)]
-    specialty: Annotated[Text, Field(max_length=100)] = ""
+    display_name: Annotated[Line, Field(min_length=1, max_length=100)]
+    specialty: Annotated[Line, Field(max_length=100), NULL_AS_EMPTY] = ""
     visit_minutes: int = Field(ge=5, le=480)
     active: bool = True
     weekly_hours: Annotated[
@@ -147,7 +147,7 @@ class TimeOffRange(ApiModel):
 
 
 class TimeOffBody(TimeOffRange):
-    note: Annotated[Text, Field(max_length=200)] = ""
+    note: Annotated[Text, Field(max_length=200), NULL_AS_EMPTY] = ""
     cancel_visits: bool = False
 
 

@@ -1,0 +1,60 @@
+"""Request bodies and lookups that the appointment and scheduling tests share."""
+
+from datetime import UTC, datetime
+
+from sqlalchemy import select
+
+from checkahead.appointments.models import AppointmentStatus, CheckinToken
+from checkahead.appointments.timers import open_due_precheckins, send_due_reminders
+from checkahead.appointments.tokens import issue_checkin_token
+from checkahead.database import commit_transaction, db
+from checkahead.messages.models import Message
+from tests.support.clock import parse_clinic_time
+from tests.support.factories import AppointmentFactory
+
+
+def format_instant(wall_clock_time):
+    """Return a clinic time such as "2027-01-11 10:00" as the API writes it."""
+    return parse_clinic_time(wall_clock_time).isoformat().replace("+00:00", "Z")
+
+
+def insert_visit(wall_clock_time="2027-01-18 10:00", **fields):
+    """Commit a visit. A PreCheckedIn one gets its token."""
+    visit = AppointmentFactory(preferred_slots=[parse_clinic_time(wall_clock_time)], **fields)
+    if visit.status is AppointmentStatus.PRECHECKED_IN:
+        issue_checkin_token(visit)
+        db.session.commit()
+    return visit
+
+
+def build_request_body(provider, location, *wall_clock_times, **overrides):
+    return {
+        "locationId": str(location.id),
+        "providerId": str(provider.id),
+        "reason": "Left knee pain",
+        "preferredSlots": [format_instant(time) for time in wall_clock_times],
+        **overrides,
+    }
+
+
+def post_staff_action(client, appointment_id, action, **body):
+    return client.post(f"/staff/appointments/{appointment_id}/{action}", json=body)
+
+
+def list_item_ids(response):
+    return [item["id"] for item in response.json["items"]]
+
+
+def list_messages():
+    return db.session.scalars(select(Message).order_by(Message.sent_at)).all()
+
+
+def find_token(appointment):
+    return db.session.scalar(select(CheckinToken).filter_by(appointment_id=appointment.id))
+
+
+def run_timers():
+    for operation in (open_due_precheckins, send_due_reminders):
+        while operation(datetime.now(UTC)):
+            commit_transaction()
+    commit_transaction()
