@@ -17,6 +17,7 @@ from checkahead.app import create_app
 from checkahead.jobs import schedule_periodic_jobs
 from checkahead.realtime.revocation import watch_sessions
 from dev.databases import connect_to_server, create_database, drop_database
+from dev.demo import seed_demo_data
 from dev.push import FAKE_PUSH_SENDERS
 from dev.routes import blueprint as dev_blueprint
 from dev.settings import load_dev_settings
@@ -49,6 +50,8 @@ def main() -> None:
     app.register_blueprint(dev_blueprint)
     with app.app_context():
         upgrade()
+        if not arguments.no_seed:
+            seed_demo_data()
     serve_until_interrupted(app, int(os.environ.get("API_PORT", DEFAULT_PORT)))
 
 
