@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import uuid4
 
-from pydantic import Field, TypeAdapter
+from pydantic import Field, TypeAdapter, model_validator
 
 from checkahead.web.schemas import ApiModel, ResponseModel, Text
 
@@ -55,6 +55,17 @@ PRESENCE_OPERATORS = frozenset({ConditionOperator.ANSWERED, ConditionOperator.NO
 EQUALITY_OPERATORS = frozenset({ConditionOperator.EQUALS, ConditionOperator.NOT_EQUALS})
 
 
+class NullAsAbsentModel(ApiModel):
+    """Reads a null field as an absent one, because form builders write either."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def remove_nulls(cls, fields: object) -> object:
+        if isinstance(fields, dict):
+            return {name: value for name, value in fields.items() if value is not None}
+        return fields
+
+
 class Coding(ApiModel):
     """A FHIR Coding, kept from an import for the export."""
 
@@ -71,7 +82,7 @@ class Condition(ApiModel):
     value: AnswerText | None = None
 
 
-class Question(ApiModel):
+class Question(NullAsAbsentModel):
     id: Identifier = Field(default_factory=lambda: str(uuid4()))
     text: Annotated[Text, Field(min_length=1, max_length=MAX_QUESTION_LENGTH)]
     type: QuestionType

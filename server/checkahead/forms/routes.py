@@ -2,17 +2,22 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
+from flask import request
+
 from checkahead.accounts.actor import Access, Actor
 from checkahead.forms import operations, queries
+from checkahead.forms.fhir_import import converter
 from checkahead.forms.schemas import (
     ConsentFormPage,
     ConsentFormRequest,
     ConsentFormResponse,
     FormListQuery,
+    ImportPreview,
     QuestionnairePage,
     QuestionnaireRequest,
     QuestionnaireResponse,
 )
+from checkahead.threadpool import run_in_thread_pool
 from checkahead.web.routing import ApiBlueprint
 
 blueprint = ApiBlueprint("forms")
@@ -72,3 +77,12 @@ def update_questionnaire(
 ) -> QuestionnaireResponse:
     """Edit, retire or restore a questionnaire. A changed title or question makes a new version."""
     return operations.update_questionnaire(actor, questionnaire_id, body, now)
+
+
+@blueprint.operation(
+    "POST", "/staff/questionnaires/import", Access.STAFF, consumes="application/json"
+)
+def import_questionnaire() -> ImportPreview:
+    """Preview a FHIR R4 Questionnaire, or a Bundle that holds one, as questions. Saves nothing."""
+    content = request.get_data()
+    return run_in_thread_pool(lambda: converter.import_questionnaire(content))

@@ -69,3 +69,19 @@ class QuestionnaireResponse(QuestionnaireSummary):
 
 class QuestionnairePage(Page[QuestionnaireSummary]):
     pass
+
+
+class ImportNotice(ResponseModel):
+    link_id: str
+    text: str
+    reason: str
+
+
+class ImportPreview(ResponseModel):
+    """`warnings` are about items that were imported with a change."""
+
+    title: str
+    source_url: str | None
+    questions: list[Question]
+    skipped_items: list[ImportNotice]
+    warnings: list[ImportNotice]
