@@ -5,9 +5,9 @@ from datetime import UTC, datetime
 from sqlalchemy import select
 
 from checkahead.appointments.models import AppointmentStatus, CheckinToken
-from checkahead.appointments.timers import open_due_precheckins, send_due_reminders
 from checkahead.appointments.tokens import issue_checkin_token
-from checkahead.database import commit_transaction, db
+from checkahead.database import db
+from checkahead.jobs import PERIODIC_JOBS
 from checkahead.messages.models import Message
 from tests.support.clock import parse_clinic_time
 from tests.support.factories import AppointmentFactory
@@ -54,7 +54,5 @@ def find_token(appointment):
 
 
 def run_timers():
-    for operation in (open_due_precheckins, send_due_reminders):
-        while operation(datetime.now(UTC)):
-            commit_transaction()
-    commit_transaction()
+    for job in PERIODIC_JOBS:
+        job.run(datetime.now(UTC))

@@ -98,6 +98,7 @@ class PatientFactory(UserFactory):
     def profile(self, _create, _extracted, **fields):
         """Set profile fields with `profile__phone=...`."""
         db.session.add(Profile(user_id=self.id, updated_at=NOW, **fields))
+        db.session.commit()
 
 
 class AppointmentFactory(BaseFactory):
