@@ -19,6 +19,8 @@ export const sizes = {
   iconTile: 44,
   avatar: 48,
   shortcutTile: 64,
+  dateTileWidth: 60,
+  dateTileHeight: 78,
   tabBar: 66,
 };
 

@@ -1,0 +1,16 @@
+import { Avatar, Column, Row, ThemedText } from '../ui';
+
+/** Who the visit is with and where, for a hero card. */
+const VisitProvider = ({ appointment: { provider, location } }) => (
+  <Row gap="md">
+    <Avatar name={provider.displayName} tone="surface" size={44} />
+    <Column fill>
+      <ThemedText weight="semibold">{provider.displayName}</ThemedText>
+      <ThemedText variant="small" color="textSubtle">
+        {[provider.specialty, location.name].filter(Boolean).join(' · ')}
+      </ThemedText>
+    </Column>
+  </Row>
+);
+
+export default VisitProvider;
