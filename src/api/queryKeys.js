@@ -6,6 +6,7 @@ export const queryKeys = {
   sessionUser: ['sessionUser'],
   profile: ['profile'],
   appointments: ['appointments'],
+  submissions: ['submissions'],
   slots: ['slots'],
   messages: ['messages'],
   patients: ['patients'],

@@ -18,6 +18,7 @@ export const textVariants = {
   title: defineVariant(24, 30, 'bold', -0.5),
   heading: defineVariant(18, 24, 'semibold', -0.25),
   body: defineVariant(16, 22, 'regular', -0.15),
+  paragraph: defineVariant(16, 24, 'regular', -0.15),
   small: defineVariant(14, 20, 'regular', -0.1),
   chip: defineVariant(13, 18, 'semibold', -0.05),
   caption: defineVariant(12, 16, 'semibold', 0),
