@@ -24,7 +24,7 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, extra="ignore")
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres[\w+]*://")
     # Without Redis, events and push delivery stay in the process that causes them.
     redis_url: str | None = None
     secret_key: SecretStr = Field(min_length=32)
@@ -55,7 +55,7 @@ class Settings(BaseSettings):
 
 
 class ProductionSettings(Settings):
-    redis_url: str
+    redis_url: str = Field(pattern=r"^rediss?://")
 
 
 SettingsType = TypeVar("SettingsType", bound=Settings)

@@ -1,5 +1,6 @@
 """Periodic jobs. Each is idempotent, so any number of schedulers can run them."""
 
+import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -14,11 +15,14 @@ from checkahead.push.delivery import delete_finished_deliveries
 from checkahead.push.tasks import retry_due_deliveries
 from checkahead.web.idempotency import delete_expired_idempotency_records
 
+logger = logging.getLogger(__name__)
+
 
 @dataclass(frozen=True)
 class PeriodicJob:
     """Runs `operations` in order. One that returns a row count is repeated until that is 0."""
 
+    name: str
     operations: list[Callable[[datetime], int | None]]
     interval: timedelta
 
@@ -29,22 +33,27 @@ class PeriodicJob:
             commit_transaction()
 
 
-PERIODIC_JOBS = [
-    PeriodicJob([open_due_precheckins, send_due_reminders], timedelta(seconds=30)),
-    PeriodicJob([retry_due_deliveries], timedelta(seconds=10)),
-    PeriodicJob(
-        [delete_expired_sessions, delete_expired_idempotency_records, delete_finished_deliveries],
-        timedelta(hours=1),
-    ),
-]
+REMINDER_JOB = PeriodicJob(
+    "reminders", [open_due_precheckins, send_due_reminders], timedelta(seconds=30)
+)
+PUSH_RETRY_JOB = PeriodicJob("push_retries", [retry_due_deliveries], timedelta(seconds=10))
+PURGE_JOB = PeriodicJob(
+    "purge",
+    [delete_expired_sessions, delete_expired_idempotency_records, delete_finished_deliveries],
+    timedelta(hours=1),
+)
+PERIODIC_JOBS = [REMINDER_JOB, PUSH_RETRY_JOB, PURGE_JOB]
 
 
 def schedule_periodic_jobs(scheduler: BaseScheduler, app: Flask) -> None:
     """Add every job to `scheduler`, with its first run at start-up."""
 
     def run_in_app_context(job: PeriodicJob) -> None:
+        now = datetime.now(UTC)
         with app.app_context():
-            job.run(datetime.now(UTC))
+            job.run(now)
+        fields = {"job": job.name, "startedAt": now.isoformat()}
+        logger.info("Job finished", extra={"fields": fields})
 
     for job in PERIODIC_JOBS:
         scheduler.add_job(

@@ -46,7 +46,8 @@ def format_log_message(record: logging.LogRecord) -> str:
     if record.msg.startswith(INVALID_REQUEST_MESSAGE):
         return INVALID_REQUEST_MESSAGE
     if not record.args:
-        return record.msg
+        # The lines after the first of a pydantic warning quote values.
+        return record.msg.strip().partition("\n")[0]
     if isinstance(record.args, Mapping):
         return record.msg % {key: redact_argument(value) for key, value in record.args.items()}
     return record.msg % tuple(redact_argument(value) for value in record.args)
@@ -102,3 +103,4 @@ LOGGING_CONFIG = {
 
 def configure_logging() -> None:
     logging.config.dictConfig(LOGGING_CONFIG)
+    logging.captureWarnings(True)
