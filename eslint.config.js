@@ -37,6 +37,8 @@ const DEVICE_MODULES = {
 
 module.exports = [
   { ignores: ['android/', 'ios/', 'server/', 'build/', '**/*.d.ts'] },
+  // Babel's ESLint parser cannot read the Flow annotations that codegen requires.
+  { ignores: ['src/platform/native/specs/'] },
   ...reactNativeConfig,
   {
     languageOptions: { globals: { Response: 'readonly' } },

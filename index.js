@@ -1,9 +1,11 @@
-/**
- * @format
- */
-
+import './src/platform/native/polyfills';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import App from './src/App';
+import { createNativePlatform } from './src/platform/native';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = createNativePlatform();
+
+const NativeApp = () => <App platform={platform} />;
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -10,6 +10,7 @@ export { default as frontDesk } from './frontDesk.json';
 export { default as home } from './home.json';
 export { default as kiosk } from './kiosk.json';
 export { default as messages } from './messages.json';
+export { default as notifications } from './notifications.json';
 export { default as patients } from './patients.json';
 export { default as precheckin } from './precheckin.json';
 export { default as profile } from './profile.json';
