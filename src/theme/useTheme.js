@@ -14,6 +14,7 @@ const buildTheme = (name, colors) => ({
     neutral: { text: colors.textSubtle, background: colors.fieldBackground },
     surface: { text: colors.textAccent, background: colors.cardBackground },
     filled: { text: colors.textOnAction, background: colors.actionFill },
+    dangerFilled: { text: colors.textOnDanger, background: colors.dangerFill },
     ...colors.chipColorsByStatus,
   },
 });

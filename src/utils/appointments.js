@@ -14,9 +14,11 @@ export const applyDeadlines = (appointment, now) => {
   if (closesAt && now >= Date.parse(closesAt)) {
     return { ...appointment, isClosed: true, allowedActions: [] };
   }
-  const isPastCutoff =
-    cancellationCutoffAt && now > Date.parse(cancellationCutoffAt);
-  if (isPastCutoff && allowedActions.includes('cancel')) {
+  if (
+    cancellationCutoffAt &&
+    now > Date.parse(cancellationCutoffAt) &&
+    allowedActions.includes('cancel')
+  ) {
     return {
       ...appointment,
       allowedActions: allowedActions
@@ -26,6 +28,14 @@ export const applyDeadlines = (appointment, now) => {
   }
   return appointment;
 };
+
+/** `error` is that of the latest write. It covers a phone whose clock is behind the server's. */
+export const isPastCutoff = ({ allowedActions }, error) =>
+  allowedActions.includes('callClinic') || error?.code === 'past_cutoff';
+
+/** Whether the visit closed before the clinic recorded an outcome. */
+export const hasExpired = ({ status, isClosed = false }) =>
+  isClosed && status !== 'Arrived' && !ENDED_STATUSES.includes(status);
 
 /** Returns 'upcoming' or 'past'. */
 export const getScope = ({ status, isClosed }) =>

@@ -60,3 +60,25 @@ export const findMapTiles = point => {
     },
   };
 };
+
+/**
+ * Gives each tile of a findMapTiles result its `frame` in a viewport that has the point at its
+ * centre. The tiles are enlarged when they would not cover the viewport.
+ */
+export const layOutTiles = ({ tiles, extent }, { width, height }) => {
+  const scale = Math.max(
+    1,
+    width / 2 / Math.min(-extent.left, extent.right),
+    height / 2 / Math.min(-extent.top, extent.bottom),
+  );
+  return tiles.map(({ id, sources, left, top, size }) => ({
+    id,
+    sources,
+    frame: {
+      left: Math.round(width / 2 + left * scale),
+      top: Math.round(height / 2 + top * scale),
+      width: Math.ceil(size * scale),
+      height: Math.ceil(size * scale),
+    },
+  }));
+};

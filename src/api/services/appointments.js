@@ -68,6 +68,7 @@ export const useAppointmentQuery = appointmentId => {
   const query = useQuery({
     queryKey: getDetailKey(appointmentId),
     queryFn: () => sendRequest({ url: `/appointments/${appointmentId}` }),
+    enabled: Boolean(appointmentId),
   });
   const data = useMemo(() => {
     const copies = [query.data, ...listedAppointments].filter(Boolean);
@@ -78,6 +79,7 @@ export const useAppointmentQuery = appointmentId => {
   return {
     ...query,
     data,
+    isRefetchError: query.isError && Boolean(data),
     dataUpdatedAt: query.dataUpdatedAt || queriesByScope.upcoming.dataUpdatedAt,
   };
 };
@@ -107,18 +109,16 @@ const useAppointmentMutation = buildRequest => {
 };
 
 /**
- * Requests a new visit, or new times for `rescheduledAppointment`.
- * Variables: {@link import('../schema').AppointmentRequestBody}.
+ * Requests a new visit, or new times for the visit `rescheduledId`.
+ * Variables: {@link import('../schema').RescheduleBody}.
  */
-export const useRequestAppointmentMutation = rescheduledAppointment =>
-  useAppointmentMutation(data =>
-    rescheduledAppointment
-      ? {
-          url: `/appointments/${rescheduledAppointment.id}/reschedule`,
-          data: { ...data, expectedVersion: rescheduledAppointment.version },
-        }
-      : { url: '/appointments', data },
-  );
+export const useRequestAppointmentMutation = rescheduledId =>
+  useAppointmentMutation(data => ({
+    url: rescheduledId
+      ? `/appointments/${rescheduledId}/reschedule`
+      : '/appointments',
+    data,
+  }));
 
 /** Variables: the appointment. */
 export const useCancelAppointmentMutation = () =>

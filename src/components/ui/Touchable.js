@@ -1,9 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { PRESSED_OPACITY, sizes } from '../../theme';
 
-/** A Pressable with the app's pressed state and minimum target size. */
-const Touchable = ({ role = 'button', style, ...pressableProps }) => (
-  <Pressable
+/** A Pressable with the app's pressed state and minimum target size. `as` replaces the Pressable. */
+const Touchable = ({
+  as: Component = Pressable,
+  role = 'button',
+  style,
+  ...pressableProps
+}) => (
+  <Component
     role={role}
     {...pressableProps}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

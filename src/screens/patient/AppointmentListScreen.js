@@ -1,9 +1,68 @@
 import { useTranslation } from 'react-i18next';
+import { useAppointmentsQuery } from '../../api/services/appointments';
+import useVisitActions from '../../components/appointments/useVisitActions';
+import VisitActionSheet from '../../components/appointments/VisitActionSheet';
+import VisitList from '../../components/appointments/VisitList';
 import { Screen, TabHeader } from '../../components/layout';
+import { Button, SegmentedControl } from '../../components/ui';
 
-const AppointmentListScreen = () => {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Appointments')} />} />;
+const SCOPES = ['upcoming', 'past'];
+
+const AppointmentListScreen = ({ navigation, route }) => {
+  const { t } = useTranslation('appointments');
+  const { scope = 'upcoming', highlightedId } = route.params ?? {};
+  const query = useAppointmentsQuery(scope);
+  const { startAction, sheetProps } = useVisitActions();
+  const openRequestForm = () => navigation.navigate('RequestVisit');
+
+  return (
+    <Screen
+      isScrollable={false}
+      offlineNotice={{ updatedAt: query.dataUpdatedAt }}
+      header={
+        <>
+          <TabHeader
+            title={t('list.title')}
+            action={
+              <Button
+                label={t('actions.request')}
+                icon="plus"
+                variant="outline"
+                size="pill"
+                onPress={openRequestForm}
+              />
+            }
+          />
+          <SegmentedControl
+            segments={SCOPES.map(value => ({
+              value,
+              label: t(`list.${value}.label`),
+            }))}
+            value={scope}
+            onChange={value => navigation.replaceParams({ scope: value })}
+          />
+        </>
+      }
+    >
+      <VisitList
+        key={highlightedId ?? scope}
+        query={query}
+        highlightedId={highlightedId}
+        emptyMessage={{
+          icon: scope === 'past' ? 'history' : 'calendar-month-outline',
+          title: t(`list.${scope}.emptyTitle`),
+          message: t(`list.${scope}.emptyMessage`),
+          action: {
+            label: t('actions.requestVisit'),
+            variant: 'primary',
+            onPress: openRequestForm,
+          },
+        }}
+        onAction={startAction}
+      />
+      {sheetProps && <VisitActionSheet {...sheetProps} />}
+    </Screen>
+  );
 };
 
 export default AppointmentListScreen;

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import useClinicTime from '../../hooks/useClinicTime';
+import { spacing } from '../../theme';
+import { getScope, getStartTime } from '../../utils/appointments';
+import { Column, Icon, Row, ThemedText, Touchable } from '../ui';
+import AppointmentStatusBadge from './AppointmentStatusBadge';
+import DateTile from './DateTile';
+
+/** The date, provider, time and status on a VisitCard. */
+const VisitSummaryButton = ({ appointment, hasChevron, onPress }) => {
+  const { t } = useTranslation('appointments');
+  const { formatInstant, formatTime } = useClinicTime();
+  const { provider, scheduledAt, preferredSlots, reason, status } = appointment;
+  const startTime = getStartTime(appointment);
+  const timeText =
+    scheduledAt || preferredSlots.length === 1
+      ? formatTime(startTime)
+      : t('list.preferredCount', { count: preferredSlots.length });
+  const label = [
+    provider.displayName,
+    formatInstant(startTime, 'date'),
+    timeText,
+    reason,
+    t(`common:status.${status}`),
+  ].join(', ');
+
+  return (
+    <Touchable
+      as={Pressable}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <DateTile
+        instant={startTime}
+        tone={getScope(appointment) === 'past' ? 'neutral' : 'accent'}
+      />
+      <Column fill gap="xxs">
+        <ThemedText variant="heading">{provider.displayName}</ThemedText>
+        <ThemedText color="textSubtle" numberOfLines={2}>
+          {`${timeText} · ${reason}`}
+        </ThemedText>
+        <Row style={styles.status}>
+          <AppointmentStatusBadge status={status} />
+        </Row>
+      </Column>
+      {hasChevron && <Icon name="chevron-right" size={24} />}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  status: { paddingTop: spacing.xxs },
+});
+
+export default VisitSummaryButton;

@@ -1,0 +1,109 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import useClinicTime from '../../hooks/useClinicTime';
+import { DiscardChangesGuard, FormTextField } from '../form';
+import { Screen } from '../layout';
+import ScheduleChooser from '../scheduling/ScheduleChooser';
+import SlotPicker from '../scheduling/SlotPicker';
+import { Notice } from '../ui';
+import RequestSentMessage from './RequestSentMessage';
+import useCallClinicAction from './useCallClinicAction';
+import useVisitRequestForm from './useVisitRequestForm';
+import VisitRequestFooter from './VisitRequestFooter';
+
+const MAX_REASON_LENGTH = 200;
+const MAX_SLOT_COUNT = 3;
+
+/** Requests a visit, or new times for `appointment`. */
+const VisitRequestForm = ({
+  header,
+  organisation,
+  appointment,
+  initialValues = appointment,
+}) => {
+  const { t } = useTranslation('appointments');
+  const { formatVisitTime } = useClinicTime();
+  const { form, schedule, slots, mutation, submitRequest } =
+    useVisitRequestForm({
+      organisation,
+      appointment,
+      initialValues,
+    });
+  const callAction = useCallClinicAction(
+    organisation.locations.find(({ id }) => id === schedule.value.locationId),
+  );
+  const { isDirty, submitCount } = form.formState;
+  const scrollViewRef = useRef(null);
+  const slotPickerOffsetRef = useRef(0);
+  const isErrorAboveSlots = Boolean(
+    schedule.error || form.formState.errors.reason,
+  );
+
+  useEffect(() => {
+    if (isErrorAboveSlots || slots.error) {
+      scrollViewRef.current?.scrollTo({
+        y: isErrorAboveSlots ? 0 : slotPickerOffsetRef.current,
+      });
+    }
+  }, [isErrorAboveSlots, slots.error, submitCount]);
+
+  if (mutation.isSuccess) {
+    return <RequestSentMessage appointmentId={mutation.data.id} />;
+  }
+
+  return (
+    <Screen
+      width="form"
+      header={header}
+      scrollViewProps={{ ref: scrollViewRef }}
+      footer={
+        <VisitRequestFooter
+          form={form}
+          slots={slots}
+          appointment={appointment}
+          mutation={mutation}
+          onSubmit={submitRequest}
+        />
+      }
+    >
+      {appointment?.scheduledAt && (
+        <Notice
+          tone="warning"
+          icon="calendar-sync-outline"
+          title={t('reschedule.bookedTitle', {
+            time: formatVisitTime(appointment.scheduledAt),
+          })}
+          message={t('reschedule.bookedMessage')}
+        />
+      )}
+      <ScheduleChooser organisation={organisation} {...schedule} />
+      <FormTextField
+        form={form}
+        name="reason"
+        isRequired
+        label={t('visit.reason')}
+        placeholder={t('request.reasonPlaceholder')}
+        characterLimit={MAX_REASON_LENGTH}
+        lineCount={1}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <View
+        onLayout={({ nativeEvent }) => {
+          slotPickerOffsetRef.current = nativeEvent.layout.y;
+        }}
+      >
+        <SlotPicker
+          {...schedule.value}
+          {...slots}
+          maxCount={MAX_SLOT_COUNT}
+          emptyAction={callAction}
+        />
+      </View>
+      <DiscardChangesGuard isDirty={isDirty} mutation={mutation} />
+    </Screen>
+  );
+};
+
+export default VisitRequestForm;
