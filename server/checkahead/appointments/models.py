@@ -79,6 +79,8 @@ class Appointment(Base):
     cancelled_by_time_off_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("time_off.id", ondelete="SET NULL"), index=True
     )
+    # A phone compares it to detect that its pre check-in draft belongs to an earlier booking.
+    reschedule_count: Mapped[int] = mapped_column(server_default="0")
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]

@@ -56,6 +56,7 @@ def reschedule_appointment(
     appointment.scheduled_at = None
     appointment.ends_at = None
     appointment.booked_at = None
+    appointment.reschedule_count += 1
     apply_transition(actor, appointment, action, now)
 
 

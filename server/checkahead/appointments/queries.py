@@ -47,6 +47,7 @@ SELECT_APPOINTMENTS = (
         Appointment.precheckin_at,
         Appointment.arrived_at,
         Appointment.updated_at,
+        Appointment.reschedule_count,
         Appointment.version,
         Provider.display_name,
         Provider.specialty,

@@ -133,6 +133,7 @@ class AppointmentFields(ResponseModel):
     precheckin_at: datetime | None
     arrived_at: datetime | None
     updated_at: datetime
+    reschedule_count: int
     version: int
     provider: AppointmentProvider
     location: AppointmentLocation

@@ -394,6 +394,7 @@ def upgrade() -> None:
         sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("arrival_location_id", sa.Uuid(), nullable=True),
         sa.Column("cancelled_by_time_off_id", sa.Uuid(), nullable=True),
+        sa.Column("reschedule_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),

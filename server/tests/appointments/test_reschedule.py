@@ -25,6 +25,10 @@ def test_reschedule_makes_a_request_with_the_new_slots(reschedule_visit, create_
     assert visit["preferredSlots"] == [format_instant("2027-01-20 11:00")]
 
 
+def test_reschedule_increments_the_reschedule_count(reschedule_visit, create_visit):
+    assert reschedule_visit(create_visit()).json["rescheduleCount"] == 1
+
+
 def test_reschedule_clears_the_precheckin(reschedule_visit, create_visit):
     visit = create_visit(
         status=Status.PRECHECKED_IN,
