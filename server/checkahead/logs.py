@@ -54,6 +54,8 @@ def format_log_message(record: logging.LogRecord) -> str:
 
 
 def redact_argument(value: object) -> object:
+    if isinstance(value, BaseException):
+        return type(value).__name__
     return value if isinstance(value, int | float) else REDACTED
 
 

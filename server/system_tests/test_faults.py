@@ -103,8 +103,9 @@ def test_push_resumes_after_redis_outage(
 
 
 def test_events_resume_after_redis_restart(staff_client, patient, patient_socket, redis):
-    with redis.process.keep_stopped():
-        post_message(staff_client, patient.id)
+    redis.process.stop()
+    redis.process.start()
+    redis.process.wait_until_ready()
     with Redis.from_url(redis.url) as client:
         wait_until(lambda: client.pubsub_channels("socketio"), "the API has subscribed again")
 
@@ -112,6 +113,16 @@ def test_events_resume_after_redis_restart(staff_client, patient, patient_socket
     wait_until(lambda: patient_socket.received_events, "an event arrives")
 
     assert patient_socket.received_events == [("message.changed", message_id)]
+
+
+def test_failed_publish_is_logged_as_json(deployment, staff_client, patient, redis):
+    api = deployment.apis[0].process
+
+    with redis.process.keep_stopped():
+        post_message(staff_client, patient.id)
+        wait_until(lambda: "Cannot publish" in api.log_path.read_text(), "the failure is logged")
+
+    assert "socketio" in {entry["logger"] for entry in api.read_log_entries()}
 
 
 @pytest.mark.parametrize(("path", "expected_status"), [("/health", 200), ("/ready", 503)])

@@ -22,14 +22,10 @@ def database_url():
     return load_dev_settings(database_suffix="_system").database_url
 
 
-def read_log_entries(process):
-    return [json.loads(line) for line in process.log_path.read_text().splitlines()]
-
-
 def has_run_reminder_job(scheduler, since):
     return any(
         entry.get("job") == REMINDER_JOB.name and datetime.fromisoformat(entry["startedAt"]) > since
-        for entry in read_log_entries(scheduler)
+        for entry in scheduler.read_log_entries()
     )
 
 
@@ -101,7 +97,7 @@ def test_logs_are_json_without_tokens_or_message_text(
     staff_client.get("/staff/patients", params={"query": "Quinlan"})
     wait_until_deliveries_finish()
 
-    logs = json.dumps([read_log_entries(process) for process in deployment.processes])
+    logs = json.dumps([process.read_log_entries() for process in deployment.processes])
 
     private_values = [staff_client.token, subscription.endpoint, "biopsy", "Quinlan"]
     assert [value for value in private_values if value in logs] == []

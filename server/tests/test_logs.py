@@ -100,7 +100,7 @@ def test_database_error_names_state_and_constraint(patient_client, caplog, monke
     ("arguments", "expected_message"),
     [
         (["Request %s failed after %d s", PRIVATE_VALUE, 3], "Request [redacted] failed after 3 s"),
-        (["Task raised %(exc)s", {"exc": PRIVATE_VALUE}], "Task raised [redacted]"),
+        (["Task raised %(exc)s", {"exc": KeyError(PRIVATE_VALUE)}], "Task raised KeyError"),
         ([f"Invalid request from ip=127.0.0.1: {PRIVATE_VALUE}"], "Invalid request"),
         ([f"Serializer warnings:\n  input_value={PRIVATE_VALUE}"], "Serializer warnings:"),
         ([ValueError(PRIVATE_VALUE)], "[redacted]"),

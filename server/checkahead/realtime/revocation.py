@@ -13,7 +13,6 @@ from uuid import UUID
 import psycopg
 from flask import Flask
 from sqlalchemy import ARRAY, Text, Uuid, any_, func, literal, select
-from sqlalchemy.exc import SQLAlchemyError
 
 from checkahead.accounts.models import UserSession
 from checkahead.database import db
@@ -38,9 +37,9 @@ def watch_sessions(app: Flask) -> None:
             try:
                 with open_listener_connection() as connection:
                     handle_revocations(connection)
-            except (psycopg.Error, SQLAlchemyError):
-                logger.warning("Session watcher lost its database connection")
-                # The pooled connections are broken too, and each would fail a request.
+            except Exception:
+                logger.exception("Session watcher failed and will reconnect")
+                # After a database restart, a pooled connection would fail the next request.
                 db.engine.dispose()
         time.sleep(RECONNECT_DELAY_SECONDS)
 

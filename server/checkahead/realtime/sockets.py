@@ -1,5 +1,6 @@
 """The Socket.IO server: authentication, rooms, and the sockets that this process holds."""
 
+import logging
 from collections.abc import Collection
 from datetime import UTC, datetime
 from uuid import UUID
@@ -50,6 +51,9 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         # Without HTTP long-polling, a load balancer needs no sticky sessions.
         transports=["websocket"],
         max_http_buffer_size=MAX_PACKET_BYTES,
+        # Without these, both libraries add a plain-text handler that bypasses the log's redaction.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
 
     def accept_socket(socket_id: str, _environ: object, auth: object) -> None:

@@ -1,5 +1,6 @@
 """Child processes that listen on loopback."""
 
+import json
 import os
 import signal
 import socket
@@ -58,6 +59,9 @@ class ChildProcess:
             f"the process that logs to {self.log_path} is ready",
         )
         assert self.process.poll() is None, self.log_path.read_text()
+
+    def read_log_entries(self):
+        return [json.loads(line) for line in self.log_path.read_text().splitlines()]
 
     def stop(self):
         with suppress(ProcessLookupError):
