@@ -5,6 +5,7 @@
 export const queryKeys = {
   sessionUser: ['sessionUser'],
   profile: ['profile'],
+  cardImages: ['cardImages'],
   appointments: ['appointments'],
   submissions: ['submissions'],
   slots: ['slots'],

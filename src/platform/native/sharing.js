@@ -1,12 +1,8 @@
 import Share from 'react-native-share';
+import { readDataUri } from '../../utils/dataUri';
 
-const readAsBase64 = blob =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result.split(';base64,')[1]);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
+const readAsBase64 = async blob =>
+  (await readDataUri(blob)).split(';base64,')[1];
 
 /** @type {import('../contracts').Sharing} */
 export const sharing = {

@@ -1,0 +1,77 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { readDataUri } from '../../utils/dataUri';
+import { sendRequest } from '../client';
+import { PERSISTED_QUERY_OPTIONS } from '../queryClient';
+import { queryKeys } from '../queryKeys';
+import useApiMutation from '../useApiMutation';
+
+/** A photo can take longer than the default timeout on a slow connection. */
+const UPLOAD_TIMEOUT_MS = 60000;
+
+const getCardUrl = side => `/profile/insurance-card/${side}`;
+
+/** Data: {@link import('../schema').ProfileResponse}. */
+export const useProfileQuery = () =>
+  useQuery({
+    queryKey: queryKeys.profile,
+    queryFn: () => sendRequest({ url: '/profile' }),
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+
+const useProfileMutation = buildRequest => {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    buildRequest,
+    invalidates: [queryKeys.profile, queryKeys.sessionUser],
+    onSuccess: profile => queryClient.setQueryData(queryKeys.profile, profile),
+  });
+};
+
+/** Variables: {@link import('../schema').ProfileRequest}. */
+export const useSaveProfileMutation = () =>
+  useProfileMutation(data => ({ method: 'PUT', url: '/profile', data }));
+
+/**
+ * `side` is 'front' or 'back'. Variables: the photo picker's `file`. The result also has
+ * `uploadedFraction`, from 0 to 1.
+ */
+export const useUploadCardMutation = side => {
+  const [uploadedFraction, setUploadedFraction] = useState(0);
+  const mutation = useProfileMutation(file => {
+    const data = new FormData();
+    data.append('file', file);
+    setUploadedFraction(0);
+    return {
+      method: 'PUT',
+      url: getCardUrl(side),
+      data,
+      // Android refuses a FormData body with axios's default content type.
+      headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => setUploadedFraction(progress),
+    };
+  });
+  return { ...mutation, uploadedFraction };
+};
+
+export const useRemoveCardMutation = side =>
+  useProfileMutation(() => ({ method: 'DELETE', url: getCardUrl(side) }));
+
+/**
+ * Data: the photo as a data URI. It stays in memory, whereas the phone's image loader would write
+ * a remote URL's content to its disk cache.
+ */
+export const useCardImageQuery = imageId =>
+  useQuery({
+    queryKey: [...queryKeys.cardImages, imageId],
+    queryFn: () =>
+      sendRequest({
+        url: `/card-images/${imageId}`,
+        responseType: 'blob',
+      }).then(readDataUri),
+    // An image never changes, so only a failed load is repeated.
+    staleTime: Infinity,
+    refetchOnReconnect: true,
+    refetchOnWindowFocus: true,
+  });

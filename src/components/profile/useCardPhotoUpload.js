@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useUploadCardMutation } from '../../api/services/profile';
+import useExternalLinks from '../../hooks/useExternalLinks';
+import { usePlatform } from '../../platform/PlatformContext';
+import { enqueueToast } from '../../store/toastStore';
+
+/** `uploadPhoto(source)` opens the 'camera' or the 'library', and uploads the photo as `side`. */
+const useCardPhotoUpload = side => {
+  const { t } = useTranslation('profile');
+  const { photoPicker, haptics } = usePlatform();
+  const { openSettings } = useExternalLinks();
+  const uploadMutation = useUploadCardMutation(side);
+
+  const reportPickerError = (error, source) =>
+    enqueueToast(
+      error.code === 'permission'
+        ? {
+            message: t(`card.denied.${source}`),
+            icon: 'camera-off-outline',
+            action: {
+              label: t('common:actions.openSettings'),
+              onPress: openSettings,
+            },
+          }
+        : { message: t(`card.failed.${source}`), icon: 'alert-circle-outline' },
+    );
+
+  const reportSuccess = () => {
+    haptics.trigger('success');
+    enqueueToast({ message: t(`card.${side}.saved`) });
+  };
+
+  const uploadPhoto = async source => {
+    try {
+      const photo = await photoPicker.pickPhoto(source);
+      if (photo) {
+        uploadMutation.mutate(photo.file, { onSuccess: reportSuccess });
+      }
+    } catch (error) {
+      reportPickerError(error, source);
+    }
+  };
+
+  return { uploadPhoto, uploadMutation };
+};
+
+export default useCardPhotoUpload;

@@ -1,0 +1,46 @@
+import { useForm } from 'react-hook-form';
+import { formatPhoneNumber } from '../../utils/phoneNumber';
+
+const FIELD_NAMES = [
+  'firstName',
+  'middleName',
+  'lastName',
+  'phone',
+  'email',
+  'addressLine',
+  'city',
+  'postcode',
+  'insurancePayer',
+  'memberId',
+  'groupNumber',
+];
+
+const buildFormValues = (profile, fieldNames) => {
+  const values = Object.fromEntries(
+    fieldNames.map(name => [name, profile?.[name] ?? '']),
+  );
+  return { ...values, phone: formatPhoneNumber(values.phone) };
+};
+
+/** Shows `profile` in every field of `form`, including the edited ones. */
+export const resetProfileForm = (form, profile) =>
+  form.reset(buildFormValues(profile, Object.keys(form.getValues())), {
+    keepDirtyValues: false,
+    keepErrors: false,
+    keepFieldsRef: true,
+  });
+
+/**
+ * The form of ProfileFields. It is empty without a `profile`, and a refetched `profile` changes
+ * only the fields that the user has not edited. `isStaffEntry` adds the field `dob`.
+ */
+const useProfileForm = (profile, { isStaffEntry = false } = {}) =>
+  useForm({
+    values: buildFormValues(
+      profile,
+      isStaffEntry ? [...FIELD_NAMES, 'dob'] : FIELD_NAMES,
+    ),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+
+export default useProfileForm;
