@@ -15,6 +15,7 @@ const buildTheme = (name, colors) => ({
     surface: { text: colors.textAccent, background: colors.cardBackground },
     filled: { text: colors.textOnAction, background: colors.actionFill },
     dangerFilled: { text: colors.textOnDanger, background: colors.dangerFill },
+    onBrand: { text: colors.textOnBrand, background: colors.brandSurface },
     ...colors.chipColorsByStatus,
   },
 });

@@ -17,6 +17,7 @@ import useRefreshControl from './useRefreshControl';
  * @param {import('react').ReactNode} [props.header] Stays above the content.
  * @param {import('react').ReactNode} [props.footer] Stays below the content and above the keyboard.
  * @param {import('react').ReactNode} [props.backdrop] Absolutely positioned artwork.
+ * @param {boolean} [props.hasDarkBackdrop] Makes the status bar light in both themes.
  * @param {'content' | 'form'} [props.width]
  * @param {boolean} [props.isScrollable] False gives `children`, such as a PagedList, the whole area.
  * @param {object} [props.scrollViewProps] For `ref`, `scrollEnabled` and the like.
@@ -27,6 +28,7 @@ const Screen = ({
   header,
   footer,
   backdrop,
+  hasDarkBackdrop = false,
   width,
   isScrollable = true,
   scrollViewProps,
@@ -49,7 +51,11 @@ const Screen = ({
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       {isFocused && (
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <StatusBar
+          barStyle={
+            isDark || hasDarkBackdrop ? 'light-content' : 'dark-content'
+          }
+        />
       )}
       {backdrop}
       <View style={[styles.header, gutter]}>
