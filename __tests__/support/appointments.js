@@ -53,6 +53,7 @@ export const buildAppointment = ({
   arrivedAt: null,
   checkinToken: null,
   updatedAt: '2027-01-04T15:00:00Z',
+  rescheduleCount: 0,
   version: 1,
   ...fields,
 });

@@ -101,3 +101,13 @@ export const decodeScreenBarcode = async page => {
     inversionAttempts: 'dontInvert',
   })?.data;
 };
+
+/** Signs `patient` in on a new phone and starts the next visit's pre check-in from Home. */
+export const openWizard = async (openDevice, patient, deviceOptions) => {
+  const page = await openDevice({ account: patient, ...deviceOptions });
+  await pressButton(page, 'Start pre check-in');
+  return page;
+};
+
+export const getSubmission = (patient, visit) =>
+  patient.api.get(`/appointments/${visit.id}/submission`);

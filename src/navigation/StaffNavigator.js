@@ -1,3 +1,4 @@
+import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
 import useSessionUserSync from '../session/useSessionUserSync';
 import { ScreenStack, Stack } from './navigators';
 import StaffTabs from './StaffTabs';
@@ -8,6 +9,7 @@ const StaffNavigator = () => {
   return (
     <ScreenStack>
       <Stack.Screen name="Tabs" component={StaffTabs} />
+      <Stack.Screen name="Submission" component={SubmissionScreen} />
     </ScreenStack>
   );
 };

@@ -1,6 +1,31 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
+import useApiMutation from '../useApiMutation';
+import { cacheAppointment } from './appointments';
+
+/** Data: {@link import('../schema').PrecheckinForms}. */
+export const usePrecheckinFormsQuery = appointmentId =>
+  useQuery({
+    queryKey: [...queryKeys.forms, 'precheckin', appointmentId],
+    queryFn: () =>
+      sendRequest({ url: `/appointments/${appointmentId}/precheckin` }),
+    // The wizard must open with the current versions, not replace cached ones while they are read.
+    gcTime: 0,
+  });
+
+/** Variables: {@link import('../schema').PrecheckinRequest}. */
+export const useSubmitPrecheckinMutation = appointmentId => {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    buildRequest: data => ({
+      url: `/appointments/${appointmentId}/precheckin`,
+      data,
+    }),
+    invalidates: [queryKeys.appointments, queryKeys.messages],
+    onSuccess: appointment => cacheAppointment(queryClient, appointment),
+  });
+};
 
 /**
  * Data: {@link import('../schema').SubmissionRecord}. It is the current one of `appointmentId`, or

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import i18next from '../../i18n';
+import useEncryptedStorage from '../../session/useEncryptedStorage';
+import {
+  setDrafts,
+  usePrecheckinDraftStore,
+} from '../../store/precheckinDraftStore';
+import { enqueueToast } from '../../store/toastStore';
+import ObsoleteDraftRemover from './ObsoleteDraftRemover';
+
+const STORAGE_KEY = 'precheckinDrafts';
+
+const writeDrafts = (storage, drafts) =>
+  Object.keys(drafts).length > 0
+    ? storage.setItem(STORAGE_KEY, JSON.stringify(drafts))
+    : storage.removeItem(STORAGE_KEY);
+
+const reportWriteFailure = () =>
+  enqueueToast({
+    message: i18next.t('precheckin:draftNotSaved'),
+    icon: 'alert-circle-outline',
+  });
+
+/** Loads the drafts from `storage` and saves each change. Returns the function that stops it. */
+const connectDraftStore = storage => {
+  let isConnected = true;
+  // Writes run one at a time, so that an earlier draft never replaces a later one.
+  let lastWrite = Promise.resolve();
+
+  const unsubscribe = usePrecheckinDraftStore.subscribe((state, previous) => {
+    if (previous.drafts) {
+      lastWrite = lastWrite
+        .then(() => writeDrafts(storage, state.drafts))
+        .catch(reportWriteFailure);
+    }
+  });
+  storage.getItem(STORAGE_KEY).then(json => {
+    if (isConnected) {
+      setDrafts(JSON.parse(json) ?? {});
+    }
+  });
+
+  return () => {
+    isConnected = false;
+    unsubscribe();
+    setDrafts(null);
+  };
+};
+
+/** Keeps the signed-in patient's drafts in encrypted storage until they are obsolete. */
+const PrecheckinDraftSync = () => {
+  const storage = useEncryptedStorage();
+  const drafts = usePrecheckinDraftStore(state => state.drafts);
+
+  useEffect(() => connectDraftStore(storage), [storage]);
+
+  return Object.entries(drafts ?? {}).map(([appointmentId, draft]) => (
+    <ObsoleteDraftRemover
+      key={appointmentId}
+      appointmentId={appointmentId}
+      draft={draft}
+    />
+  ));
+};
+
+export default PrecheckinDraftSync;

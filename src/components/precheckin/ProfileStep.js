@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSaveProfileMutation } from '../../api/services/profile';
+import { FormErrorNotice, useFormSubmit } from '../form';
+import InsuranceCardEditor from '../profile/InsuranceCardEditor';
+import ProfileFields from '../profile/ProfileFields';
+import useProfileForm from '../profile/useProfileForm';
+import { Button } from '../ui';
+import StepScreen from './StepScreen';
+
+/** Fills `form` with the draft's unsaved edits, and stores each new edit in the draft. */
+const useDraftEdits = (form, { draft, editPage }) => {
+  const restoreEdits = useEffectEvent(() => {
+    for (const [name, value] of Object.entries(draft.profileEdits)) {
+      form.setValue(name, value, { shouldDirty: true });
+    }
+  });
+
+  const saveEdit = useEffectEvent((name, value) =>
+    editPage(
+      ({ profileEdits }) => ({
+        profileEdits: { ...profileEdits, [name]: value },
+      }),
+      name,
+    ),
+  );
+
+  useEffect(() => {
+    restoreEdits();
+    return form.watch((values, { name, type }) => {
+      if (type === 'change') {
+        saveEdit(name, values[name]);
+      }
+    }).unsubscribe;
+  }, [form]);
+};
+
+const ProfileStep = ({ wizard }) => {
+  const { t } = useTranslation('precheckin');
+  const form = useProfileForm(wizard.profile);
+  const saveMutation = useSaveProfileMutation();
+  const completePage = () => wizard.completePage({ profileEdits: {} });
+  const saveAndContinue = useFormSubmit(form, saveMutation, {
+    onSuccess: completePage,
+  });
+  const { isDirty } = form.formState;
+  useDraftEdits(form, wizard);
+
+  return (
+    <StepScreen
+      wizard={wizard}
+      subtitle={t('profile.subtitle')}
+      footer={
+        <>
+          <FormErrorNotice form={form} />
+          <Button
+            label={t(
+              isDirty ? 'profile.saveAndContinue' : 'common:actions.continue',
+            )}
+            isBusy={saveMutation.isPending}
+            onPress={isDirty ? saveAndContinue : completePage}
+          />
+        </>
+      }
+    >
+      <ProfileFields form={form} />
+      <InsuranceCardEditor profile={wizard.profile} />
+    </StepScreen>
+  );
+};
+
+export default ProfileStep;

@@ -1,0 +1,15 @@
+import useHasElapsed from '../../hooks/useHasElapsed';
+import { Button } from '../ui';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/**
+ * A Button that ignores taps just after it appears. The previous page's button was in the same
+ * position, and a double tap on it must not decide or submit something that was not read.
+ */
+const SingleTapButton = props => {
+  const isReady = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  return <Button {...props} disabled={!isReady || props.isBusy} />;
+};
+
+export default SingleTapButton;

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet } from 'react-native';
+import useAnimatedNumber from '../../hooks/useAnimatedNumber';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import { spacing } from '../../theme';
+import { isPageUpdated } from '../../utils/precheckinPages';
+import { Screen, StackHeader } from '../layout';
+import { Column, IconButton, Notice, Row, ThemedText } from '../ui';
+import StepProgress from './StepProgress';
+
+/** The frame of the wizard's current page. Other props go to Screen. */
+const StepScreen = ({ wizard, subtitle, children, ...screenProps }) => {
+  const { t } = useTranslation('precheckin');
+  const opacity = useAnimatedNumber(1, { initialValue: 0 });
+  const { page, pages, draft } = wizard;
+  // A clinic without questionnaires or consent forms has fewer steps.
+  const steps = Array.from(new Set(pages.map(({ step }) => step)));
+  const position = {
+    number: steps.indexOf(page.step) + 1,
+    total: steps.length,
+  };
+  const title = t(`steps.${page.step}`);
+  const stepCount = t('stepCount', position);
+  useAnnouncement([title, stepCount, subtitle].join('. '));
+
+  return (
+    <Screen
+      {...screenProps}
+      width="form"
+      header={
+        <>
+          <StackHeader
+            title={t('title')}
+            onBack={wizard.goBack}
+            action={
+              <IconButton
+                icon="close"
+                label={t('close')}
+                onPress={wizard.close}
+              />
+            }
+          />
+          <StepProgress {...position} />
+        </>
+      }
+    >
+      <Animated.View style={[styles.content, { opacity }]}>
+        <Column gap="xxs" style={styles.titles}>
+          <Row wrap justify="space-between" align="baseline" gap="xs">
+            <ThemedText role="heading" variant="display">
+              {title}
+            </ThemedText>
+            <ThemedText weight="semibold" tone="accent">
+              {stepCount}
+            </ThemedText>
+          </Row>
+          <ThemedText color="textSubtle">{subtitle}</ThemedText>
+        </Column>
+        {isPageUpdated(page, draft) && (
+          <Notice
+            tone="warning"
+            icon="update"
+            title={t(`updated.${page.step}.title`)}
+            message={t(`updated.${page.step}.message`)}
+          />
+        )}
+        {children}
+      </Animated.View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  titles: { paddingHorizontal: spacing.xxs },
+});
+
+export default StepScreen;

@@ -1,0 +1,104 @@
+// The wizard shows the first incomplete page up to the draft's target page. A page stops being
+// complete when its `revision` changes, so after a change at the clinic only those pages show again.
+
+/**
+ * @typedef {object} WizardPage
+ * @property {string} key
+ * @property {'visit' | 'profile' | 'questionnaire' | 'consent' | 'signature' | 'review'} step
+ * @property {string | number} revision Identifies the content that the page shows.
+ * @property {string[]} fieldNames The keys that the server uses for this page's errors.
+ * @property {object} [form] The questionnaire or consent form.
+ */
+
+const buildPage = (step, { revision = 1, fieldNames = [] } = {}) => ({
+  key: step,
+  step,
+  revision,
+  fieldNames,
+});
+
+const buildFormPage = (step, form, fieldNames) => ({
+  key: form.id,
+  step,
+  revision: form.version,
+  fieldNames,
+  form,
+});
+
+/** A signature covers exactly these versions and decisions. */
+const getSignatureRevision = (forms, decisions) =>
+  JSON.stringify(
+    [...forms.questionnaires, ...forms.consentForms].map(form => [
+      form.id,
+      form.version,
+      decisions[form.id],
+    ]),
+  );
+
+/** @returns {WizardPage[]} */
+export const listWizardPages = (appointment, forms, draft) => [
+  buildPage('visit', {
+    revision: [
+      appointment.scheduledAt,
+      appointment.providerId,
+      appointment.locationId,
+    ].join(),
+  }),
+  buildPage('profile'),
+  ...forms.questionnaires.map(form =>
+    buildFormPage(
+      'questionnaire',
+      form,
+      form.questions.map(question => question.id),
+    ),
+  ),
+  ...forms.consentForms.map(form => buildFormPage('consent', form, [form.id])),
+  buildPage('signature', {
+    revision: getSignatureRevision(forms, draft.decisions),
+    fieldNames: ['signature', 'signerName', 'signerRelationship'],
+  }),
+  buildPage('review'),
+];
+
+export const isPageComplete = (page, { pageStates }) =>
+  pageStates[page.key]?.revision === page.revision &&
+  pageStates[page.key].isComplete;
+
+/** Review is never complete, so there is a result also when the target's form was retired. */
+export const findCurrentPage = (pages, draft) =>
+  pages.find(
+    page =>
+      page.key === draft.targetPageKey ||
+      page.key === draft.reopenedPageKey ||
+      !isPageComplete(page, draft),
+  );
+
+/** Whether the current `page` changed, or was added, after the patient had passed it. */
+export const isPageUpdated = (page, { pageStates, targetPageKey }) => {
+  const completedRevision = pageStates[page.key]?.revision;
+  return completedRevision === undefined
+    ? Boolean(page.form) && page.key !== targetPageKey
+    : completedRevision !== page.revision;
+};
+
+/** Returns the `pageStates` of `draft` in which each of `pageKeys` has to be completed again. */
+export const markPagesIncomplete = ({ pageStates }, pageKeys) => ({
+  ...pageStates,
+  ...Object.fromEntries(
+    pageKeys.map(key => [key, { ...pageStates[key], isComplete: false }]),
+  ),
+});
+
+/** Groups the server's field errors by page key. A page without an error has no entry. */
+export const groupErrorsByPage = (pages, fieldErrors) => {
+  const errorsByPage = {};
+  for (const { key, fieldNames } of pages) {
+    const entries = Object.entries(fieldErrors).filter(([name]) =>
+      fieldNames.includes(name),
+    );
+    if (entries.length > 0) {
+      errorsByPage[key] = Object.fromEntries(entries);
+    }
+  }
+  return errorsByPage;
+};
