@@ -1,3 +1,4 @@
+import useLiveUpdates from '../api/useLiveUpdates';
 import PrecheckinDraftSync from '../components/precheckin/PrecheckinDraftSync';
 import DirectionsScreen from '../screens/patient/DirectionsScreen';
 import RequestVisitScreen from '../screens/patient/RequestVisitScreen';
@@ -11,6 +12,7 @@ import PatientTabs from './PatientTabs';
 
 const PatientNavigator = () => {
   useSessionUserSync();
+  useLiveUpdates();
 
   return (
     <>

@@ -1,3 +1,4 @@
+import useLiveUpdates from '../api/useLiveUpdates';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
 import useSessionUserSync from '../session/useSessionUserSync';
 import { ScreenStack, Stack } from './navigators';
@@ -5,6 +6,7 @@ import StaffTabs from './StaffTabs';
 
 const StaffNavigator = () => {
   useSessionUserSync();
+  useLiveUpdates();
 
   return (
     <ScreenStack>

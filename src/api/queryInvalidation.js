@@ -1,0 +1,23 @@
+const COALESCING_DELAY_MS = 150;
+
+const scheduledQueries = new WeakSet();
+
+const invalidateAfterFetch = async (queryClient, query) => {
+  // A running fetch may have read the old data, and react-query does not restart a first fetch.
+  await Promise.allSettled([query.promise]);
+  scheduledQueries.delete(query);
+  queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+};
+
+/** Invalidates each query under `rootKeys` once for a burst of calls, after its running fetch. */
+export const scheduleInvalidation = (queryClient, rootKeys) =>
+  rootKeys
+    .flatMap(queryKey => queryClient.getQueryCache().findAll({ queryKey }))
+    .filter(query => !scheduledQueries.has(query))
+    .forEach(query => {
+      scheduledQueries.add(query);
+      setTimeout(
+        () => invalidateAfterFetch(queryClient, query),
+        COALESCING_DELAY_MS,
+      );
+    });
