@@ -15,14 +15,18 @@ export const setApiUrl = apiUrl => {
 };
 
 /**
- * Sends an axios request `config` with the session's token. Resolves to the response body, or
- * rejects with an ApiError.
+ * Sends an axios request `config` with `token`, which defaults to the session's. Resolves to the
+ * response body, or rejects with an ApiError.
  */
-export const sendRequest = async ({ method = 'GET', headers, ...config }) => {
+export const sendRequest = async ({
+  method = 'GET',
+  token = getSession()?.token,
+  headers,
+  ...config
+}) => {
   if (method !== 'GET' && !useConnectionStore.getState().isDeviceOnline) {
     throw new ApiError('offline');
   }
-  const token = getSession()?.token;
   try {
     const response = await httpClient.request({
       ...config,

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { usePlatform } from '../platform/PlatformContext';
 import { useSessionUser } from '../store/sessionStore';
 import { useTheme } from '../theme';
+import KioskNavigator from './KioskNavigator';
 import PatientNavigator from './PatientNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 import StaffNavigator from './StaffNavigator';
@@ -9,6 +10,7 @@ import StaffNavigator from './StaffNavigator';
 const NAVIGATORS_BY_ROLE = {
   patient: PatientNavigator,
   staff: StaffNavigator,
+  kiosk: KioskNavigator,
 };
 
 const RootNavigator = () => {

@@ -1,5 +1,6 @@
 import useLiveUpdates from '../api/useLiveUpdates';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
+import StaffScanScreen from '../screens/staff/StaffScanScreen';
 import useSessionUserSync from '../session/useSessionUserSync';
 import { ScreenStack, Stack } from './navigators';
 import StaffTabs from './StaffTabs';
@@ -12,6 +13,7 @@ const StaffNavigator = () => {
     <ScreenStack>
       <Stack.Screen name="Tabs" component={StaffTabs} />
       <Stack.Screen name="Submission" component={SubmissionScreen} />
+      <Stack.Screen name="StaffScan" component={StaffScanScreen} />
     </ScreenStack>
   );
 };

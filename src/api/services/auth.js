@@ -16,19 +16,23 @@ const useStartSessionMutation = url => {
 /** Variables: {@link import('../schema').SignInRequest}. */
 export const useSignInMutation = () => useStartSessionMutation('/auth/signin');
 
+/** Ends the session of `token`, by default the current one. After a failure it expires unused. */
+export const revokeToken = token =>
+  sendRequest({ method: 'POST', url: '/auth/signout', token }).catch(() => {});
+
 /** Returns a function that signs out at once, also when the server cannot be reached. */
 export const useSignOut = () => {
   const platform = usePlatform();
   return () => {
-    // If this request fails, the token is deleted from the device and expires on the server.
-    sendRequest({ method: 'POST', url: '/auth/signout' }).catch(() => {});
+    revokeToken();
     return endSession(platform);
   };
 };
 
 /** Data: {@link import('../schema').UserResponse}. */
-export const useSessionUserQuery = () =>
+export const useSessionUserQuery = queryOptions =>
   useQuery({
     queryKey: queryKeys.sessionUser,
     queryFn: () => sendRequest({ url: '/auth/me' }),
+    ...queryOptions,
   });

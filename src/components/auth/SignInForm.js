@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FormErrorNotice, FormTextField, useFormSubmit } from '../form';
 import { Button, Column } from '../ui';
 
-/** Submits `{ username, password }` to `mutation`. */
-const SignInForm = ({ mutation }) => {
+/** Submits `{ username, password }` to `mutation`. `isPublicDevice` turns autofill off. */
+const SignInForm = ({ mutation, isPublicDevice = false, onEdit }) => {
   const { t } = useTranslation('auth');
   const form = useForm({ defaultValues: { username: '', password: '' } });
   const submitForm = useFormSubmit(form, mutation);
@@ -20,7 +20,8 @@ const SignInForm = ({ mutation }) => {
         icon="account-outline"
         autoCapitalize="none"
         autoCorrect={false}
-        autoComplete="username"
+        autoComplete={isPublicDevice ? 'off' : 'username'}
+        onChange={onEdit}
       />
       <FormTextField
         form={form}
@@ -29,7 +30,8 @@ const SignInForm = ({ mutation }) => {
         isPassword
         label={t('password')}
         icon="lock-outline"
-        autoComplete="current-password"
+        autoComplete={isPublicDevice ? 'off' : 'current-password'}
+        onChange={onEdit}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />

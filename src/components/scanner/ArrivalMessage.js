@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useClinicTime from '../../hooks/useClinicTime';
+import { spacing } from '../../theme';
+import { Card, Column, Divider, Notice, SuccessMark, ThemedText } from '../ui';
+import ScanHint from './ScanHint';
+
+const getMismatchKey = ({ isOtherDay, isOtherLocation }) => {
+  if (isOtherDay) {
+    return isOtherLocation ? 'otherDayAndLocation' : 'otherDay';
+  }
+  return isOtherLocation ? 'otherLocation' : null;
+};
+
+/** `arrival` is a {@link import('../../api/schema').ScanResponse}. */
+const ArrivalMessage = ({ audience, arrival }) => {
+  const { t } = useTranslation('kiosk');
+  const { formatInstant, formatTime, formatVisitTime } = useClinicTime();
+  const { scheduledAt, patientName } = arrival;
+  const mismatchKey = getMismatchKey(arrival);
+  const nextStep = t(
+    `${audience}.${mismatchKey ? 'mismatchHint' : 'arrivedHint'}`,
+  );
+  useAnnouncement(t('arrival.announcement', { patientName, nextStep }));
+
+  return (
+    <>
+      <SuccessMark size={mismatchKey ? 120 : 190} />
+      <Column gap="xs">
+        <ThemedText
+          role="heading"
+          variant="jumbo"
+          tone="success"
+          align="center"
+        >
+          {t('common:status.Arrived')}
+        </ThemedText>
+        {!mismatchKey && <ScanHint text={nextStep} />}
+      </Column>
+      <Column gap="md">
+        {mismatchKey && (
+          <Notice
+            tone="warning"
+            title={nextStep}
+            message={t(`arrival.${mismatchKey}`, {
+              day: formatInstant(scheduledAt, 'longDay'),
+              location: arrival.locationName,
+            })}
+          />
+        )}
+        <Card variant="highlighted" gap="lg" style={styles.card}>
+          <ThemedText variant="display" align="center">
+            {patientName}
+          </ThemedText>
+          <Divider />
+          <Column gap="xs">
+            <ThemedText variant="title" align="center">
+              {arrival.isOtherDay
+                ? formatVisitTime(scheduledAt)
+                : formatTime(scheduledAt)}
+            </ThemedText>
+            <ScanHint text={arrival.providerName} />
+          </Column>
+        </Card>
+      </Column>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.xl } });
+
+export default ArrivalMessage;

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { isInvalidCodeError } from '../../api/services/scan';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import { Column, IconTile, ThemedText, Tile } from '../ui';
+import ScanHint from './ScanHint';
+
+const INVALID_CODE = { icon: 'close-thick', tone: 'danger' };
+const NO_ANSWER = { icon: 'cloud-off-outline', tone: 'warning' };
+
+const ScanErrorMessage = ({ audience, error }) => {
+  const { t } = useTranslation('kiosk');
+  const isInvalidCode = isInvalidCodeError(error);
+  const title = t(`errors.${isInvalidCode ? 'invalidCode' : error.kind}`);
+  useAnnouncement(title);
+
+  return (
+    <Column align="center" gap="xl">
+      <Tile isRound tone="surface" size={160}>
+        <IconTile
+          isRound
+          size={124}
+          {...(isInvalidCode ? INVALID_CODE : NO_ANSWER)}
+        />
+      </Tile>
+      <Column gap="sm">
+        <ThemedText role="heading" variant="display" align="center">
+          {title}
+        </ThemedText>
+        <ScanHint
+          text={t(`${audience}.${isInvalidCode ? 'invalidHint' : 'retryHint'}`)}
+        />
+      </Column>
+    </Column>
+  );
+};
+
+export default ScanErrorMessage;
