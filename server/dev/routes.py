@@ -8,7 +8,7 @@ from uuid import UUID
 from checkahead.accounts.actor import Access
 from checkahead.accounts.schemas import NewStaffAccount
 from checkahead.accounts.staff import create_staff
-from checkahead.jobs import PERIODIC_JOBS
+from checkahead.jobs import PERIODIC_JOBS, PURGE_JOB
 from checkahead.organisations.operations import create_organisation
 from checkahead.organisations.schemas import NewOrganisation
 from checkahead.web.routing import ApiBlueprint
@@ -51,7 +51,8 @@ def pop_pushes(query: PushQuery) -> PushList:
 def run_periodic_jobs(body: RunJobsRequest, now: datetime) -> None:
     """Run every periodic job once, at `now` from the body or else at the current time."""
     for job in PERIODIC_JOBS:
-        job.run(body.now or now)
+        # A purge at a future time would end the sessions that are in use.
+        job.run(body.now if body.now and job is not PURGE_JOB else now)
 
 
 @blueprint.operation("POST", "/dev/clinics", Access.PUBLIC, status=HTTPStatus.CREATED)

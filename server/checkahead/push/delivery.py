@@ -23,14 +23,19 @@ IS_DUE = PushDelivery.finished_at.is_(None) & (
 # The lock is held during the request to the push service. If the worker dies, PostgreSQL releases
 # it and the row is due again.
 CLAIM_DUE_DELIVERY = (
-    select(PushDelivery, Device, Message, Appointment)
-    .join(Device, Device.id == PushDelivery.device_id)
-    .join(Message, Message.id == PushDelivery.message_id)
-    .outerjoin(Appointment, Appointment.id == Message.appointment_id)
+    select(PushDelivery)
     .where(IS_DUE)
     .order_by(PushDelivery.id)
     .limit(1)
-    .with_for_update(of=PushDelivery, skip_locked=True)
+    .with_for_update(skip_locked=True)
+)
+# Joined in the claim, these tables would be read for the whole backlog before its LIMIT applies.
+SELECT_RELATED_RECORDS = (
+    select(Device, Message, Appointment)
+    .join_from(PushDelivery, Device)
+    .join_from(PushDelivery, Message)
+    .outerjoin_from(Message, Appointment)
+    .where(PushDelivery.id == bindparam("delivery_id"))
 )
 
 logger = logging.getLogger(__name__)
@@ -42,10 +47,11 @@ def has_due_deliveries(now: datetime) -> bool:
 
 def deliver_next_push(senders: PushSenders, now: datetime) -> bool:
     """Try the oldest due delivery once. Return False when no unclaimed delivery is due."""
-    row = db.session.execute(CLAIM_DUE_DELIVERY, {"now": now}).one_or_none()
-    if row is None:
+    delivery = db.session.scalar(CLAIM_DUE_DELIVERY, {"now": now})
+    if delivery is None:
         return False
-    delivery, device, message, appointment = row
+    related_records = db.session.execute(SELECT_RELATED_RECORDS, {"delivery_id": delivery.id})
+    device, message, appointment = related_records.one()
     unread_count = count_unread_messages(message.recipient_id)
     notification = build_notification(message, appointment, unread_count)
     is_obsolete = (

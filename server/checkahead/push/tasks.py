@@ -4,6 +4,7 @@ The delivery table is the queue, and a task only wakes a worker. A lost task the
 until the periodic job enqueues another, and a duplicate task finds nothing to do.
 """
 
+import time
 from datetime import UTC, datetime
 
 from celery import Celery
@@ -16,10 +17,12 @@ from checkahead.push.delivery import deliver_next_push, has_due_deliveries
 from checkahead.push.sender import PushSenders
 
 DELIVERY_TASK_NAME = "deliver_due_pushes"
+# A stopping worker waits for its running tasks, so a long backlog continues in a new task.
+TASK_DURATION_SECONDS = 5
 
 
 def init_celery(app: Flask, settings: Settings, senders: PushSenders) -> None:
-    celery = Celery(app.name, broker=settings.redis_url or "memory://")
+    celery = Celery(app.name, broker=settings.redis_url or "memory://localhost")
     celery.conf.update(
         task_always_eager=settings.redis_url is None,
         task_ignore_result=True,
@@ -31,11 +34,13 @@ def init_celery(app: Flask, settings: Settings, senders: PushSenders) -> None:
 
     @celery.task(name=DELIVERY_TASK_NAME, shared=False)
     def deliver_due_pushes() -> None:
-        has_delivered = True
-        while has_delivered:
+        deadline = time.monotonic() + TASK_DURATION_SECONDS
+        while time.monotonic() < deadline:
             with app.app_context():
-                has_delivered = deliver_next_push(senders, datetime.now(UTC))
+                if not deliver_next_push(senders, datetime.now(UTC)):
+                    return
                 commit_transaction()
+        deliver_due_pushes.delay()
 
     app.extensions["celery"] = celery
 

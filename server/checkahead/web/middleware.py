@@ -31,8 +31,7 @@ class RequestMiddleware:
             status: str, headers: list[tuple[str, str]], exc_info: Any = None, /
         ) -> Callable[[bytes], object]:
             log_request(environ["REQUEST_METHOD"], status, time.perf_counter() - start_time)
-            headers = [(name, value) for name, value in headers if name != "Cache-Control"]
-            headers += [*PRIVACY_HEADERS, ("X-Request-ID", request_id)]
+            headers = [*headers, *PRIVACY_HEADERS, ("X-Request-ID", request_id)]
             return start_response(status, headers, exc_info)
 
         context_token = current_request_id.set(request_id)
