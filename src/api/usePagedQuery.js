@@ -20,4 +20,11 @@ const usePagedQuery = ({ url, params, ...queryOptions }) =>
     ...queryOptions,
   });
 
+/** Returns the item with `id` from the loaded pages of `queryKey`, or undefined. */
+export const findCachedItem = (queryClient, queryKey, id) =>
+  queryClient
+    .getQueryData(queryKey)
+    ?.pages.flatMap(page => page.items)
+    .find(item => item.id === id);
+
 export default usePagedQuery;

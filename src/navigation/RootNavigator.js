@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { usePlatform } from '../platform/PlatformContext';
-import { useSessionUser } from '../store/sessionStore';
+import { useSessionStore } from '../store/sessionStore';
 import { useTheme } from '../theme';
 import KioskNavigator from './KioskNavigator';
+import OnboardingNavigator from './OnboardingNavigator';
 import PatientNavigator from './PatientNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 import StaffNavigator from './StaffNavigator';
@@ -13,11 +14,19 @@ const NAVIGATORS_BY_ROLE = {
   kiosk: KioskNavigator,
 };
 
+const selectNavigator = ({ session }) => {
+  if (!session) {
+    return SignedOutNavigator;
+  }
+  return session.isPushPromptPending
+    ? OnboardingNavigator
+    : NAVIGATORS_BY_ROLE[session.user.role];
+};
+
 const RootNavigator = () => {
   const { colors, isDark } = useTheme();
   const { splash } = usePlatform();
-  const user = useSessionUser();
-  const Navigator = user ? NAVIGATORS_BY_ROLE[user.role] : SignedOutNavigator;
+  const Navigator = useSessionStore(selectNavigator);
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,

@@ -70,15 +70,30 @@ export const subscribeToSessionChanges = platform =>
     }
   });
 
+const shouldPromptForPush = async ({ push }, user, isNewAccount) =>
+  user.role === 'patient' &&
+  (isNewAccount || (await push.getPermissionStatus()) === 'undetermined');
+
 /** Erases the device's data first, unless it belongs to `user`. */
-export const startSession = async (platform, { token, user }) => {
+export const startSession = async (
+  platform,
+  { token, user, isNewAccount = false },
+) => {
   let dataOwner = await readSecureItem(platform, DATA_OWNER_KEY);
-  if (!dataOwner || dataOwner.userId !== user.id) {
+  const isFirstSignIn = dataOwner?.userId !== user.id;
+  if (isFirstSignIn) {
     await eraseDeviceData(platform);
     dataOwner = { userId: user.id, encryptionKey: generateEncryptionKey() };
     await writeSecureItem(platform, DATA_OWNER_KEY, dataOwner);
   }
-  setSession({ token, user, encryptionKey: dataOwner.encryptionKey });
+  setSession({
+    token,
+    user,
+    encryptionKey: dataOwner.encryptionKey,
+    isPushPromptPending:
+      isFirstSignIn &&
+      (await shouldPromptForPush(platform, user, isNewAccount)),
+  });
 };
 
 export const endSession = async platform => {

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { setApiUrl } from '../api/client';
 import { useConnectionStore } from '../store/connectionStore';
+import { setPendingTap } from '../store/notificationTapStore';
 import { restoreSession, subscribeToSessionChanges } from './lifecycle';
 
 const handleNetworkChange = isDeviceOnline => {
@@ -21,6 +22,7 @@ const useAppStartup = platform => {
     () => platform.appState.subscribe(handleAppStateChange),
     [platform],
   );
+  useEffect(() => platform.push.onOpen(setPendingTap), [platform]);
   useEffect(() => subscribeToSessionChanges(platform), [platform]);
   useEffect(() => {
     setApiUrl(platform.apiUrl);

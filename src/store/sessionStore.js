@@ -5,6 +5,7 @@ import { create } from 'zustand';
  * @property {string} token
  * @property {import('../api/schema').UserResponse} user Its `role` selects the navigator.
  * @property {string} encryptionKey Hex key of the user's cache and drafts.
+ * @property {boolean} isPushPromptPending The patient has yet to answer the notification screen.
  */
 
 /** `session` is a Session, or null while signed out. */
@@ -19,6 +20,11 @@ export const clearSession = () => setSession(null);
 export const updateSessionUser = changes =>
   useSessionStore.setState(({ session }) => ({
     session: session && { ...session, user: { ...session.user, ...changes } },
+  }));
+
+export const completePushPrompt = () =>
+  useSessionStore.setState(({ session }) => ({
+    session: session && { ...session, isPushPromptPending: false },
   }));
 
 export const useSessionUser = () =>

@@ -11,7 +11,7 @@ import { sendRequest } from '../client';
 import { PERSISTED_QUERY_OPTIONS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
-import usePagedQuery from '../usePagedQuery';
+import usePagedQuery, { findCachedItem } from '../usePagedQuery';
 
 const ROOT_KEY = [...queryKeys.appointments, 'patient'];
 const getListKey = scope => [...ROOT_KEY, 'list', scope];
@@ -82,6 +82,16 @@ export const useAppointmentQuery = appointmentId => {
     isRefetchError: query.isError && Boolean(data),
     dataUpdatedAt: query.dataUpdatedAt || queriesByScope.upcoming.dataUpdatedAt,
   };
+};
+
+/** Returns the visit from the cached upcoming list at the current time, or undefined. */
+export const findCachedAppointment = (queryClient, appointmentId) => {
+  const appointment = findCachedItem(
+    queryClient,
+    getListKey('upcoming'),
+    appointmentId,
+  );
+  return appointment && applyDeadlines(appointment, Date.now());
 };
 
 /** Stores the `appointment` that a write returned, so that it shows even if the refetch fails. */

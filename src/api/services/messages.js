@@ -3,7 +3,7 @@ import { sendRequest } from '../client';
 import { PERSISTED_QUERY_OPTIONS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
-import usePagedQuery from '../usePagedQuery';
+import usePagedQuery, { findCachedItem } from '../usePagedQuery';
 
 const INBOX_KEY = [...queryKeys.messages, 'inbox'];
 
@@ -24,11 +24,7 @@ export const useMessageQuery = messageId => {
   return useQuery({
     queryKey: [...queryKeys.messages, 'detail', messageId],
     queryFn: () => sendRequest({ url: `/messages/${messageId}` }),
-    initialData: () =>
-      queryClient
-        .getQueryData(INBOX_KEY)
-        ?.pages.flatMap(page => page.items)
-        .find(message => message.id === messageId),
+    initialData: () => findCachedItem(queryClient, INBOX_KEY, messageId),
     // The text of a message never changes.
     staleTime: 'static',
   });

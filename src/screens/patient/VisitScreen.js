@@ -8,10 +8,12 @@ import VisitHero from '../../components/appointments/VisitHero';
 import VisitNextStepCard from '../../components/appointments/VisitNextStepCard';
 import { QueryContent } from '../../components/feedback';
 import { Screen, StackHeader } from '../../components/layout';
+import VisitMessage from '../../components/messages/VisitMessage';
 
 const VisitScreen = ({ route }) => {
+  const { appointmentId, messageId } = route.params;
   const { t } = useTranslation('appointments');
-  const query = useAppointmentQuery(route.params.appointmentId);
+  const query = useAppointmentQuery(appointmentId);
   const { startAction, sheetProps } = useVisitActions();
 
   return (
@@ -20,6 +22,7 @@ const VisitScreen = ({ route }) => {
       offlineNotice={{ updatedAt: query.dataUpdatedAt }}
       onRefresh={query.refetch}
     >
+      {messageId && <VisitMessage messageId={messageId} />}
       <QueryContent query={query}>
         {appointment => (
           <>

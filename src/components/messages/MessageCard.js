@@ -1,0 +1,29 @@
+import useClinicTime from '../../hooks/useClinicTime';
+import { Card, Column, Row, ThemedText } from '../ui';
+import MessageIcon from './MessageIcon';
+
+/** The full text of `message`. */
+const MessageCard = ({ message }) => {
+  const { formatVisitTime } = useClinicTime();
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <MessageIcon kind={message.kind} />
+        <Column fill>
+          <ThemedText selectable role="heading" variant="heading">
+            {message.title}
+          </ThemedText>
+          <ThemedText variant="small" color="textSubtle">
+            {formatVisitTime(message.sentAt)}
+          </ThemedText>
+        </Column>
+      </Row>
+      <ThemedText selectable variant="paragraph">
+        {message.body}
+      </ThemedText>
+    </Card>
+  );
+};
+
+export default MessageCard;

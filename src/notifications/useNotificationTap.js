@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useMarkMessageReadMutation } from '../api/services/messages';
+import { fetchTapSubject } from '../api/services/notificationTaps';
+import {
+  setPendingTap,
+  useNotificationTapStore,
+} from '../store/notificationTapStore';
+import { getTapDestination } from './tapDestination';
+
+/** Opens the screen of the notification that the patient tapped. */
+const useNotificationTap = () => {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const markReadMutation = useMarkMessageReadMutation();
+  const tap = useNotificationTapStore(state => state.tap);
+  const isCacheRestoring = useIsRestoring();
+
+  const openTap = useEffectEvent(({ message, messageError, appointment }) => {
+    // The session has expired, so the tap stays pending until the next sign-in.
+    if (messageError?.status === 401) {
+      return;
+    }
+    setPendingTap(null);
+    // The message belongs to another user.
+    if (messageError?.status === 404) {
+      return;
+    }
+    const { name, params } = getTapDestination(tap, appointment);
+    navigation.navigate(name, params);
+    // A push holds no staff-written text, so that stays unread until a screen shows it.
+    if (params.messageId || (message && message.kind !== 'general')) {
+      markReadMutation.mutate(tap.messageId);
+    }
+  });
+
+  useEffect(() => {
+    if (!tap || isCacheRestoring) {
+      return undefined;
+    }
+    let isCurrent = true;
+    fetchTapSubject(queryClient, tap).then(
+      subject => isCurrent && openTap(subject),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [tap, isCacheRestoring, queryClient]);
+};
+
+export default useNotificationTap;
