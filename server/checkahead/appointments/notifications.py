@@ -7,10 +7,10 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, bindparam
+from sqlalchemy import Row
 
 from checkahead.appointments.models import Appointment, AppointmentStatus
-from checkahead.appointments.queries import SELECT_APPOINTMENTS
+from checkahead.appointments.queries import HAS_ANY_ID, SELECT_APPOINTMENTS
 from checkahead.database import db
 from checkahead.formatting import format_phone_number, format_visit_time
 from checkahead.messages.models import MessageKind
@@ -68,7 +68,7 @@ NEXT_STEPS = {
 SELECT_MESSAGE_VALUES = (
     SELECT_APPOINTMENTS.add_columns(Organisation.timezone)
     .join(Organisation, Organisation.id == Appointment.org_id)
-    .where(Appointment.id.in_(bindparam("appointment_ids")))
+    .where(HAS_ANY_ID)
 )
 
 

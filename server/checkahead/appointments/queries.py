@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select, true
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, bindparam, or_, select, true
 
 from checkahead.accounts.actor import Actor, Role
 from checkahead.appointments.models import (
@@ -67,11 +67,11 @@ SELECT_WITH_TOKEN = SELECT_APPOINTMENTS.add_columns(
 ).outerjoin(CheckinToken, CheckinToken.appointment_id == Appointment.id)
 
 HAS_ID = Appointment.id == bindparam("appointment_id")
+HAS_ANY_ID = Appointment.id == any_(bindparam("appointment_ids", type_=ARRAY(Uuid)))
 BELONGS_TO_PATIENT = Appointment.patient_id == bindparam("patient_id")
 BELONGS_TO_ORGANISATION = Appointment.org_id == bindparam("org_id")
-IS_BEFORE_CLOSE = (
-    Appointment.sort_at > bindparam("now", type_=Appointment.sort_at.type) - GRACE_PERIOD
-)
+LATEST_CLOSED_START = bindparam("now", type_=Appointment.sort_at.type) - GRACE_PERIOD
+IS_BEFORE_CLOSE = Appointment.sort_at > LATEST_CLOSED_START
 IS_REQUESTED = Appointment.status == AppointmentStatus.REQUESTED
 IS_UPCOMING = or_(
     IS_REQUESTED,

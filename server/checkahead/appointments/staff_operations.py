@@ -13,7 +13,6 @@ from checkahead.appointments.lifecycle import (
     record_appointment_audit_event,
 )
 from checkahead.appointments.models import Appointment, AppointmentStatus
-from checkahead.appointments.notifications import notify_patients
 from checkahead.appointments.schemas import (
     AppointmentTimeBody,
     DeclineBody,
@@ -49,7 +48,7 @@ def book_appointment(actor: Actor, body: StaffBookingBody, now: datetime) -> App
     )
     assign_time(actor, appointment, body, now)
     save_booking(actor, appointment, AuditAction.CREATED, now)
-    notify_patients([appointment], notifications.CONFIRMED, now)
+    notifications.notify_patients([appointment], notifications.CONFIRMED, now)
     return appointment
 
 
@@ -62,7 +61,7 @@ def confirm_appointment(
     assign_time(actor, appointment, body, now)
     advance_status(appointment, actor.role, action, now)
     save_booking(actor, appointment, AuditAction.CHANGED, now)
-    notify_patients([appointment], notifications.CONFIRMED, now)
+    notifications.notify_patients([appointment], notifications.CONFIRMED, now)
 
 
 def move_appointment(
@@ -81,7 +80,7 @@ def move_appointment(
     advance_status(appointment, actor.role, action, now)
     save_booking(actor, appointment, AuditAction.CHANGED, now)
     update_token_expiry(appointment)
-    notify_patients([appointment], notifications.MOVED, now)
+    notifications.notify_patients([appointment], notifications.MOVED, now)
 
 
 def decline_appointment(
@@ -91,7 +90,7 @@ def decline_appointment(
     appointment = lock_appointment(actor, appointment_id, action, now, body.expected_version)
     appointment.decline_reason = body.reason
     apply_transition(actor, appointment, action, now)
-    notify_patients([appointment], notifications.DECLINED, now)
+    notifications.notify_patients([appointment], notifications.DECLINED, now)
 
 
 def open_precheckin(
@@ -100,7 +99,7 @@ def open_precheckin(
     action = AppointmentAction.OPEN_PRECHECKIN
     appointment = lock_appointment(actor, appointment_id, action, now, expected_version)
     apply_transition(actor, appointment, action, now)
-    notify_patients([appointment], notifications.PRECHECKIN_READY, now)
+    notifications.notify_patients([appointment], notifications.PRECHECKIN_READY, now)
 
 
 def remind_patient(
@@ -109,7 +108,7 @@ def remind_patient(
     """Send an extra reminder. The visit, its version and its timed reminders do not change."""
     action = AppointmentAction.REMIND
     appointment = lock_appointment(actor, appointment_id, action, now, expected_version)
-    [message_id] = notify_patients([appointment], notifications.REMINDER, now)
+    [message_id] = notifications.notify_patients([appointment], notifications.REMINDER, now)
     record_audit_event(
         actor,
         AuditAction.CREATED,

@@ -13,8 +13,10 @@ from checkahead.appointments.models import BOOKED_STATUSES, Appointment, Appoint
 from checkahead.appointments.queries import (
     BELONGS_TO_ORGANISATION,
     BELONGS_TO_PATIENT,
+    HAS_ANY_ID,
     HAS_ID,
     IS_REQUESTED,
+    LATEST_CLOSED_START,
     SCOPE_CONDITIONS,
     SELECT_APPOINTMENTS,
     build_appointment_paginator,
@@ -51,7 +53,20 @@ SELECT_STAFF_APPOINTMENTS = (
     .where(BELONGS_TO_ORGANISATION)
 )
 SELECT_ONE = SELECT_STAFF_APPOINTMENTS.where(HAS_ID)
+# A list selects its page's keys first. In one statement, PostgreSQL joins every match, then limits.
+SELECT_KEYS = select(Appointment.sort_at, Appointment.id).where(BELONGS_TO_ORGANISATION)
+SELECT_BY_IDS = SELECT_STAFF_APPOINTMENTS.where(HAS_ANY_ID)
 COUNT_REQUESTS = select(func.count()).where(BELONGS_TO_ORGANISATION, IS_REQUESTED)
+EARLIEST_REQUESTED_SLOT = (
+    select(func.min(Appointment.sort_at))
+    .where(BELONGS_TO_ORGANISATION, IS_REQUESTED)
+    .correlate(None)
+    .scalar_subquery()
+)
+# True for every upcoming visit. It lets the index scan start after the organisation's history.
+UPCOMING_LOWER_BOUND = Appointment.sort_at >= func.least(
+    LATEST_CLOSED_START, EARLIEST_REQUESTED_SLOT
+)
 
 # A condition applies when `build_filter_parameters` returns its key.
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
@@ -95,7 +110,9 @@ def list_filter_conditions(parameter_names: frozenset[str]) -> list[ColumnElemen
 @cache
 def get_paginator(parameter_names: frozenset[str], scope: AppointmentScope | None) -> Paginator:
     conditions = list_filter_conditions(parameter_names)
-    return build_appointment_paginator(SELECT_STAFF_APPOINTMENTS.where(*conditions), scope)
+    if scope is AppointmentScope.UPCOMING:
+        conditions.append(UPCOMING_LOWER_BOUND)
+    return build_appointment_paginator(SELECT_KEYS.where(*conditions), scope)
 
 
 def list_staff_appointments(
@@ -103,8 +120,12 @@ def list_staff_appointments(
 ) -> StaffAppointmentPage:
     parameters = build_filter_parameters(actor, query, now)
     paginator = get_paginator(frozenset(parameters), query.scope)
-    rows, next_cursor = paginator.fetch_page(query, **parameters)
-    items = [build_staff_response(actor, row, now) for row in rows]
+    keys, next_cursor = paginator.fetch_page(query, **parameters)
+    rows = db.session.connection().execute(
+        SELECT_BY_IDS, {"org_id": actor.org_id, "appointment_ids": [key["id"] for key in keys]}
+    )
+    rows_by_id = {row.id: row._asdict() for row in rows.all()}
+    items = [build_staff_response(actor, rows_by_id[key["id"]], now) for key in keys]
     return StaffAppointmentPage(items=items, next_cursor=next_cursor)
 
 

@@ -6,6 +6,7 @@ from checkahead.audit.models import AuditAction, AuditEvent
 from tests.support.appointments import find_token, format_instant, list_messages, post_staff_action
 from tests.support.clock import NOW
 from tests.support.database import count_rows
+from tests.support.messaging import connect_socket, pop_events
 
 
 def test_decline_gives_the_patient_the_reason(staff_client, create_visit):
@@ -89,6 +90,16 @@ def test_no_show_is_rejected_before_the_start(staff_client, create_visit):
     response = post_staff_action(staff_client, create_visit("2027-01-09 10:01").id, "no-show")
 
     assert (response.status_code, response.json["code"]) == (409, "visit_not_started")
+
+
+@pytest.mark.parametrize("client_name", ["patient_client", "staff_client"])
+def test_change_reaches_open_sockets(request, staff_client, create_visit, client_name):
+    socket = connect_socket(request.getfixturevalue(client_name))
+    visit = create_visit()
+
+    post_staff_action(staff_client, visit.id, "arrive")
+
+    assert pop_events(socket) == [("appointment.changed", str(visit.id))]
 
 
 def test_change_is_audited(staff_client, staff, create_visit):
