@@ -149,7 +149,7 @@ const buildLabelLayers = palette => {
       palette.streetLabel,
       {
         'symbol-placement': 'line',
-        'symbol-spacing': 180,
+        'symbol-spacing': 150,
         'text-max-angle': 25,
         'text-size': 12,
       },
@@ -157,8 +157,22 @@ const buildLabelLayers = palette => {
   ];
 };
 
+// An invisible symbol the size of the app's marker, so that no name is placed under the marker.
+const MARKER_LAYER = {
+  id: 'marker',
+  type: 'symbol',
+  source: 'marker',
+  layout: {
+    'text-field': 'M',
+    'text-font': [FONT_FAMILY],
+    'text-size': 50,
+    'text-offset': [0, -0.5],
+  },
+  paint: { 'text-opacity': 0 },
+};
+
 /** Returns a MapLibre style that draws GeoJSON `features` by their OpenStreetMap tags. */
-const buildStyle = (features, colorScheme) => {
+const buildStyle = (features, location, colorScheme) => {
   const palette = PALETTES[colorScheme];
   const featureLayers = [
     ...buildAreaLayers(palette),
@@ -169,6 +183,10 @@ const buildStyle = (features, colorScheme) => {
     version: 8,
     sources: {
       osm: { type: 'geojson', data: { type: 'FeatureCollection', features } },
+      marker: {
+        type: 'geojson',
+        data: { type: 'Point', coordinates: [location.lng, location.lat] },
+      },
     },
     layers: [
       {
@@ -177,6 +195,7 @@ const buildStyle = (features, colorScheme) => {
         paint: { 'background-color': palette.land },
       },
       ...featureLayers.map(layer => ({ ...layer, source: 'osm' })),
+      MARKER_LAYER,
     ],
   };
 };

@@ -17,7 +17,7 @@ const renderArea = async (browser, extractPath, location) => {
   const features = readFeatures(extractPath, location);
   const images = {};
   for (const colorScheme of COLOR_SCHEMES) {
-    const style = buildStyle(features, colorScheme);
+    const style = buildStyle(features, location, colorScheme);
     images[colorScheme] = await renderMap(browser, style, location);
   }
   return { location, images };
