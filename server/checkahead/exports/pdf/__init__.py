@@ -1,0 +1,1 @@
+"""The PDF record of a visit."""
