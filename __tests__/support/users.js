@@ -25,3 +25,10 @@ export const STAFF_USER = {
   dob: null,
   ...CLINIC_FIELDS,
 };
+
+export const KIOSK_USER = {
+  id: 'kiosk',
+  role: 'kiosk',
+  locationName: 'Haight Street Clinic',
+  ...CLINIC_FIELDS,
+};

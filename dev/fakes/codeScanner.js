@@ -7,7 +7,12 @@ import { createFakePermission } from './permission';
 export const createFakeCodeScanner = store => {
   const codeListeners = createListenerSet();
 
-  const ScannerView = ({ isActive, onCode, style }) => {
+  const ScannerView = ({ isActive, onCode, onError, style }) => {
+    useEffect(() => {
+      if (!store.getState().hasCamera) {
+        onError(new Error('The simulated device has no camera.'));
+      }
+    }, [onError]);
     useEffect(
       () => (isActive ? codeListeners.subscribe(onCode) : undefined),
       [isActive, onCode],

@@ -12,6 +12,7 @@ const PERSISTENT_STATE = {
   cacheItems: {},
   pushPermission: 'undetermined',
   cameraPermission: 'undetermined',
+  hasCamera: true,
   // What the user chooses in a system permission prompt.
   permissionAnswer: 'granted',
   // 'success', 'failure' or 'unavailable'.

@@ -27,6 +27,16 @@ const SETTINGS = [
   },
 ];
 
+/** On a phone, a permission changes only while the app is in the background. */
+const changeSetting = (store, key, value) => {
+  if (key.endsWith('Permission')) {
+    store.setState({ [key]: value, appState: 'background' });
+    store.setState({ appState: 'active' });
+  } else {
+    store.setState({ [key]: value });
+  }
+};
+
 const DeviceSection = ({ device: { store }, restartApp, children }) => {
   const state = useStore(store);
   const lastLink = state.openedLinks.at(-1);
@@ -49,7 +59,7 @@ const DeviceSection = ({ device: { store }, restartApp, children }) => {
           key={key}
           {...setting}
           value={state[key]}
-          onChange={value => store.setState({ [key]: value })}
+          onChange={value => changeSetting(store, key, value)}
         />
       ))}
       <button onClick={restartApp}>Restart the app</button>

@@ -1,5 +1,6 @@
 import { Fragment, useState } from 'react';
 import { useStore } from 'zustand';
+import ScriptedMessageButtons from './ScriptedMessageButtons';
 
 const ACTIONS_BY_CATEGORY = {
   precheckin: { precheckin: 'Pre check-in', directions: 'Directions' },
@@ -28,6 +29,7 @@ const PushSection = ({ device, restartApp }) => {
       <div className="row">
         Icon badge <code>{badgeCount}</code>
       </div>
+      <ScriptedMessageButtons device={device} />
       <label>
         Open from a cold start
         <input

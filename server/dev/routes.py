@@ -5,7 +5,7 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from checkahead.accounts.actor import Access
+from checkahead.accounts.actor import Access, Actor
 from checkahead.accounts.schemas import NewStaffAccount
 from checkahead.accounts.staff import create_staff
 from checkahead.jobs import PERIODIC_JOBS, PURGE_JOB
@@ -13,6 +13,7 @@ from checkahead.organisations.operations import create_organisation
 from checkahead.organisations.schemas import NewOrganisation
 from checkahead.web.routing import ApiBlueprint
 from checkahead.web.schemas import ApiModel, Instant, ResponseModel
+from dev.messages import send_scripted_message, send_scripted_reminder
 from dev.push import fake_push_sender
 
 blueprint = ApiBlueprint("dev")
@@ -45,6 +46,18 @@ class EmptyClinicResponse(ResponseModel):
 def pop_pushes(query: PushQuery) -> PushList:
     """Return and remove the payloads that were sent to a device token, oldest first."""
     return PushList(items=fake_push_sender.pop_payloads(query.token))
+
+
+@blueprint.operation("POST", "/dev/messages", Access.PATIENT)
+def create_scripted_message(actor: Actor, now: datetime) -> None:
+    """Send the calling patient a message from their clinic."""
+    send_scripted_message(actor, now)
+
+
+@blueprint.operation("POST", "/dev/reminders", Access.PATIENT)
+def create_scripted_reminder(actor: Actor, now: datetime) -> None:
+    """Send the calling patient a reminder of their next visit."""
+    send_scripted_reminder(actor, now)
 
 
 @blueprint.operation("POST", "/dev/jobs/run", Access.PUBLIC)

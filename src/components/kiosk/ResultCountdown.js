@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import useAnimatedNumber from '../../hooks/useAnimatedNumber';
@@ -14,24 +14,22 @@ const TRACK_WIDTH = 200;
 const ResultCountdown = ({ onTimeout }) => {
   const { t } = useTranslation('kiosk');
   const styles = useStyles();
-  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const [remainingSeconds, setRemainingSeconds] = useState(DURATION_SECONDS);
   const translateX = useAnimatedNumber(
-    (-TRACK_WIDTH * elapsedSeconds) / DURATION_SECONDS,
+    TRACK_WIDTH * (remainingSeconds / DURATION_SECONDS - 1),
   );
 
   useTimeout(onTimeout, DURATION_SECONDS * SECOND_MS);
-  useEffect(() => {
-    const intervalId = setInterval(
-      () => setElapsedSeconds(seconds => seconds + 1),
-      SECOND_MS,
-    );
-    return () => clearInterval(intervalId);
-  }, []);
+  useTimeout(
+    () => setRemainingSeconds(Math.max(remainingSeconds - 1, 1)),
+    SECOND_MS,
+    remainingSeconds,
+  );
 
   return (
     <Column align="center" gap="md">
       <ThemedText color="textSubtle" align="center">
-        {t('countdown', { count: DURATION_SECONDS - elapsedSeconds })}
+        {t('countdown', { count: remainingSeconds })}
       </ThemedText>
       <View style={styles.track}>
         <Animated.View style={[styles.bar, { transform: [{ translateX }] }]} />
