@@ -12,6 +12,7 @@ from checkahead.push.tasks import init_celery
 from checkahead.realtime.sockets import init_sockets
 from checkahead.web.error_handlers import register_error_handlers
 from checkahead.web.middleware import RequestMiddleware
+from checkahead.web.rate_limits import init_rate_limits
 
 MAX_JSON_BYTES = 1024 * 1024
 
@@ -29,6 +30,7 @@ def create_app(settings: Settings, push_senders: PushSenders) -> Flask:
     JWTManager(app)
     init_database(app, settings)
     register_error_handlers(app)
+    init_rate_limits(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     init_celery(app, settings, push_senders)

@@ -8,6 +8,7 @@ from sqlalchemy import text
 from checkahead.accounts.actor import Role
 from checkahead.app import create_app
 from checkahead.database import Base, db
+from checkahead.web.rate_limits import limiter
 from dev.databases import drop_database, recreate_database
 from dev.push import FAKE_PUSH_SENDERS, fake_push_sender
 from dev.settings import load_dev_settings
@@ -49,6 +50,11 @@ def app_context(app):
         yield
         db.session.rollback()
         delete_all_rows()
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits(app):
+    limiter.reset()
 
 
 def delete_all_rows():

@@ -1,7 +1,7 @@
 """Storage and verification of usernames and passwords."""
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.exc import IntegrityError
 from werkzeug.security import check_password_hash, generate_password_hash
 
@@ -14,6 +14,10 @@ from checkahead.threadpool import run_in_thread_pool
 DUMMY_PASSWORD_HASH = generate_password_hash("")
 
 
+class IncorrectPasswordError(InvalidInputError):
+    """A signed-in user's password check failed. A 401 would make the app end the session."""
+
+
 def hash_password(password: str) -> str:
     return run_in_thread_pool(lambda: generate_password_hash(password))
 
@@ -22,6 +26,14 @@ def verify_password(credentials: Credentials | None, password: str) -> bool:
     password_hash = credentials.password_hash if credentials else DUMMY_PASSWORD_HASH
     is_match = run_in_thread_pool(lambda: check_password_hash(password_hash, password))
     return is_match and credentials is not None
+
+
+def confirm_password(user: User, password: str, *, field_name: str) -> Credentials:
+    """Return the credentials of `user`, or raise IncorrectPasswordError on `field_name`."""
+    credentials = db.session.scalar(select(Credentials).filter_by(id=user.auth_id))
+    if credentials is None or not verify_password(credentials, password):
+        raise IncorrectPasswordError({field_name: "That is not your current password."})
+    return credentials
 
 
 def create_credentials(username: str, password: str) -> Credentials:

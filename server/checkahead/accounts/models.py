@@ -45,7 +45,7 @@ class User(Base):
     dob: Mapped[date | None]
     created_at: Mapped[datetime]
     deactivated_at: Mapped[datetime | None]
-    # A merged desk record keeps its row, because audit events refer to it and cannot be updated.
+    # A merged record keeps its row, without an organisation, because audit events refer to it.
     merged_into_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
 
 
@@ -60,4 +60,15 @@ class UserSession(Base):
     kiosk_location_id: Mapped[UUID | None] = mapped_column(ForeignKey("locations.id"))
     created_at: Mapped[datetime]
     last_seen_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+
+class AccessCode(Base):
+    """A patient's one unused access code. It is void once they leave the issuing organisation."""
+
+    __tablename__ = "access_codes"
+
+    patient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
+    code_hash: Mapped[bytes] = mapped_column(unique=True)
     expires_at: Mapped[datetime]

@@ -1,15 +1,33 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
+from checkahead.accounts.access_codes import consume_access_code
+from checkahead.accounts.actor import Actor
 from checkahead.accounts.authentication import create_session
-from checkahead.accounts.credentials import create_credentials, verify_password
-from checkahead.accounts.models import Credentials, User
-from checkahead.accounts.queries import get_user
-from checkahead.accounts.schemas import SessionResponse, SignInRequest, SignUpRequest
+from checkahead.accounts.credentials import (
+    confirm_password,
+    create_credentials,
+    delete_credentials,
+    hash_password,
+    verify_password,
+)
+from checkahead.accounts.models import AccessCode, Credentials, User
+from checkahead.accounts.queries import get_user, lock_user
+from checkahead.accounts.schemas import (
+    ChangePasswordRequest,
+    RedeemAccessCodeRequest,
+    SessionResponse,
+    SignInRequest,
+    SignUpRequest,
+)
+from checkahead.accounts.sessions import revoke_user_sessions
+from checkahead.audit.models import AuditAction, AuditEvent, AuditResource
 from checkahead.database import db
 from checkahead.errors import UnauthorizedError
-from checkahead.patients.operations import create_patient
+from checkahead.patients.operations import create_patient, delete_patient, record_patient_change
+from checkahead.realtime.events import Event, publish_event
+from checkahead.web.models import IdempotencyRecord
 
 
 def sign_up(details: SignUpRequest, now: datetime) -> SessionResponse:
@@ -29,5 +47,48 @@ def sign_in(details: SignInRequest, now: datetime) -> SessionResponse:
     return start_session(user, now)
 
 
+def redeem_access_code(details: RedeemAccessCodeRequest, now: datetime) -> SessionResponse:
+    user = consume_access_code(details, now)
+    delete_credentials(user)
+    user.auth_id = create_credentials(details.username, details.password).id
+    revoke_user_sessions(user.id)
+    # The request has no session, and so no Actor for `record_audit_event`.
+    db.session.add(
+        AuditEvent(
+            org_id=user.org_id,
+            patient_id=user.id,
+            actor_id=user.id,
+            actor_role=user.role,
+            action=AuditAction.REDEEMED,
+            resource=AuditResource.ACCESS_CODE,
+            occurred_at=now,
+        )
+    )
+    publish_event(Event.PATIENT_CHANGED, user.id, org_id=user.org_id)
+    return start_session(user, now)
+
+
 def start_session(user: User, now: datetime) -> SessionResponse:
     return SessionResponse(token=create_session(user.id, user.role, now), user=get_user(user.id))
+
+
+def change_password(actor: Actor, details: ChangePasswordRequest) -> None:
+    user = lock_user(actor.user_id)
+    credentials = confirm_password(user, details.current_password, field_name="currentPassword")
+    credentials.password_hash = hash_password(details.new_password)
+    db.session.execute(delete(AccessCode).filter_by(patient_id=user.id))
+    revoke_user_sessions(user.id, except_session_id=actor.session_id)
+
+
+def delete_account(actor: Actor, password: str, now: datetime) -> None:
+    """Remove the login. The record stays with the clinic, or is deleted if there is no clinic."""
+    user = lock_user(actor.user_id)
+    confirm_password(user, password, field_name="password")
+    delete_credentials(user)
+    revoke_user_sessions(user.id)
+    db.session.execute(delete(AccessCode).filter_by(patient_id=user.id))
+    db.session.execute(delete(IdempotencyRecord).filter_by(user_id=user.id))
+    if user.org_id is None:
+        delete_patient(user.id)
+    else:
+        record_patient_change(actor, user, AuditAction.DELETED, AuditResource.ACCOUNT, now)

@@ -51,6 +51,7 @@ def get_session_user(actor: Actor) -> UserResponse:
 
 def lock_user(user_id: UUID) -> User:
     """Serialize changes to one user's record, without blocking rows that only refer to it."""
-    return db.session.get_one(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    user = db.session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise UnauthorizedError()
+    return user

@@ -11,9 +11,10 @@ from checkahead.accounts.fields import (
     RequiredName,
     Username,
 )
+from checkahead.codes import Code
 from checkahead.organisations.schemas import LocationResponse, OrganisationSummary
 from checkahead.web.pagination import Page
-from checkahead.web.schemas import ApiModel, ResponseModel
+from checkahead.web.schemas import ApiModel, CalendarDate, ResponseModel
 
 
 class PersonNames(ApiModel):
@@ -40,6 +41,24 @@ class SignInRequest(ApiModel):
     password: Password
 
 
+class ChangePasswordRequest(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class DeleteAccountRequest(ApiModel):
+    password: Password
+
+
+class AccessCodeRequest(ApiModel):
+    code: Code
+    dob: CalendarDate
+
+
+class RedeemAccessCodeRequest(NewCredentials, AccessCodeRequest):
+    pass
+
+
 class StartKioskRequest(ApiModel):
     location_id: UUID | None = None
 
@@ -63,6 +82,11 @@ class UserResponse(ResponseModel):
 class SessionResponse(ResponseModel):
     token: str
     user: UserResponse
+
+
+class AccessCodeResponse(ResponseModel):
+    code: str
+    expires_at: datetime
 
 
 class KioskSessionResponse(ResponseModel):

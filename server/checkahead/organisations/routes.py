@@ -3,6 +3,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 from checkahead.accounts.actor import Access, Actor
+from checkahead.accounts.limits import limit_code_failures
 from checkahead.organisations import commands, operations, queries
 from checkahead.organisations.schemas import (
     ClinicResponse,
@@ -25,7 +26,8 @@ def link_organisation(
     actor: Actor, body: LinkOrganisationRequest, now: datetime
 ) -> OrganisationResponse:
     """Link the patient to the clinic of an invite code. Visits at another clinic make it 409."""
-    linked_actor = operations.redeem_invite_code(actor, body.invite_code, now)
+    with limit_code_failures(actor.user_id):
+        linked_actor = operations.redeem_invite_code(actor, body.invite_code, now)
     return queries.get_organisation(linked_actor.org_id)
 
 

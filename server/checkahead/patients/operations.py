@@ -2,6 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
+from sqlalchemy import delete
 
 from checkahead.accounts.actor import Actor, Role
 from checkahead.accounts.models import User
@@ -11,7 +12,7 @@ from checkahead.accounts.search_names import build_search_name
 from checkahead.audit.models import AuditAction, AuditResource
 from checkahead.audit.operations import record_audit_event
 from checkahead.database import db
-from checkahead.patients.models import Profile, ProfileChange
+from checkahead.patients.models import CardImage, Profile, ProfileChange
 from checkahead.patients.queries import get_patient_record, get_profile, lock_clinic_patient
 from checkahead.patients.schemas import (
     PatientRecordRequest,
@@ -51,11 +52,17 @@ def create_patient(
     return user
 
 
+def delete_patient(patient_id: UUID) -> None:
+    """Delete a patient who never linked a clinic, and so has no visits or audit events."""
+    db.session.execute(delete(ProfileChange).filter_by(patient_id=patient_id))
+    db.session.execute(delete(Profile).filter_by(user_id=patient_id))
+    db.session.execute(delete(CardImage).filter_by(patient_id=patient_id))
+    db.session.execute(delete(User).filter_by(id=patient_id))
+
+
 def update_profile(actor: Actor, details: ProfileRequest, now: datetime) -> ProfileResponse:
     user = lock_user(actor.user_id)
-    if field_names := apply_details(user, details, now):
-        db.session.add(ProfileChange(patient_id=user.id, field_names=field_names, changed_at=now))
-        db.session.flush()
+    if apply_own_changes(user, details.get_provided_values(), now):
         record_patient_change(actor, user, AuditAction.CHANGED, AuditResource.PROFILE, now)
     return get_profile(user.id)
 
@@ -64,7 +71,7 @@ def register_patient(
     actor: Actor, details: PatientRecordRequest, now: datetime
 ) -> PatientRecordResponse:
     user = create_patient(details, details.dob, now, org_id=actor.org_id)
-    apply_details(user, details, now)
+    apply_changes(user, details.get_provided_values(), now)
     record_patient_change(actor, user, AuditAction.CREATED, AuditResource.PROFILE, now)
     return get_patient_record(actor, user.id)
 
@@ -79,17 +86,26 @@ def update_patient_record(
     actor: Actor, patient_id: UUID, details: PatientRecordRequest, now: datetime
 ) -> PatientRecordResponse:
     user = lock_clinic_patient(actor, patient_id)
-    if not apply_details(user, details, now):
+    if not apply_changes(user, details.get_provided_values(), now):
         return view_patient_record(actor, patient_id, now)
     record_patient_change(actor, user, AuditAction.CHANGED, AuditResource.PROFILE, now)
     return get_patient_record(actor, patient_id)
 
 
-def apply_details(user: User, details: ProfileRequest, now: datetime) -> list[str]:
-    """Store the fields that `details` sets, and return the camelCase names of the changed ones."""
+def apply_own_changes(user: User, values: dict[str, object], now: datetime) -> list[str]:
+    """Call `apply_changes`, and record for staff which fields the patient changed."""
+    field_names = apply_changes(user, values, now)
+    if field_names:
+        db.session.add(ProfileChange(patient_id=user.id, field_names=field_names, changed_at=now))
+        db.session.flush()
+    return field_names
+
+
+def apply_changes(user: User, values: dict[str, object], now: datetime) -> list[str]:
+    """Store `values` on `user` and its profile. Return the changed fields' camelCase names."""
     profile = db.session.get_one(Profile, user.id)
     changed_field_names = []
-    for field_name, value in details.model_dump(by_alias=False, exclude_unset=True).items():
+    for field_name, value in values.items():
         row = user if field_name in USER_FIELD_NAMES else profile
         if getattr(row, field_name) != value:
             setattr(row, field_name, value)
@@ -104,6 +120,7 @@ def apply_details(user: User, details: ProfileRequest, now: datetime) -> list[st
 def record_patient_change(
     actor: Actor, user: User, action: AuditAction, resource: AuditResource, now: datetime
 ) -> None:
-    """Write the audit event, and notify the patient's devices and their clinic's staff."""
-    record_audit_event(actor, action, resource, now, patient_id=user.id)
+    """Write to the clinic's audit log, and notify its staff and the patient's devices."""
+    if user.org_id:
+        record_audit_event(actor, action, resource, now, patient_id=user.id)
     publish_event(Event.PATIENT_CHANGED, user.id, patient_id=user.id, org_id=user.org_id)

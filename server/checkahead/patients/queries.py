@@ -30,6 +30,11 @@ SELECT_PATIENT_RECORD = (
     .outerjoin(Credentials, Credentials.id == User.auth_id)
     .where(IS_CLINIC_PATIENT)
 )
+LOCK_CLINIC_PATIENT = (
+    select(User)
+    .where(User.id == bindparam("patient_id"), IS_CLINIC_PATIENT)
+    .with_for_update(key_share=True)
+)
 
 
 def get_profile(patient_id: UUID) -> ProfileResponse:
@@ -47,8 +52,8 @@ def get_patient_record(actor: Actor, patient_id: UUID) -> PatientRecordResponse:
 
 def lock_clinic_patient(actor: Actor, patient_id: UUID) -> User:
     """Return a patient of the actor's organisation, locked against a merge or a clinic change."""
-    statement = select(User).where(User.id == patient_id, IS_CLINIC_PATIENT)
-    user = db.session.scalar(statement.with_for_update(key_share=True), {"org_id": actor.org_id})
+    parameters = {"patient_id": patient_id, "org_id": actor.org_id}
+    user = db.session.scalar(LOCK_CLINIC_PATIENT, parameters)
     if user is None:
         raise NotFoundError("patient")
     return user

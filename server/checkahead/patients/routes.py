@@ -2,8 +2,10 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
+from flask import Response
+
 from checkahead.accounts.actor import Access, Actor
-from checkahead.patients import operations, queries, search
+from checkahead.patients import cards, operations, queries, search
 from checkahead.patients.schemas import (
     PatientMatchQuery,
     PatientPage,
@@ -14,6 +16,9 @@ from checkahead.patients.schemas import (
     ProfileResponse,
 )
 from checkahead.web.routing import ApiBlueprint
+from checkahead.web.uploads import read_uploaded_file
+
+INSURANCE_CARD_RULE = "/profile/insurance-card/<any(front, back):side>"
 
 blueprint = ApiBlueprint("patients")
 
@@ -28,6 +33,28 @@ def get_profile(actor: Actor) -> ProfileResponse:
 def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> ProfileResponse:
     """Change the patient's name, contact details and insurance."""
     return operations.update_profile(actor, body, now)
+
+
+@blueprint.operation("PUT", INSURANCE_CARD_RULE, Access.PATIENT, consumes="multipart/form-data")
+def upload_card_photo(actor: Actor, side: cards.CardSide, now: datetime) -> ProfileResponse:
+    """Replace one side's photo: JPEG, PNG, WebP or AVIF, up to 10 MiB and 50 megapixels."""
+    cards.save_card_photo(actor, side, read_uploaded_file(), now)
+    return queries.get_profile(actor.user_id)
+
+
+@blueprint.operation("DELETE", INSURANCE_CARD_RULE, Access.PATIENT)
+def remove_card_photo(actor: Actor, side: cards.CardSide, now: datetime) -> ProfileResponse:
+    """Remove one side's photo from the profile. Earlier submissions keep it."""
+    cards.remove_card_photo(actor, side, now)
+    return queries.get_profile(actor.user_id)
+
+
+@blueprint.operation(
+    "GET", "/card-images/<uuid:image_id>", Access.PATIENT_OR_STAFF, produces="image/jpeg"
+)
+def get_card_image(actor: Actor, image_id: UUID, now: datetime) -> Response:
+    """Return a card photo to its patient or their clinic's staff."""
+    return Response(cards.view_card_image(actor, image_id, now), mimetype="image/jpeg")
 
 
 @blueprint.operation("GET", "/staff/patients", Access.STAFF)

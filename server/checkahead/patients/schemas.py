@@ -23,6 +23,9 @@ class ProfileRequest(PersonNames):
     member_id: Annotated[Line, Field(max_length=50), NULL_AS_EMPTY] = ""
     group_number: Annotated[Line, Field(max_length=50), NULL_AS_EMPTY] = ""
 
+    def get_provided_values(self) -> dict[str, object]:
+        return self.model_dump(by_alias=False, exclude_unset=True)
+
 
 class PatientRecordRequest(ProfileRequest):
     dob: BirthDate

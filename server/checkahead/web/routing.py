@@ -8,7 +8,7 @@ annotated with a schema), and the rule's path variables. It returns a schema ins
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from functools import cached_property
+from functools import cached_property, update_wrapper
 from http import HTTPStatus
 from typing import Any, Literal, TypeVar, get_type_hints
 
@@ -24,7 +24,7 @@ Handler = TypeVar("Handler", bound=Callable[..., Any])
 HttpMethod = Literal["GET", "POST", "PUT", "DELETE"]
 
 
-@dataclass(frozen=True)
+@dataclass
 class RouteView:
     """A Flask view function that keeps its declaration for the OpenAPI document."""
 
@@ -103,6 +103,7 @@ class ApiBlueprint(Blueprint):
 
         def register_handler(handler: Handler) -> Handler:
             view = RouteView(handler, method, access, status, consumes, produces, returns_secret)
+            update_wrapper(view, handler)
             self.add_url_rule(rule, handler.__name__, view, methods=[method])
             return handler
 

@@ -139,6 +139,21 @@ def upgrade() -> None:
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.create_table(
+        "access_codes",
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_access_codes_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["users.id"], name=op.f("fk_access_codes_patient_id")
+        ),
+        sa.PrimaryKeyConstraint("patient_id", name=op.f("pk_access_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_access_codes_code_hash")),
+    )
+    op.create_table(
         "audit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=True),
@@ -806,6 +821,7 @@ def downgrade() -> None:
     op.drop_table("card_images")
     op.drop_index(op.f("ix_audit_events_patient_id_occurred_at_id"), table_name="audit_events")
     op.drop_table("audit_events")
+    op.drop_table("access_codes")
     op.drop_index(
         "ix_users_search_name_trigram",
         table_name="users",
