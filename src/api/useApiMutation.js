@@ -27,8 +27,15 @@ const reportFailure = (error, retry) => {
  *   The method defaults to POST.
  * @param {Array[]} [options.invalidates] Query keys to refetch after a success or a 409.
  * @param {(data: any, variables: any) => any} [options.onSuccess]
+ * @param {(error: import('./errors').ApiError, variables: any) => void} [options.onRejection]
+ *   Gets each 4xx rejection, also one whose `error` a later call has replaced.
  */
-const useApiMutation = ({ buildRequest, invalidates = [], onSuccess }) => {
+const useApiMutation = ({
+  buildRequest,
+  invalidates = [],
+  onSuccess,
+  onRejection,
+}) => {
   const queryClient = useQueryClient();
   // The latest request that the server may have committed without the app getting the response.
   const unresolvedAttemptRef = useRef(null);
@@ -54,6 +61,11 @@ const useApiMutation = ({ buildRequest, invalidates = [], onSuccess }) => {
     onMutate: () => ({ token: getSession()?.token }),
     onSuccess: (data, variables, { token }) =>
       token === getSession()?.token && onSuccess?.(data, variables),
+    onError: (error, variables, { token }) => {
+      if (error.kind === 'rejected' && token === getSession()?.token) {
+        onRejection?.(error, variables);
+      }
+    },
     onSettled: (_data, error) => {
       if (!error || error.kind === 'rejected') {
         unresolvedAttemptRef.current = null;

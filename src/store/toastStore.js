@@ -4,9 +4,13 @@ import { create } from 'zustand';
 export const useToastStore = create(() => ({ toast: null, hostIds: [] }));
 
 /**
- * Shows `toast` in place of the current one. A toast with an `action` stays until it is dismissed.
+ * Shows `toast` in place of the current one.
  *
- * @param {{ message: string, icon?: string, action?: { label: string, onPress: () => void } }} toast
+ * @param {object} toast
+ * @param {string} toast.message
+ * @param {string} [toast.icon]
+ * @param {{ label: string, onPress: () => void }} [toast.action]
+ * @param {number} [toast.durationMs] Without it, a toast with an `action` stays until dismissed.
  */
 export const enqueueToast = toast => useToastStore.setState({ toast });
 

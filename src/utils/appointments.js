@@ -1,6 +1,8 @@
 const ENDED_STATUSES = ['Cancelled', 'Declined', 'NoShow'];
 const ACTIONS_BEFORE_CUTOFF = ['cancel', 'reschedule'];
 
+export const MAX_REASON_LENGTH = 200;
+
 /** Returns the booked time, or the first preferred time of a visit that was never booked. */
 export const getStartTime = ({ scheduledAt, preferredSlots }) =>
   scheduledAt ?? preferredSlots[0];
@@ -53,7 +55,7 @@ export const indexLatestVersions = appointments => {
   return appointmentsById;
 };
 
-const compareStartTimes = (first, second) =>
+export const compareStartTimes = (first, second) =>
   Date.parse(getStartTime(first)) - Date.parse(getStartTime(second));
 
 /** Lists the `appointments` that are in `scope` at `now`: upcoming earliest first, past latest first. */

@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { radii, spacing, useTheme } from '../../theme';
 import Column from './Column';
 import Icon from './Icon';
+import IconButton from './IconButton';
 import Row from './Row';
 import ThemedText from './ThemedText';
 
@@ -20,8 +22,10 @@ const Notice = ({
   icon = DEFAULT_ICONS[tone],
   title,
   message,
+  onDismiss,
   children,
 }) => {
+  const { t } = useTranslation();
   const { tones } = useTheme();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert && message);
@@ -46,6 +50,17 @@ const Notice = ({
             </ThemedText>
           )}
         </Column>
+        {onDismiss && (
+          <View style={styles.dismissButton}>
+            <IconButton
+              isPlain
+              icon="close"
+              tone={tone}
+              label={t('actions.dismiss')}
+              onPress={onDismiss}
+            />
+          </View>
+        )}
       </Row>
       {children}
     </Column>
@@ -58,6 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.control,
   },
+  dismissButton: { margin: -spacing.md },
 });
 
 export default Notice;

@@ -1,18 +1,32 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../../theme';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
-const ShortcutTile = ({ icon, label, tone = 'accent', onPress }) => {
+const ShortcutTile = ({
+  icon,
+  label,
+  tone = 'accent',
+  isBusy = false,
+  onPress,
+  ...touchableProps
+}) => {
   const { tones } = useTheme();
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={() => onPress()}
+      {...touchableProps}
       style={[styles.tile, { backgroundColor: tones[tone].background }]}
     >
-      <Icon name={icon} tone={tone} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={tones[tone].text} />
+      ) : (
+        <Icon name={icon} tone={tone} />
+      )}
       <ThemedText variant="small" weight="semibold" align="center" tone={tone}>
         {label}
       </ThemedText>

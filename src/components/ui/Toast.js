@@ -26,10 +26,13 @@ const Toast = ({ toast }) => {
   useAnnouncement(message);
 
   useEffect(() => {
-    if (toast.action) {
+    if (toast.action && !toast.durationMs) {
       return undefined;
     }
-    const timeoutId = setTimeout(dismissToast, DISPLAY_DURATION_MS);
+    const timeoutId = setTimeout(
+      dismissToast,
+      toast.durationMs ?? DISPLAY_DURATION_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [toast]);
 

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
+import { MAX_REASON_LENGTH } from '../../utils/appointments';
 import { DiscardChangesGuard, FormTextField } from '../form';
 import { Screen } from '../layout';
 import ScheduleChooser from '../scheduling/ScheduleChooser';
@@ -12,7 +13,6 @@ import useCallClinicAction from './useCallClinicAction';
 import useVisitRequestForm from './useVisitRequestForm';
 import VisitRequestFooter from './VisitRequestFooter';
 
-const MAX_REASON_LENGTH = 200;
 const MAX_SLOT_COUNT = 3;
 
 /** Requests a visit, or new times for `appointment`. */

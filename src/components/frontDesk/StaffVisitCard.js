@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import useClinicTime from '../../hooks/useClinicTime';
+import { spacing } from '../../theme';
+import { getStartTime } from '../../utils/appointments';
+import { formatCalendarDate } from '../../utils/calendarDate';
+import { formatShortName } from '../../utils/names';
+import DateTile from '../appointments/DateTile';
+import { Card, Column, Row, ThemedText, Touchable } from '../ui';
+import DetailLine from './DetailLine';
+import TimeTile from './TimeTile';
+import VisitChips from './VisitChips';
+
+const useCardText = (appointment, variant) => {
+  const { t } = useTranslation('frontDesk');
+  const { formatVisitTime } = useClinicTime();
+  const { patient, provider, location } = appointment;
+  const patientName = formatShortName(patient);
+
+  if (variant === 'day') {
+    const birthDate = t('born', { date: formatCalendarDate(patient.dob) });
+    return { title: patientName, lines: [[birthDate], [provider.displayName]] };
+  }
+  const visitTime = formatVisitTime(getStartTime(appointment));
+  const scheduleLine = [provider.displayName, location.name];
+  return variant === 'patient'
+    ? { title: visitTime, lines: [scheduleLine] }
+    : { title: patientName, lines: [[visitTime], scheduleLine] };
+};
+
+/**
+ * A visit in a staff list. It opens StaffVisit. `variant` is 'queue', 'day' for a list of one
+ * date, or 'patient' for a list of one patient. `note` stands beside the title. `trailing` and
+ * `footer` hold buttons.
+ */
+const StaffVisitCard = ({
+  appointment,
+  variant = 'queue',
+  note,
+  trailing,
+  footer,
+}) => {
+  const navigation = useNavigation();
+  const { title, lines } = useCardText(appointment, variant);
+  const StartTile = variant === 'day' ? TimeTile : DateTile;
+
+  return (
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <Touchable
+          onPress={() =>
+            navigation.navigate('StaffVisit', { appointmentId: appointment.id })
+          }
+          style={styles.summary}
+        >
+          <StartTile instant={getStartTime(appointment)} />
+          <Column fill gap="field">
+            <Column>
+              <Row wrap justify="space-between" style={styles.titleRow}>
+                <ThemedText weight="semibold">{title}</ThemedText>
+                {note}
+              </Row>
+              {lines.map((parts, index) => (
+                <DetailLine key={index} parts={parts} />
+              ))}
+            </Column>
+            <VisitChips appointment={appointment} />
+          </Column>
+        </Touchable>
+        {trailing}
+      </Row>
+      {footer}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+  },
+  titleRow: { rowGap: 0 },
+});
+
+export default StaffVisitCard;

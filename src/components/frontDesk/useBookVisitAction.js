@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+/** Returns the props of a Button that opens BookVisit. */
+const useBookVisitAction = () => {
+  const { t } = useTranslation('frontDesk');
+  const navigation = useNavigation();
+  return {
+    label: t('book.title'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('BookVisit'),
+  };
+};
+
+export default useBookVisitAction;

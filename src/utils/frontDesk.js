@@ -1,0 +1,81 @@
+import { compareStartTimes } from './appointments';
+
+const MINUTE_MS = 60000;
+const STATUSES_THAT_NEED_FORMS = ['Confirmed', 'PreCheckinReady', 'Arrived'];
+const DAY_SECTIONS = [
+  'waiting',
+  'otherDay',
+  'late',
+  'expected',
+  'arrived',
+  'noShow',
+];
+
+export const hasPassed = (instant, now) => Date.parse(instant) <= now;
+
+export const countMinutesSince = (instant, now) =>
+  Math.max(0, Math.floor((now - Date.parse(instant)) / MINUTE_MS));
+
+/** Lists the names of a visit's flags. Missing forms count only when the visit `isToday`. */
+export const listFlags = (appointment, isToday) => {
+  const flags = {
+    declinedConsent: appointment.hasDeclinedConsent,
+    flaggedAnswer: appointment.hasFlaggedAnswer,
+    formsNotDone:
+      isToday &&
+      !appointment.precheckinAt &&
+      STATUSES_THAT_NEED_FORMS.includes(appointment.status),
+    otherDay: appointment.arrivedOnOtherDay,
+    otherLocation: appointment.arrivedAtOtherLocation,
+  };
+  return Object.keys(flags).filter(name => flags[name]);
+};
+
+/** Returns the member of DAY_SECTIONS that holds a booked visit at `now`. */
+export const getDaySection = (appointment, now) => {
+  const { status, scheduledAt, endsAt, arrivedOnOtherDay } = appointment;
+  if (status === 'NoShow') {
+    return 'noShow';
+  }
+  if (status !== 'Arrived') {
+    return hasPassed(scheduledAt, now) ? 'late' : 'expected';
+  }
+  if (arrivedOnOtherDay) {
+    return 'otherDay';
+  }
+  return hasPassed(endsAt, now) ? 'arrived' : 'waiting';
+};
+
+/** Returns a 'title' item for each non-empty section, followed by its 'visit' items. */
+export const buildDayItems = (appointments, now) =>
+  DAY_SECTIONS.flatMap(section => {
+    const visitItems = appointments
+      .filter(appointment => getDaySection(appointment, now) === section)
+      .map(appointment => ({ type: 'visit', id: appointment.id, appointment }));
+    return visitItems.length > 0
+      ? [{ type: 'title', id: section }, ...visitItems]
+      : [];
+  });
+
+/** Returns the allowed action that moves the visit forward, or undefined. */
+export const findMainAction = ({ allowedActions }, isToday) =>
+  ['confirm', isToday ? 'arrive' : 'openPrecheckin'].find(action =>
+    allowedActions.includes(action),
+  );
+
+/**
+ * Lists the open requests among `appointments`. If `selectedAppointment` is no longer one of them,
+ * it keeps its position, with `hasLeftQueue` set.
+ */
+export const buildRequestItems = (appointments, selectedAppointment) => {
+  const requests = appointments.filter(({ status }) => status === 'Requested');
+  if (
+    !selectedAppointment ||
+    requests.some(({ id }) => id === selectedAppointment.id)
+  ) {
+    return requests;
+  }
+  return [{ ...selectedAppointment, hasLeftQueue: true }, ...requests].sort(
+    compareStartTimes,
+  );
+};
