@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from checkahead.database import commit_transaction, db
 from checkahead.organisations.models import Organisation
-from dev.demo import clinics, forms, messages, patients, schedule
+from dev.demo import cards, clinics, forms, messages, patients, schedule
 from dev.demo.timeline import Timeline
 
 # Longer than the age of any event on the timeline.
@@ -27,6 +27,8 @@ def seed_main_clinic(now: datetime) -> None:
     forms.publish_all_forms(clinic.staff, created_at)
     people = patients.list_main_clinic_people(now.date())
     patients.add_patients(clinic, people, clinics.HAIGHT_STREET, created_at)
+    for patient_name in ("June", "Tomas"):
+        cards.add_card_photos(clinic.patients[patient_name], created_at)
 
     timeline = Timeline(now, clinic.staff.timezone)
     schedule.plan_demo_patient_visits(timeline, clinic)
