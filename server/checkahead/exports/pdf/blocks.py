@@ -14,7 +14,7 @@ PARAGRAPH_GAP = 7
 LABEL_WIDTH_FRACTION = 0.24
 # Room for a heading and its first rows, so that a heading does not end a page.
 MIN_SECTION_HEIGHT = 125
-MIN_SUBSECTION_HEIGHT = 60
+MIN_SUBSECTION_HEIGHT = 85
 
 
 def format_timestamp(instant: datetime, timezone: ZoneInfo) -> str:
