@@ -1,8 +1,6 @@
 const ENDED_STATUSES = ['Cancelled', 'Declined', 'NoShow'];
 const ACTIONS_BEFORE_CUTOFF = ['cancel', 'reschedule'];
 
-export const MAX_REASON_LENGTH = 200;
-
 /** Returns the booked time, or the first preferred time of a visit that was never booked. */
 export const getStartTime = ({ scheduledAt, preferredSlots }) =>
   scheduledAt ?? preferredSlots[0];

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStaffActionMutation } from '../../api/services/staffAppointments';
-import { MAX_REASON_LENGTH } from '../../utils/appointments';
 import { formatShortName } from '../../utils/names';
-import { FormTextField, useFormSubmit } from '../form';
+import { useFormSubmit } from '../form';
 import useSuccessFeedback from '../frontDesk/useSuccessFeedback';
+import ReasonField from '../scheduling/ReasonField';
 import { ConfirmSheet } from '../ui';
 
 /** The typed reason is kept until the sheet opens for another request. */
@@ -42,16 +42,11 @@ const DeclineRequestSheet = ({ appointment, isOpen, onClose }) => {
       onConfirm={submitForm}
       onClose={onClose}
     >
-      <FormTextField
+      <ReasonField
         form={form}
-        name="reason"
-        isRequired
         label={t('reason')}
         placeholder={t('placeholder')}
-        characterLimit={MAX_REASON_LENGTH}
         lineCount={2}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
       />
     </ConfirmSheet>
   );

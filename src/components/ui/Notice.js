@@ -7,6 +7,7 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import Row from './Row';
 import ThemedText from './ThemedText';
+import Touchable from './Touchable';
 
 const DEFAULT_ICONS = {
   accent: 'information-outline',
@@ -22,18 +23,20 @@ const Notice = ({
   icon = DEFAULT_ICONS[tone],
   title,
   message,
+  onPress,
   onDismiss,
   children,
 }) => {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const isAlert = tone === 'danger';
+  const Container = onPress ? Touchable : View;
   useAnnouncement(isAlert && message);
 
   return (
-    <Column
+    <Container
       role={isAlert ? 'alert' : undefined}
-      gap="md"
+      onPress={onPress}
       style={[styles.notice, { backgroundColor: tones[tone].background }]}
     >
       <Row gap="md" align="flex-start">
@@ -50,6 +53,7 @@ const Notice = ({
             </ThemedText>
           )}
         </Column>
+        {onPress && <Icon name="chevron-right" size={24} tone={tone} />}
         {onDismiss && (
           <View style={styles.dismissButton}>
             <IconButton
@@ -63,12 +67,13 @@ const Notice = ({
         )}
       </Row>
       {children}
-    </Column>
+    </Container>
   );
 };
 
 const styles = StyleSheet.create({
   notice: {
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,

@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
-import { MAX_REASON_LENGTH } from '../../utils/appointments';
-import { DiscardChangesGuard, FormTextField } from '../form';
+import { DiscardChangesGuard } from '../form';
 import { Screen } from '../layout';
+import ReasonField from '../scheduling/ReasonField';
 import ScheduleChooser from '../scheduling/ScheduleChooser';
 import SlotPicker from '../scheduling/SlotPicker';
 import { Notice } from '../ui';
@@ -78,17 +78,7 @@ const VisitRequestForm = ({
         />
       )}
       <ScheduleChooser organisation={organisation} {...schedule} />
-      <FormTextField
-        form={form}
-        name="reason"
-        isRequired
-        label={t('visit.reason')}
-        placeholder={t('request.reasonPlaceholder')}
-        characterLimit={MAX_REASON_LENGTH}
-        lineCount={1}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-      />
+      <ReasonField form={form} />
       <View
         onLayout={({ nativeEvent }) => {
           slotPickerOffsetRef.current = nativeEvent.layout.y;

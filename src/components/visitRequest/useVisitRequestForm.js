@@ -1,24 +1,13 @@
-import { useEffect, useRef } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRequestAppointmentMutation } from '../../api/services/appointments';
 import { useSlotsQuery } from '../../api/services/slots';
 import useClinicTime from '../../hooks/useClinicTime';
+import useExpectedVersion from '../../hooks/useExpectedVersion';
 import { resolveSchedule } from '../../utils/schedule';
-import { useFormSubmit } from '../form';
-
-const useRequiredField = (form, name, message) => {
-  const { field, fieldState } = useController({
-    control: form.control,
-    name,
-    rules: { required: message },
-  });
-  return {
-    value: field.value,
-    error: fieldState.error?.message,
-    onChange: field.onChange,
-  };
-};
+import { useFormSubmit, useRequiredField } from '../form';
+import useScheduleField from '../scheduling/useScheduleField';
 
 /** Removes each of `chosenSlots` that is not among `freeSlots`, and says so on the field. */
 const useTakenSlotRemoval = (form, chosenSlots, freeSlots) => {
@@ -56,31 +45,15 @@ const useVisitRequestForm = ({ organisation, appointment, initialValues }) => {
       preferredSlots: [],
     },
   });
-  const location = useRequiredField(
-    form,
-    'locationId',
-    t('request.locationMissing'),
-  );
-  const provider = useRequiredField(
-    form,
-    'providerId',
-    t('request.providerMissing'),
-  );
   const slots = useRequiredField(
     form,
     'preferredSlots',
     t('request.slotsMissing'),
   );
-  const schedule = {
-    value: { locationId: location.value, providerId: provider.value },
-    error: location.error ?? provider.error,
-    onChange: ({ locationId, providerId }) => {
-      form.setValue('preferredSlots', []);
-      form.clearErrors('preferredSlots');
-      location.onChange(locationId);
-      provider.onChange(providerId);
-    },
-  };
+  const schedule = useScheduleField(form, () => {
+    form.setValue('preferredSlots', []);
+    form.clearErrors('preferredSlots');
+  });
 
   const { data: freeSlots, refetch: refetchSlots } = useSlotsQuery(
     schedule.value,
@@ -92,15 +65,12 @@ const useVisitRequestForm = ({ organisation, appointment, initialValues }) => {
     }
   }, [mutation.error, refetchSlots]);
 
-  // If the clinic changes the visit while this form is open, the first submit must report that.
-  const expectedVersionRef = useRef(appointment?.version);
+  const getExpectedVersion = useExpectedVersion(appointment, mutation);
   const submitRequest = useFormSubmit(form, mutation, {
-    buildVariables: values => {
-      if (mutation.error?.code === 'version_mismatch') {
-        expectedVersionRef.current = appointment.version;
-      }
-      return { ...values, expectedVersion: expectedVersionRef.current };
-    },
+    buildVariables: values => ({
+      ...values,
+      expectedVersion: getExpectedVersion(),
+    }),
   });
 
   return { form, schedule, slots, mutation, submitRequest };
