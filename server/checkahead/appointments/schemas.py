@@ -168,6 +168,8 @@ class AppointmentInsurance(ResponseModel):
     insurance_payer: str
     member_id: str
     group_number: str
+    card_front_id: UUID | None
+    card_back_id: UUID | None
 
 
 class StaffAppointmentDetail(StaffAppointmentResponse):

@@ -37,6 +37,8 @@ def test_detail_has_the_current_insurance(staff_client, create_visit, organisati
         "insurancePayer": "Acme Health",
         "memberId": "A17",
         "groupNumber": "",
+        "cardFrontId": None,
+        "cardBackId": None,
     }
 
 
