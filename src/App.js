@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import QueryProvider from './api/QueryProvider';
 import { ErrorBoundary } from './components/feedback';
+import PrivacyProvider from './components/privacy/PrivacyProvider';
 import { ToastHost } from './components/ui';
 import './i18n';
 import RootNavigator from './navigation/RootNavigator';
@@ -21,13 +22,15 @@ const App = ({ platform }) => {
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <ErrorBoundary>
-            {/* The key gives each session a new query cache and navigation history. */}
-            {isSessionRestored && (
-              <QueryProvider key={token}>
-                <RootNavigator />
-              </QueryProvider>
-            )}
-            <ToastHost />
+            <PrivacyProvider>
+              {/* The key gives each session a new query cache and navigation history. */}
+              {isSessionRestored && (
+                <QueryProvider key={token}>
+                  <RootNavigator />
+                </QueryProvider>
+              )}
+              <ToastHost />
+            </PrivacyProvider>
           </ErrorBoundary>
         </SafeAreaProvider>
       </GestureHandlerRootView>

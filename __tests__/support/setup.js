@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import '../../src/i18n';
 import { useConnectionStore } from '../../src/store/connectionStore';
+import { useLockStore } from '../../src/store/lockStore';
 import { useSessionStore } from '../../src/store/sessionStore';
 import { useToastStore } from '../../src/store/toastStore';
 
@@ -13,7 +14,12 @@ jest.mock('../../src/hooks/useReducedMotion', () => () => true);
 configure({ asyncUtilTimeout: 10000 });
 
 beforeEach(() => {
-  for (const store of [useConnectionStore, useSessionStore, useToastStore]) {
+  for (const store of [
+    useConnectionStore,
+    useLockStore,
+    useSessionStore,
+    useToastStore,
+  ]) {
     store.setState(store.getInitialState());
   }
 });

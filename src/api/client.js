@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { useConnectionStore } from '../store/connectionStore';
-import { clearSession, getSession } from '../store/sessionStore';
+import { expireSession, getSession } from '../store/sessionStore';
 import { ApiError, convertAxiosError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15000;
@@ -41,8 +41,8 @@ export const sendRequest = async ({
       isServerReachable: error.kind !== 'offline',
     });
     // A late 401 for an earlier session must not end the current one.
-    if (error.status === 401 && token === getSession()?.token) {
-      clearSession();
+    if (error.status === 401 && token && token === getSession()?.token) {
+      expireSession();
     }
     throw error;
   }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { usePlatform } from '../platform/PlatformContext';
+import { runSystemDialog } from '../store/lockStore';
 
 /**
  * The system permission of the platform's `serviceName`, 'push' or 'codeScanner'. `status` is
@@ -15,7 +16,7 @@ const usePermission = serviceName => {
     queryFn: () => service.getPermissionStatus(),
   });
   const { mutate } = useMutation({
-    mutationFn: () => service.requestPermission(),
+    mutationFn: () => runSystemDialog(() => service.requestPermission()),
     onSuccess: newStatus => queryClient.setQueryData(queryKey, newStatus),
   });
 

@@ -1,4 +1,6 @@
 import useLiveUpdates from '../api/useLiveUpdates';
+import AccountScreen from '../screens/account/AccountScreen';
+import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
 import StaffScanScreen from '../screens/staff/StaffScanScreen';
 import useSessionUserSync from '../session/useSessionUserSync';
@@ -12,6 +14,8 @@ const StaffNavigator = () => {
   return (
     <ScreenStack>
       <Stack.Screen name="Tabs" component={StaffTabs} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="Submission" component={SubmissionScreen} />
       <Stack.Screen name="StaffScan" component={StaffScanScreen} />
     </ScreenStack>

@@ -1,4 +1,5 @@
 import i18next from '../i18n';
+import { lockApp, setLockEnabled, unlockApp } from '../store/lockStore';
 import {
   clearSession,
   setSession,
@@ -11,6 +12,7 @@ import { generateEncryptionKey } from './encryptedStorage';
 // that the same user finds their drafts after signing in again.
 const SESSION_KEY = 'session';
 const DATA_OWNER_KEY = 'dataOwner';
+const LOCK_SETTING_KEY = 'isLockEnabled';
 // In cache storage, which an uninstall erases. The iOS Keychain survives an uninstall.
 const INSTALL_MARKER_KEY = 'isInstalled';
 
@@ -40,9 +42,11 @@ const resetCacheStorage = async cacheStorage => {
 /** Each step runs even if another fails. */
 const eraseDeviceData = ({ secureStorage, cacheStorage, push }) => {
   push.setBadge(0);
+  setLockEnabled(false);
   return Promise.allSettled([
     secureStorage.removeItem(SESSION_KEY),
     secureStorage.removeItem(DATA_OWNER_KEY),
+    secureStorage.removeItem(LOCK_SETTING_KEY),
     resetCacheStorage(cacheStorage),
     push.unregister(),
   ]);
@@ -56,6 +60,14 @@ export const restoreSession = async platform => {
     await eraseDeviceData(platform);
   }
   setSession(await readSecureItem(platform, SESSION_KEY));
+  setLockEnabled(Boolean(await readSecureItem(platform, LOCK_SETTING_KEY)));
+  lockApp();
+};
+
+/** The setting outlives an expired session, and is erased with the user's other data. */
+export const saveLockSetting = (platform, isEnabled) => {
+  setLockEnabled(isEnabled);
+  return writeSecureItem(platform, LOCK_SETTING_KEY, isEnabled);
 };
 
 /** Saves each later change of the session. Returns the function that stops it. */
@@ -64,6 +76,7 @@ export const subscribeToSessionChanges = platform =>
     if (session?.token !== previousSession?.token) {
       // A Retry action must not send one user's request with another user's token.
       dismissToast();
+      unlockApp();
     }
     if (session !== previousSession) {
       writeSecureItem(platform, SESSION_KEY, session);

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { setApiUrl } from '../api/client';
 import { useConnectionStore } from '../store/connectionStore';
+import { applyAppState } from '../store/lockStore';
 import { setPendingTap } from '../store/notificationTapStore';
 import { restoreSession, subscribeToSessionChanges } from './lifecycle';
 
@@ -10,8 +11,10 @@ const handleNetworkChange = isDeviceOnline => {
   onlineManager.setOnline(isDeviceOnline);
 };
 
-const handleAppStateChange = appState =>
+const handleAppStateChange = appState => {
+  applyAppState(appState);
   focusManager.setFocused(appState !== 'background');
+};
 
 /** Connects the app's stores to `platform`. Returns true once the saved session is restored. */
 const useAppStartup = platform => {

@@ -8,14 +8,27 @@ import { create } from 'zustand';
  * @property {boolean} isPushPromptPending The patient has yet to answer the notification screen.
  */
 
-/** `session` is a Session, or null while signed out. */
-export const useSessionStore = create(() => ({ session: null }));
+/**
+ * `session` is a Session, or null while signed out. `expiredUser` is the user whose session the
+ * server ended, until the next sign-in.
+ */
+export const useSessionStore = create(() => ({
+  session: null,
+  expiredUser: null,
+}));
 
 export const getSession = () => useSessionStore.getState().session;
 
-export const setSession = session => useSessionStore.setState({ session });
+export const setSession = session =>
+  useSessionStore.setState({ session, expiredUser: null });
 
 export const clearSession = () => setSession(null);
+
+export const expireSession = () =>
+  useSessionStore.setState(({ session }) => ({
+    session: null,
+    expiredUser: session.user,
+  }));
 
 export const updateSessionUser = changes =>
   useSessionStore.setState(({ session }) => ({

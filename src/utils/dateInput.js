@@ -24,3 +24,9 @@ export const updateDateInput = (value, partName, text) => {
 /** Pads the month and day, so that '1956-3-1' becomes the calendar date '1956-03-01'. */
 export const normalizeDateInput = value =>
   value.replace(/-(\d)(?!\d)/g, '-0$1');
+
+/** Returns a form's `values` with the field `dob` as a calendar date. */
+export const normalizeBirthDate = values => ({
+  ...values,
+  dob: normalizeDateInput(values.dob),
+});

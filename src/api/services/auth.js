@@ -1,15 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
 import { endSession, startSession } from '../../session/lifecycle';
+import { updateSessionUser } from '../../store/sessionStore';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
 
-const useStartSessionMutation = url => {
+const useStartSessionMutation = (url, { isNewAccount } = {}) => {
   const platform = usePlatform();
   return useApiMutation({
     buildRequest: data => ({ url, data }),
-    onSuccess: ({ token, user }) => startSession(platform, { token, user }),
+    onSuccess: ({ token, user }) =>
+      startSession(platform, { token, user, isNewAccount }),
   });
 };
 
@@ -19,6 +21,35 @@ export const useSignInMutation = () => useStartSessionMutation('/auth/signin');
 /** Ends the session of `token`, by default the current one. After a failure it expires unused. */
 export const revokeToken = token =>
   sendRequest({ method: 'POST', url: '/auth/signout', token }).catch(() => {});
+
+/** Variables: {@link import('../schema').SignUpRequest}. */
+export const useSignUpMutation = () =>
+  useStartSessionMutation('/auth/signup', { isNewAccount: true });
+
+/** Variables: {@link import('../schema').RedeemAccessCodeRequest}. */
+export const useRedeemAccessCodeMutation = () =>
+  useStartSessionMutation('/auth/redeem');
+
+/** Variables: {@link import('../schema').AccessCodeRequest}. */
+export const useMergeRecordMutation = () =>
+  useApiMutation({
+    buildRequest: data => ({ url: '/auth/merge', data }),
+    invalidates: Object.values(queryKeys),
+    onSuccess: updateSessionUser,
+  });
+
+/** Variables: {@link import('../schema').ChangePasswordRequest}. */
+export const useChangePasswordMutation = () =>
+  useApiMutation({ buildRequest: data => ({ url: '/auth/password', data }) });
+
+/** Variables: {@link import('../schema').DeleteAccountRequest}. */
+export const useDeleteAccountMutation = ({ onDeleted }) => {
+  const platform = usePlatform();
+  return useApiMutation({
+    buildRequest: data => ({ url: '/auth/delete-account', data }),
+    onSuccess: () => endSession(platform).then(onDeleted),
+  });
+};
 
 /** Returns a function that signs out at once, also when the server cannot be reached. */
 export const useSignOut = () => {

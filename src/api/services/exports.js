@@ -1,4 +1,5 @@
 import { usePlatform } from '../../platform/PlatformContext';
+import { runSystemDialog } from '../../store/lockStore';
 import { useSessionUser } from '../../store/sessionStore';
 import useApiMutation from '../useApiMutation';
 
@@ -26,6 +27,6 @@ export const useShareExportMutation = appointmentId => {
       responseType: 'blob',
       transformResponse: readAttachment,
     }),
-    onSuccess: file => sharing.shareFile(file),
+    onSuccess: file => runSystemDialog(() => sharing.shareFile(file)),
   });
 };

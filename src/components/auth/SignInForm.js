@@ -4,9 +4,16 @@ import { FormErrorNotice, FormTextField, useFormSubmit } from '../form';
 import { Button, Column } from '../ui';
 
 /** Submits `{ username, password }` to `mutation`. `isPublicDevice` turns autofill off. */
-const SignInForm = ({ mutation, isPublicDevice = false, onEdit }) => {
+const SignInForm = ({
+  mutation,
+  initialUsername = '',
+  isPublicDevice = false,
+  onEdit,
+}) => {
   const { t } = useTranslation('auth');
-  const form = useForm({ defaultValues: { username: '', password: '' } });
+  const form = useForm({
+    defaultValues: { username: initialUsername, password: '' },
+  });
   const submitForm = useFormSubmit(form, mutation);
 
   return (

@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmSheet } from '../ui';
+import DiscardChangesSheet from './DiscardChangesSheet';
 
 /** Asks before Back, swipe-back or Android's Back button leaves input that `mutation` has not saved. */
 const DiscardChangesGuard = ({ isDirty, mutation }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const [isConfirmed, setIsConfirmed] = useState(false);
@@ -20,13 +18,8 @@ const DiscardChangesGuard = ({ isDirty, mutation }) => {
   );
 
   return (
-    <ConfirmSheet
+    <DiscardChangesSheet
       isOpen={Boolean(blockedAction) && !isConfirmed}
-      isDestructive
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
       onConfirm={() => setIsConfirmed(true)}
       onClose={() => setBlockedAction(null)}
       onHidden={() => isConfirmed && navigation.dispatch(blockedAction)}

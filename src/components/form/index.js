@@ -1,6 +1,8 @@
 export { default as DiscardChangesGuard } from './DiscardChangesGuard';
+export { default as DiscardChangesSheet } from './DiscardChangesSheet';
 export { default as FormDateField } from './FormDateField';
 export { default as FormErrorNotice } from './FormErrorNotice';
+export { default as FormScreen } from './FormScreen';
 export { default as FormSection } from './FormSection';
 export { default as FormTextField } from './FormTextField';
 export { default as useFormSubmit } from './useFormSubmit';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRemoveCardMutation } from '../../api/services/profile';
 import useDisclosure from '../../hooks/useDisclosure';
+import useSheetSelection from '../../hooks/useSheetSelection';
 import { enqueueToast } from '../../store/toastStore';
 import { Column, ConfirmSheet, FieldMessage } from '../ui';
 import InsuranceCardSheet from './InsuranceCardSheet';
@@ -9,10 +10,12 @@ import useCardPhotoUpload from './useCardPhotoUpload';
 
 const InsuranceCardSideEditor = ({ side, imageId }) => {
   const { t } = useTranslation('profile');
-  const photoSheet = useDisclosure();
   const removeSheet = useDisclosure();
   const { uploadPhoto, uploadMutation } = useCardPhotoUpload(side);
   const removeMutation = useRemoveCardMutation(side);
+  const photoSheet = useSheetSelection(action =>
+    action === 'remove' ? removeSheet.open() : uploadPhoto(action),
+  );
   const { error } = uploadMutation;
 
   const handleRemoved = () => {
@@ -38,11 +41,8 @@ const InsuranceCardSideEditor = ({ side, imageId }) => {
       <InsuranceCardSheet
         side={side}
         imageId={imageId}
-        isOpen={photoSheet.isOpen}
-        onClose={photoSheet.close}
-        onAction={action =>
-          action === 'remove' ? removeSheet.open() : uploadPhoto(action)
-        }
+        onAction={photoSheet.select}
+        {...photoSheet.sheetProps}
       />
       <ConfirmSheet
         isOpen={removeSheet.isOpen}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FormDateField, FormSection } from '../form';
+import { FormSection } from '../form';
+import BirthDateField from './BirthDateField';
 import ContactFields from './ContactFields';
 import InsuranceFields from './InsuranceFields';
 import NameFields from './NameFields';
@@ -16,16 +17,7 @@ const ProfileFields = ({ form, isStaffEntry = false, nameFooter }) => {
     <>
       <FormSection title={t('sections.name')} hint={t('sections.nameHint')}>
         <NameFields {...formProps} nextField={isStaffEntry ? 'dob' : 'phone'} />
-        {isStaffEntry && (
-          <FormDateField
-            form={form}
-            name="dob"
-            nextField="phone"
-            isRequired
-            isBirthDate
-            label={t('fields.dob')}
-          />
-        )}
+        {isStaffEntry && <BirthDateField form={form} nextField="phone" />}
         {nameFooter}
       </FormSection>
       <FormSection title={t('sections.contact')}>

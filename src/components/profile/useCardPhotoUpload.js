@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useUploadCardMutation } from '../../api/services/profile';
 import useExternalLinks from '../../hooks/useExternalLinks';
 import { usePlatform } from '../../platform/PlatformContext';
+import { runSystemDialog } from '../../store/lockStore';
 import { enqueueToast } from '../../store/toastStore';
 
 /** `uploadPhoto(source)` opens the 'camera' or the 'library', and uploads the photo as `side`. */
@@ -32,7 +33,7 @@ const useCardPhotoUpload = side => {
 
   const uploadPhoto = async source => {
     try {
-      const photo = await photoPicker.pickPhoto(source);
+      const photo = await runSystemDialog(() => photoPicker.pickPhoto(source));
       if (photo) {
         uploadMutation.mutate(photo.file, { onSuccess: reportSuccess });
       }

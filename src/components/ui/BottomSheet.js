@@ -11,6 +11,7 @@ import {
   spacing,
 } from '../../theme';
 import IconButton from './IconButton';
+import ModalWrapper from './ModalWrapper';
 import Row from './Row';
 import ThemedText from './ThemedText';
 import ToastHost from './ToastHost';
@@ -50,40 +51,42 @@ const BottomSheet = ({
       navigationBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-      >
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          ]}
+      <ModalWrapper>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
         >
-          <Row justify="space-between" style={styles.header}>
-            <ThemedText role="heading" variant="heading">
-              {title}
-            </ThemedText>
-            <IconButton
-              icon="close"
-              tone="neutral"
-              label={t('actions.close')}
-              onPress={onClose}
-            />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            ]}
           >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
-      {/* A native modal covers the root's ToastHost. */}
-      {isOpen && <ToastHost />}
+            <Row justify="space-between" style={styles.header}>
+              <ThemedText role="heading" variant="heading">
+                {title}
+              </ThemedText>
+              <IconButton
+                icon="close"
+                tone="neutral"
+                label={t('actions.close')}
+                onPress={onClose}
+              />
+            </Row>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+        {/* A native modal covers the root's ToastHost. */}
+        {isOpen && <ToastHost />}
+      </ModalWrapper>
     </Modal>
   );
 };

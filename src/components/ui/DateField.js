@@ -49,7 +49,6 @@ const DateField = ({
   const picker = useDisclosure();
   const inputsRef = useRef({});
   const focusPart = name => inputsRef.current[name].focus();
-  useImperativeHandle(ref, () => ({ focus: () => focusPart('month') }));
 
   const today = convertToCalendarDate(new Date());
   const maximumDate = isBirthDate ? today : '2100-12-31';
@@ -58,6 +57,14 @@ const DateField = ({
     isValidCalendarDate(typedDate) &&
     typedDate >= minimumDate &&
     typedDate <= maximumDate;
+  // A real date that is refused as a birth date is out of range, usually by a mistyped year.
+  const suspectPartNames =
+    isBirthDate && isValidCalendarDate(typedDate)
+      ? ['year']
+      : DATE_PARTS.map(part => part.name);
+  useImperativeHandle(ref, () => ({
+    focus: () => focusPart(suspectPartNames[0]),
+  }));
 
   const handlePartChange = ({ name, nextName }, text) => {
     onChange(updateDateInput(value, name, text));
@@ -82,7 +89,7 @@ const DateField = ({
             })}
             caption={t(`field.${part.name}`)}
             width={part.width}
-            isInvalid={Boolean(error)}
+            isInvalid={Boolean(error) && suspectPartNames.includes(part.name)}
             autoComplete={isBirthDate ? `birthdate-${part.name}` : 'off'}
             returnKeyType="next"
             value={splitDateInput(value)[part.name]}

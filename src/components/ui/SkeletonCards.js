@@ -4,6 +4,7 @@ import { createThemedStyles, radii } from '../../theme';
 import Card from './Card';
 import Column from './Column';
 import Row from './Row';
+import SkeletonLines from './SkeletonLines';
 
 const LINE_WIDTHS = ['70%', '90%', '45%'];
 
@@ -18,11 +19,7 @@ const SkeletonCards = ({ count = 3 }) => {
         <Card key={index}>
           <Row gap="md">
             <View style={styles.tile} />
-            <Column fill gap="sm">
-              {LINE_WIDTHS.map(width => (
-                <View key={width} style={[styles.line, { width }]} />
-              ))}
-            </Column>
+            <SkeletonLines fill widths={LINE_WIDTHS} />
           </Row>
         </Card>
       ))}
@@ -35,11 +32,6 @@ const useStyles = createThemedStyles(colors => ({
     width: 60,
     height: 64,
     borderRadius: radii.control,
-    backgroundColor: colors.skeletonFill,
-  },
-  line: {
-    height: 14,
-    borderRadius: radii.round,
     backgroundColor: colors.skeletonFill,
   },
 }));

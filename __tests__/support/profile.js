@@ -1,0 +1,18 @@
+/** Complete, except for the card photos. */
+export const PROFILE = {
+  firstName: 'Ada',
+  middleName: '',
+  lastName: 'Quinlan',
+  dob: '1956-03-14',
+  addressLine: '12 Alder Street',
+  city: 'San Francisco, CA',
+  postcode: '94117',
+  email: 'ada@example.com',
+  phone: '2025550143',
+  insurancePayer: 'Pacific Health Plan',
+  memberId: 'PH44710923',
+  groupNumber: '',
+  cardFrontId: null,
+  cardBackId: null,
+  updatedAt: '2027-01-04T15:00:00Z',
+};

@@ -1,0 +1,35 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLinkOrganisationMutation } from '../../api/services/organisation';
+import { usePlatform } from '../../platform/PlatformContext';
+import { enqueueToast } from '../../store/toastStore';
+import { useFormSubmit } from '../form';
+
+/** The invite code form. `codeFieldProps` go to a CodeField. */
+const useLinkClinicForm = ({ onSuccess } = {}) => {
+  const { t } = useTranslation('account');
+  const { haptics } = usePlatform();
+  const form = useForm({ defaultValues: { inviteCode: '' } });
+  const mutation = useLinkOrganisationMutation({
+    onLinked: ({ name }) => {
+      haptics.trigger('success');
+      enqueueToast({ message: t('link.success', { clinic: name }) });
+    },
+  });
+  const submitForm = useFormSubmit(form, mutation, { onSuccess });
+
+  return {
+    form,
+    mutation,
+    submitForm,
+    codeFieldProps: {
+      form,
+      name: 'inviteCode',
+      label: t('auth:inviteCode'),
+      returnKeyType: 'go',
+      onSubmitEditing: submitForm,
+    },
+  };
+};
+
+export default useLinkClinicForm;

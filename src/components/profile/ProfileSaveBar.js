@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { FormErrorNotice } from '../form';
+import { Button, EqualColumns } from '../ui';
+
+const ProfileSaveBar = ({ form, isSaving, onSave, onDiscard }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormErrorNotice form={form} />
+      <EqualColumns minWidth={70}>
+        <Button
+          label={t('discard.confirm')}
+          variant="neutral"
+          size="compact"
+          onPress={onDiscard}
+        />
+        <Button
+          label={t('actions.save')}
+          size="compact"
+          isBusy={isSaving}
+          onPress={onSave}
+        />
+      </EqualColumns>
+    </>
+  );
+};
+
+export default ProfileSaveBar;
