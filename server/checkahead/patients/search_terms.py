@@ -6,7 +6,7 @@ from datetime import date
 
 import regex
 
-from checkahead.accounts.search_names import fold_text
+from checkahead.accounts.search_names import fold_text, split_name
 from checkahead.web.contact_fields import convert_digits_to_ascii
 
 MONTH_NAMES = (
@@ -34,7 +34,7 @@ DATE_PATTERNS = [
         r"(?P<year>[0-9]{4})(?P<month>[0-9]{2})(?P<day>[0-9]{2})",
     )
 ]
-NAME_WORD_PATTERN = regex.compile(r"[^\s\p{Dash}0-9/.,()+]+")
+NON_NAME_PATTERN = regex.compile(r"[0-9/.,()+]")
 # Fewer digits than a number with its country code has, so either form finds the other.
 PHONE_SUFFIX_LENGTH = 10
 
@@ -57,7 +57,8 @@ def parse_search_terms(query: str) -> SearchTerms:
             birth_dates |= build_dates(match["year"], match["month"], match["day"])
             name_text = f"{match['before']} {match['after']}"
     phone_digits = regex.sub(r"[^0-9]", "", text)[-PHONE_SUFFIX_LENGTH:]
-    return SearchTerms(NAME_WORD_PATTERN.findall(name_text), birth_dates, phone_digits)
+    name_words = split_name(NON_NAME_PATTERN.sub(" ", name_text))
+    return SearchTerms(name_words, birth_dates, phone_digits)
 
 
 def build_dates(year: str, month: str, day: str) -> set[date]:

@@ -16,6 +16,7 @@ from tests.support.factories import (
     PatientFactory,
     ProviderFactory,
 )
+from tests.support.messaging import build_draft
 from tests.support.photos import add_card_submission, upload_card
 
 
@@ -54,8 +55,7 @@ def test_merge_moves_visits_and_submissions(patient, record, provider, location,
 
 
 def test_merge_moves_messages(patient, record, merge_record):
-    draft = MessageDraft(record.org_id, record.id, None, MessageKind.GENERAL, "Welcome", "Hello")
-    send_messages([draft], NOW)
+    send_messages([build_draft(record)], NOW)
     db.session.commit()
 
     merge_record(create_client(patient))

@@ -11,6 +11,7 @@ from tests.support.accounts import add_device, get_session_id, is_signed_in
 from tests.support.clients import create_client
 from tests.support.clock import NOW
 from tests.support.database import count_rows
+from tests.support.messaging import connect_socket
 
 
 @pytest.mark.parametrize("client_name", ["patient_client", "staff_client", "kiosk_client"])
@@ -19,6 +20,15 @@ def test_sign_out_revokes_the_session(request, client_name):
 
     assert client.post("/auth/signout").status_code == 204
     assert not is_signed_in(client)
+
+
+def test_sign_out_disconnects_the_sessions_socket(patient_client):
+    socket = connect_socket(patient_client)
+    assert socket.is_connected()
+
+    patient_client.post("/auth/signout")
+
+    assert not socket.is_connected()
 
 
 def test_sign_out_keeps_other_sessions(patient, patient_client):

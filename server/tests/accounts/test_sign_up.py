@@ -105,6 +105,12 @@ def test_sign_up_names_the_cause_on_the_invalid_field(field_name, value, expecte
     assert expected_text in field_errors[field_name]
 
 
+def test_longest_names_fit_the_search_index():
+    name = "".join(chr(0x20000 + 97 * index) for index in range(50))
+
+    assert post_sign_up(firstName=name, middleName=name, lastName=name).status_code == 201
+
+
 def test_sign_up_rejects_a_username_taken_in_another_case():
     post_sign_up()
 
