@@ -1,7 +1,7 @@
 """Interpretation of the text that staff type into patient search."""
 
 from contextlib import suppress
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import date
 
 import regex
@@ -44,7 +44,7 @@ class SearchTerms:
     """A patient matches every name word, and also a birth date or the phone digits, if any."""
 
     name_words: list[str]
-    birth_dates: set[date] = field(default_factory=set)
+    birth_dates: set[date]
     phone_digits: str = ""
 
 
@@ -57,6 +57,9 @@ def parse_search_terms(query: str) -> SearchTerms:
             birth_dates |= build_dates(match["year"], match["month"], match["day"])
             name_text = f"{match['before']} {match['after']}"
     phone_digits = regex.sub(r"[^0-9]", "", text)[-PHONE_SUFFIX_LENGTH:]
+    # "030456" can be a date or part of a phone number, but "3/4/56" is only a date.
+    if birth_dates and phone_digits not in text:
+        phone_digits = ""
     name_words = split_name(NON_NAME_PATTERN.sub(" ", name_text))
     return SearchTerms(name_words, birth_dates, phone_digits)
 

@@ -39,7 +39,8 @@ def normalize_email(value: str) -> str:
     if not value:
         return value
     try:
-        return validate_email(value, check_deliverability=False).normalized
+        # Only the format matters, because no mail is sent. The last option allows `.test` domains.
+        return validate_email(value, check_deliverability=False, test_environment=True).normalized
     except EmailNotValidError:
         raise ValueError("Enter a full email address, like name@example.com.") from None
 

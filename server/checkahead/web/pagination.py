@@ -2,6 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from datetime import datetime
+from functools import cache
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
@@ -32,6 +33,7 @@ class Page(ResponseModel, Generic[Item]):
     next_cursor: str | None
 
 
+@cache
 def build_cursor_adapter(python_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
     field_types = tuple(CURSOR_FIELD_TYPES.get(type_, type_) for type_ in python_types)
     cursor_type: Any = GenericAlias(tuple, field_types)

@@ -2,8 +2,8 @@ import pytest
 
 from checkahead.appointments.models import AppointmentStatus
 from checkahead.database import db
-from checkahead.messages.models import Message, MessageKind
-from checkahead.messages.operations import MessageDraft, send_messages
+from checkahead.messages.models import Message
+from checkahead.messages.operations import send_messages
 from checkahead.patients.models import CardImage
 from tests.support.accounts import get_field_errors, issue_access_code
 from tests.support.clients import create_client

@@ -43,6 +43,16 @@ def test_search_finds_one_patient(staff_client, expected_last_name, queries):
     assert results == {query: [expected_last_name] for query in queries}
 
 
+@pytest.mark.parametrize(
+    ("query", "expected"), [("031456", ["Ames", "O’Dell"]), ("03/14/56", ["O’Dell"])]
+)
+def test_only_a_date_without_separators_also_matches_phones(staff_client, query, expected):
+    body = {"firstName": "Walt", "lastName": "Ames", "dob": "1948-07-02", "phone": "2025031456"}
+    staff_client.post("/staff/patients", json=body)
+
+    assert list_last_names(staff_client, query=query) == expected
+
+
 def test_ambiguous_date_finds_both_readings(staff_client):
     assert list_last_names(staff_client, query="3/4/1988") == ["Núñez-Peña", "van der Berg"]
 
