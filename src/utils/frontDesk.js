@@ -8,6 +8,7 @@ const DAY_SECTIONS = [
   'late',
   'expected',
   'arrived',
+  'missed',
   'noShow',
 ];
 
@@ -16,15 +17,15 @@ export const hasPassed = (instant, now) => Date.parse(instant) <= now;
 export const countMinutesSince = (instant, now) =>
   Math.max(0, Math.floor((now - Date.parse(instant)) / MINUTE_MS));
 
+export const isMissingForms = ({ status, precheckinAt }) =>
+  !precheckinAt && STATUSES_THAT_NEED_FORMS.includes(status);
+
 /** Lists the names of a visit's flags. Missing forms count only when the visit `isToday`. */
 export const listFlags = (appointment, isToday) => {
   const flags = {
     declinedConsent: appointment.hasDeclinedConsent,
     flaggedAnswer: appointment.hasFlaggedAnswer,
-    formsNotDone:
-      isToday &&
-      !appointment.precheckinAt &&
-      STATUSES_THAT_NEED_FORMS.includes(appointment.status),
+    formsNotDone: isToday && isMissingForms(appointment),
     otherDay: appointment.arrivedOnOtherDay,
     otherLocation: appointment.arrivedAtOtherLocation,
   };
@@ -33,17 +34,21 @@ export const listFlags = (appointment, isToday) => {
 
 /** Returns the member of DAY_SECTIONS that holds a booked visit at `now`. */
 export const getDaySection = (appointment, now) => {
-  const { status, scheduledAt, endsAt, arrivedOnOtherDay } = appointment;
+  const { status, scheduledAt, endsAt, closesAt, arrivedOnOtherDay } =
+    appointment;
   if (status === 'NoShow') {
     return 'noShow';
-  }
-  if (status !== 'Arrived') {
-    return hasPassed(scheduledAt, now) ? 'late' : 'expected';
   }
   if (arrivedOnOtherDay) {
     return 'otherDay';
   }
-  return hasPassed(endsAt, now) ? 'arrived' : 'waiting';
+  if (status === 'Arrived') {
+    return hasPassed(endsAt, now) ? 'arrived' : 'waiting';
+  }
+  if (hasPassed(closesAt, now)) {
+    return 'missed';
+  }
+  return hasPassed(scheduledAt, now) ? 'late' : 'expected';
 };
 
 /** Returns a 'title' item for each non-empty section, followed by its 'visit' items. */

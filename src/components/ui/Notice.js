@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.control,
   },
-  dismissButton: { margin: -spacing.md },
+  dismissButton: { margin: -14 },
 });
 
 export default Notice;

@@ -1,9 +1,58 @@
 import { useTranslation } from 'react-i18next';
+import ActionRejectionNotice from '../../components/frontDesk/ActionRejectionNotice';
+import useQuickActions from '../../components/frontDesk/useQuickActions';
+import StartKioskButton from '../../components/kiosk/StartKioskButton';
 import { Screen, TabHeader } from '../../components/layout';
+import DayFilterButton from '../../components/today/DayFilterButton';
+import DayVisitList from '../../components/today/DayVisitList';
+import useDayFilters from '../../components/today/useDayFilters';
+import useSelectedDay from '../../components/today/useSelectedDay';
+import { Button, Row } from '../../components/ui';
+import useClinicTime from '../../hooks/useClinicTime';
+import { formatCalendarDate } from '../../utils/calendarDate';
 
 const TodayScreen = () => {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Today')} />} />;
+  const { t } = useTranslation('frontDesk');
+  const { formatRelativeDate } = useClinicTime();
+  const day = useSelectedDay();
+  const filters = useDayFilters();
+  const quickActions = useQuickActions({ hasUndoToast: true });
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <>
+          <TabHeader
+            title={formatRelativeDate(day.date, 'monthAndDay')}
+            subtitle={formatCalendarDate(day.date, 'longDay')}
+            action={
+              <Row>
+                <DayFilterButton filters={filters} />
+                {day.isToday ? (
+                  <StartKioskButton />
+                ) : (
+                  <Button
+                    label={t('common:time.today')}
+                    aria-label={t('day.backToToday')}
+                    icon="calendar-today"
+                    variant="outline"
+                    size="pill"
+                    onPress={day.selectToday}
+                  />
+                )}
+              </Row>
+            }
+          />
+          {quickActions.rejection && (
+            <ActionRejectionNotice {...quickActions.rejection} />
+          )}
+        </>
+      }
+    >
+      <DayVisitList day={day} filters={filters} quickActions={quickActions} />
+    </Screen>
+  );
 };
 
 export default TodayScreen;
