@@ -10,6 +10,7 @@ const FormScreen = ({
   form,
   mutation,
   submitLabel,
+  footerNote,
   onSubmit,
   children,
 }) => {
@@ -20,6 +21,7 @@ const FormScreen = ({
       header={<StackHeader title={title} />}
       footer={
         <>
+          {footerNote}
           <FormErrorNotice form={form} />
           <Button
             label={submitLabel}

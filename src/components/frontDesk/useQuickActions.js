@@ -2,16 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaffActionMutation } from '../../api/services/staffAppointments';
+import useTimeout from '../../hooks/useTimeout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { enqueueToast } from '../../store/toastStore';
+import { ICONS_BY_ACTION } from './actionIcons';
 import useSuccessFeedback from './useSuccessFeedback';
 
 const UNDO_ACTIONS = { arrive: 'undoArrival', noShow: 'undoNoShow' };
 const UNDO_TOAST_DURATION_MS = 8000;
+const INPUT_LOCK_MS = 500;
 
 /**
- * Runs the actions that need no input. With `hasUndoToast`, the toast of a reversible one offers
- * Undo. `rejection` holds the props of ActionRejectionNotice after the server rejects one.
+ * Runs the actions that need no input. `getActionProps` returns the props of an action's button.
+ * With `hasUndoToast`, the toast of a reversible action offers Undo. `rejection` holds the props
+ * of ActionRejectionNotice after the server rejects an action.
  */
 const useQuickActions = ({ hasUndoToast = false } = {}) => {
   const { t } = useTranslation('frontDesk');
@@ -19,6 +23,12 @@ const useQuickActions = ({ hasUndoToast = false } = {}) => {
   const { haptics } = usePlatform();
   const reportSuccess = useSuccessFeedback();
   const [rejection, setRejection] = useState(null);
+  // An action puts another button under the finger, which a double tap must not press.
+  const [isInputLocked, setIsInputLocked] = useState(false);
+  useTimeout(
+    () => setIsInputLocked(false),
+    isInputLocked ? INPUT_LOCK_MS : null,
+  );
 
   const buildUndoOptions = (undoAction, appointment) => ({
     durationMs: UNDO_TOAST_DURATION_MS,
@@ -49,15 +59,25 @@ const useQuickActions = ({ hasUndoToast = false } = {}) => {
 
   const runAction = (action, appointment) => {
     setRejection(null);
+    setIsInputLocked(true);
     mutation.mutate({ action, appointment });
   };
 
-  const isRunning = (action, { id }) =>
-    mutation.isPending &&
-    mutation.variables.action === action &&
-    mutation.variables.appointment.id === id;
+  const getActionProps = (action, appointment) => {
+    const isBusy =
+      mutation.isPending &&
+      mutation.variables.action === action &&
+      mutation.variables.appointment.id === appointment.id;
+    return {
+      label: t(`actions.${action}`),
+      icon: ICONS_BY_ACTION[action],
+      isBusy,
+      disabled: isBusy || isInputLocked,
+      onPress: () => runAction(action, appointment),
+    };
+  };
 
-  return { runAction, isRunning, rejection };
+  return { getActionProps, rejection };
 };
 
 export default useQuickActions;

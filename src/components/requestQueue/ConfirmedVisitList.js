@@ -21,12 +21,9 @@ const ConfirmedVisitList = ({ quickActions }) => {
       footer={
         item.allowedActions.includes('openPrecheckin') && (
           <Button
-            label={t('actions.openPrecheckin')}
-            icon="clipboard-edit-outline"
             variant="tonal"
             size="compact"
-            isBusy={quickActions.isRunning('openPrecheckin', item)}
-            onPress={() => quickActions.runAction('openPrecheckin', item)}
+            {...quickActions.getActionProps('openPrecheckin', item)}
           />
         )
       }

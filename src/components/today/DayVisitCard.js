@@ -36,16 +36,12 @@ const DayVisitCard = ({ appointment, now, quickActions }) => {
   const isToday = useIsVisitToday(appointment);
   const canMarkArrived =
     isToday && appointment.allowedActions.includes('arrive');
-  const label = t('actions.arrive');
   const actionProps = {
-    label,
+    ...quickActions.getActionProps('arrive', appointment),
     'aria-label': t('common:field.labelWithValue', {
-      label,
+      label: t('actions.arrive'),
       value: formatShortName(appointment.patient),
     }),
-    icon: 'account-check-outline',
-    isBusy: quickActions.isRunning('arrive', appointment),
-    onPress: () => quickActions.runAction('arrive', appointment),
   };
 
   return (

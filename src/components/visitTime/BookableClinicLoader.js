@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOrganisationQuery } from '../../api/services/organisation';
+import { listBookableLocations } from '../../utils/schedule';
+import { QueryContent } from '../feedback';
+import { Screen, StackHeader } from '../layout';
+import { StateMessage } from '../ui';
+
+/**
+ * Renders `children(organisation, data)` once `query` has data and the clinic has a provider with
+ * hours. Until then it shows a screen with the loading, error or empty state.
+ */
+const BookableClinicLoader = ({ title, query, children }) => {
+  const { t } = useTranslation('frontDesk', { keyPrefix: 'time' });
+  const navigation = useNavigation();
+  const organisationQuery = useOrganisationQuery();
+  const organisation = organisationQuery.data;
+
+  if (
+    query.data &&
+    organisation &&
+    listBookableLocations(organisation).length > 0
+  ) {
+    return children(organisation, query.data);
+  }
+  return (
+    <Screen width="form" header={<StackHeader title={title} />}>
+      <QueryContent query={query.data ? organisationQuery : query}>
+        {() => (
+          <StateMessage
+            icon="calendar-clock"
+            title={t('unavailableTitle')}
+            message={t('unavailableMessage')}
+            action={{
+              label: t('openClinic'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Clinic' }),
+            }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+};
+
+export default BookableClinicLoader;
