@@ -54,9 +54,8 @@ class Paginator:
         descending: bool = False,
     ) -> None:
         self.sort_keys = [str(column.key) for column in sort_columns]
-        self.cursor_adapter = build_cursor_adapter(
-            tuple(column.type.python_type for column in sort_columns)
-        )
+        python_types: tuple[type, ...] = tuple(column.type.python_type for column in sort_columns)
+        self.cursor_adapter = build_cursor_adapter(python_types)
         ordering = [column.desc() if descending else column.asc() for column in sort_columns]
         self.first_page = statement.order_by(*ordering).limit(bindparam("row_limit"))
 
