@@ -2,6 +2,12 @@ import useLiveUpdates from '../api/useLiveUpdates';
 import AccountScreen from '../screens/account/AccountScreen';
 import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
+import EditPatientScreen from '../screens/staff/EditPatientScreen';
+import PatientAuditLogScreen from '../screens/staff/PatientAuditLogScreen';
+import PatientMessagesScreen from '../screens/staff/PatientMessagesScreen';
+import PatientRecordScreen from '../screens/staff/PatientRecordScreen';
+import PatientVisitsScreen from '../screens/staff/PatientVisitsScreen';
+import RegisterPatientScreen from '../screens/staff/RegisterPatientScreen';
 import StaffScanScreen from '../screens/staff/StaffScanScreen';
 import StaffVisitScreen from '../screens/staff/StaffVisitScreen';
 import VisitTimeScreen from '../screens/staff/VisitTimeScreen';
@@ -22,6 +28,12 @@ const StaffNavigator = () => {
       <Stack.Screen name="VisitTime" component={VisitTimeScreen} />
       <Stack.Screen name="Submission" component={SubmissionScreen} />
       <Stack.Screen name="StaffScan" component={StaffScanScreen} />
+      <Stack.Screen name="RegisterPatient" component={RegisterPatientScreen} />
+      <Stack.Screen name="Patient" component={PatientRecordScreen} />
+      <Stack.Screen name="EditPatient" component={EditPatientScreen} />
+      <Stack.Screen name="PatientVisits" component={PatientVisitsScreen} />
+      <Stack.Screen name="PatientMessages" component={PatientMessagesScreen} />
+      <Stack.Screen name="PatientAuditLog" component={PatientAuditLogScreen} />
     </ScreenStack>
   );
 };

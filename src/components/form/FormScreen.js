@@ -11,10 +11,11 @@ const FormScreen = ({
   mutation,
   submitLabel,
   footerNote,
+  isDiscardAllowed = false,
   onSubmit,
   children,
 }) => {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   return (
     <Screen
       width="form"
@@ -25,14 +26,17 @@ const FormScreen = ({
           <FormErrorNotice form={form} />
           <Button
             label={submitLabel}
-            isBusy={mutation.isPending}
+            isBusy={isSubmitting || mutation.isPending}
             onPress={onSubmit}
           />
         </>
       }
     >
       {children}
-      <DiscardChangesGuard isDirty={isDirty} mutation={mutation} />
+      <DiscardChangesGuard
+        isDirty={isDirty && !isDiscardAllowed}
+        mutation={mutation}
+      />
     </Screen>
   );
 };

@@ -5,7 +5,7 @@ import { sizes } from '../../theme';
 import { Column, IconButton, Row, ThemedText } from '../ui';
 
 /** Back, a centred title and an optional `action`. `onBack` replaces going back one screen. */
-const StackHeader = ({ title, action, onBack }) => {
+const StackHeader = ({ title, subtitle, action, onBack }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -25,6 +25,16 @@ const StackHeader = ({ title, action, onBack }) => {
         >
           {title}
         </ThemedText>
+        {Boolean(subtitle) && (
+          <ThemedText
+            variant="small"
+            color="textSubtle"
+            align="center"
+            numberOfLines={1}
+          >
+            {subtitle}
+          </ThemedText>
+        )}
       </Column>
       <View style={styles.action}>{action}</View>
     </Row>

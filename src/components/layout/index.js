@@ -2,4 +2,5 @@ export { default as PagedList } from './PagedList';
 export { default as Screen } from './Screen';
 export { default as StackHeader } from './StackHeader';
 export { default as TabHeader } from './TabHeader';
+export { default as TwoColumns } from './TwoColumns';
 export { default as useContentInsets } from './useContentInsets';

@@ -2,8 +2,8 @@ import useClinicTime from '../../hooks/useClinicTime';
 import { Card, Column, Row, ThemedText } from '../ui';
 import MessageIcon from './MessageIcon';
 
-/** The full text of `message`. */
-const MessageCard = ({ message }) => {
+/** The full text of `message`, above `children`. */
+const MessageCard = ({ message, children }) => {
   const { formatVisitTime } = useClinicTime();
 
   return (
@@ -22,6 +22,7 @@ const MessageCard = ({ message }) => {
       <ThemedText selectable variant="paragraph">
         {message.body}
       </ThemedText>
+      {children}
     </Card>
   );
 };

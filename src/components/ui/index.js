@@ -3,6 +3,7 @@ export { default as BottomSheet } from './BottomSheet';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
 export { default as Chip } from './Chip';
+export { default as CodeText } from './CodeText';
 export { default as Column } from './Column';
 export { default as ConfirmSheet } from './ConfirmSheet';
 export { default as CountBadge } from './CountBadge';

@@ -1,9 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, TabHeader } from '../../components/layout';
+import PatientSearchList from '../../components/patients/PatientSearchList';
+import { Button } from '../../components/ui';
 
-const PatientSearchScreen = () => {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Patients')} />} />;
+const PatientSearchScreen = ({ navigation }) => {
+  const { t } = useTranslation('patients');
+  const registerAction = {
+    icon: 'account-plus-outline',
+    onPress: () => navigation.navigate('RegisterPatient'),
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          title={t('common:tabs.Patients')}
+          action={
+            <Button
+              {...registerAction}
+              label={t('register.title')}
+              variant="outline"
+              size="pill"
+            />
+          }
+        />
+      }
+    >
+      <PatientSearchList
+        emptyAction={{ ...registerAction, label: t('search.register') }}
+        onSelect={patient =>
+          navigation.navigate('Patient', { patientId: patient.id })
+        }
+      />
+    </Screen>
+  );
 };
 
 export default PatientSearchScreen;

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import {
+  useMatchingPatientsQuery,
+  useRegisterPatientMutation,
+} from '../../api/services/patients';
+import useSheetSelection from '../../hooks/useSheetSelection';
+import useSuccessToast from '../../hooks/useSuccessToast';
+import { usePlatform } from '../../platform/PlatformContext';
+import { normalizeBirthDate } from '../../utils/dateInput';
+import { formatShortName } from '../../utils/names';
+import { useFormSubmit } from '../form';
+import useProfileForm from '../profile/useProfileForm';
+
+const NEW_PATIENT = 'newPatient';
+
+/** The desk registration form. `patientId` is set once a patient is created, or a match is chosen. */
+const usePatientRegistration = () => {
+  const { t } = useTranslation('patients');
+  const { haptics } = usePlatform();
+  const showSuccessToast = useSuccessToast();
+  const [patientId, setPatientId] = useState(null);
+  const selectPatient = patient => setPatientId(patient.id);
+
+  const form = useProfileForm(undefined, { isStaffEntry: true });
+  const [firstName, lastName, dob] = useWatch({
+    control: form.control,
+    name: ['firstName', 'lastName', 'dob'],
+  });
+  const matchesQuery = useMatchingPatientsQuery(
+    normalizeBirthDate({ firstName, lastName, dob }),
+  );
+
+  const mutation = useRegisterPatientMutation();
+  const registerPatient = useFormSubmit(form, mutation, {
+    buildVariables: normalizeBirthDate,
+    onSuccess: patient => {
+      showSuccessToast(
+        t('register.success', { name: formatShortName(patient) }),
+      );
+      selectPatient(patient);
+    },
+  });
+
+  const sheet = useSheetSelection(choice =>
+    choice === NEW_PATIENT ? registerPatient() : selectPatient(choice),
+  );
+
+  // The matches load again here, because the form can be submitted before they have appeared.
+  const registerUnlessDuplicate = async () => {
+    const { data } = await matchesQuery.refetch();
+    if (data?.items.length > 0) {
+      Keyboard.dismiss();
+      sheet.open();
+    } else {
+      await registerPatient();
+    }
+  };
+
+  return {
+    form,
+    mutation,
+    patientId,
+    matchingPatients: matchesQuery.data?.items ?? [],
+    selectPatient,
+    submitForm: form.handleSubmit(registerUnlessDuplicate, () =>
+      haptics.trigger('error'),
+    ),
+    duplicateSheetProps: {
+      ...sheet.sheetProps,
+      onSelect: sheet.select,
+      onRegister: () => sheet.select(NEW_PATIENT),
+    },
+  };
+};
+
+export default usePatientRegistration;
