@@ -9,10 +9,15 @@ const invalidateAfterFetch = async (queryClient, query) => {
   queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
 };
 
-/** Invalidates each query under `rootKeys` once for a burst of calls, after its running fetch. */
-export const scheduleInvalidation = (queryClient, rootKeys) =>
+/**
+ * Invalidates each query under `rootKeys` once for a burst of calls, after its running fetch.
+ * With `predicate`, only the queries that satisfy it are invalidated.
+ */
+export const scheduleInvalidation = (queryClient, rootKeys, predicate) =>
   rootKeys
-    .flatMap(queryKey => queryClient.getQueryCache().findAll({ queryKey }))
+    .flatMap(queryKey =>
+      queryClient.getQueryCache().findAll({ queryKey, predicate }),
+    )
     .filter(query => !scheduledQueries.has(query))
     .forEach(query => {
       scheduledQueries.add(query);

@@ -11,7 +11,7 @@ const REFUSAL_RETRY_DELAY_MS = 5000;
  * @param {string} options.apiUrl Can have a path.
  * @param {string} options.token
  * @param {() => void} options.onConnect Also called after each reconnection.
- * @param {(eventName: string) => void} options.onEvent
+ * @param {(eventName: string, payload: { id: string }) => void} options.onEvent
  * @param {() => void} options.onRefusal The server refused or closed the connection, as it does
  *   when the session has ended.
  */

@@ -26,6 +26,10 @@ const ROOT_KEYS_BY_EVENT = {
   'clinic.changed': [queryKeys.clinic, queryKeys.slots, queryKeys.appointments],
 };
 
+/** A query whose reads are audited sets `meta.isAffectedBy`, to skip other records' events. */
+const isQueryAffected = ({ meta, state }, event) =>
+  !meta?.isAffectedBy || !state.data || meta.isAffectedBy(event, state.data);
+
 /** Refetches what other devices change, while the app is online and in the foreground. */
 const useLiveUpdates = () => {
   const { apiUrl } = usePlatform();
@@ -44,7 +48,12 @@ const useLiveUpdates = () => {
       token,
       // The server does not replay the events from before a connection.
       onConnect: () => invalidateKeys(Object.values(queryKeys)),
-      onEvent: eventName => invalidateKeys(ROOT_KEYS_BY_EVENT[eventName] ?? []),
+      onEvent: (name, payload) =>
+        scheduleInvalidation(
+          queryClient,
+          ROOT_KEYS_BY_EVENT[name] ?? [],
+          query => isQueryAffected(query, { name, ...payload }),
+        ),
       // If the session has ended, this request gets the 401 that leads to Sign in.
       onRefusal: () => invalidateKeys([queryKeys.sessionUser]),
     });

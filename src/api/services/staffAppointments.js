@@ -61,6 +61,9 @@ export const useAppointmentSummaryQuery = (filters = {}) =>
 export const useRequestCount = () =>
   useAppointmentSummaryQuery().data?.requestedCount ?? 0;
 
+const isDetailAffected = (event, { id, patientId }) =>
+  event.name === 'clinic.changed' || [id, patientId].includes(event.id);
+
 /** Data: {@link import('../schema').StaffAppointmentDetail}. */
 export const useStaffAppointmentQuery = appointmentId => {
   const now = useCurrentTime();
@@ -69,6 +72,7 @@ export const useStaffAppointmentQuery = appointmentId => {
     queryFn: () => sendRequest({ url: `${ROOT_URL}/${appointmentId}` }),
     // Each staff view is audited, so none is served from the cache.
     gcTime: 0,
+    meta: { isAffectedBy: isDetailAffected },
   });
   const { data, refetch } = query;
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { findMainAction } from '../../utils/frontDesk';
 import { ICONS_BY_ACTION } from '../frontDesk/actionIcons';
 import ActionRejectionNotice from '../frontDesk/ActionRejectionNotice';
@@ -11,7 +10,6 @@ import CancelStaffVisitSheet from './CancelStaffVisitSheet';
 
 /** A button for each allowed action, except confirm and decline, which RequestSection has. */
 const StaffVisitActions = ({ appointment }) => {
-  const { t } = useTranslation('frontDesk');
   const navigation = useNavigation();
   const { getActionProps, rejection } = useQuickActions();
   const cancelSheet = useVisitSheet();
