@@ -2,6 +2,7 @@ import useLiveUpdates from '../api/useLiveUpdates';
 import AccountScreen from '../screens/account/AccountScreen';
 import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
+import ComposeScreen from '../screens/staff/ComposeScreen';
 import EditPatientScreen from '../screens/staff/EditPatientScreen';
 import PatientAuditLogScreen from '../screens/staff/PatientAuditLogScreen';
 import PatientMessagesScreen from '../screens/staff/PatientMessagesScreen';
@@ -27,6 +28,7 @@ const StaffNavigator = () => {
       <Stack.Screen name="StaffVisit" component={StaffVisitScreen} />
       <Stack.Screen name="VisitTime" component={VisitTimeScreen} />
       <Stack.Screen name="Submission" component={SubmissionScreen} />
+      <Stack.Screen name="Compose" component={ComposeScreen} />
       <Stack.Screen name="StaffScan" component={StaffScanScreen} />
       <Stack.Screen name="RegisterPatient" component={RegisterPatientScreen} />
       <Stack.Screen name="Patient" component={PatientRecordScreen} />

@@ -70,6 +70,7 @@ export const useStaffAppointmentQuery = appointmentId => {
   const query = useQuery({
     queryKey: getDetailKey(appointmentId),
     queryFn: () => sendRequest({ url: `${ROOT_URL}/${appointmentId}` }),
+    enabled: Boolean(appointmentId),
     // Each staff view is audited, so none is served from the cache.
     gcTime: 0,
     meta: { isAffectedBy: isDetailAffected },

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useClinicTime from '../../hooks/useClinicTime';
 import { spacing } from '../../theme';
-import { Card, Column, Divider, Notice, SuccessMark, ThemedText } from '../ui';
+import { Card, Column, Divider, SuccessMark, ThemedText } from '../ui';
+import MismatchNotice from './MismatchNotice';
 import ScanHint from './ScanHint';
+
+const MIN_HEIGHT_FOR_LARGE_MARK = 760;
 
 const getMismatchKey = ({ isOtherDay, isOtherLocation }) => {
   if (isOtherDay) {
@@ -19,6 +22,8 @@ const ArrivalMessage = ({ audience, arrival }) => {
   const { formatInstant, formatTime, formatVisitTime } = useClinicTime();
   const { scheduledAt, patientName } = arrival;
   const mismatchKey = getMismatchKey(arrival);
+  const isWindowShort =
+    useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_MARK;
   const nextStep = t(
     `${audience}.${mismatchKey ? 'mismatchHint' : 'arrivedHint'}`,
   );
@@ -26,7 +31,7 @@ const ArrivalMessage = ({ audience, arrival }) => {
 
   return (
     <>
-      <SuccessMark size={mismatchKey ? 120 : 190} />
+      <SuccessMark size={mismatchKey || isWindowShort ? 104 : 190} />
       <Column gap="xs">
         <ThemedText
           role="heading"
@@ -40,11 +45,10 @@ const ArrivalMessage = ({ audience, arrival }) => {
       </Column>
       <Column gap="md">
         {mismatchKey && (
-          <Notice
-            tone="warning"
+          <MismatchNotice
             title={nextStep}
             message={t(`arrival.${mismatchKey}`, {
-              day: formatInstant(scheduledAt, 'longDay'),
+              day: formatInstant(scheduledAt, 'mediumDay'),
               location: arrival.locationName,
             })}
           />

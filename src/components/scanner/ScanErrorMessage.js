@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isInvalidCodeError } from '../../api/services/scan';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { Column, IconTile, ThemedText, Tile } from '../ui';
@@ -22,8 +23,13 @@ const ScanErrorMessage = ({ audience, error }) => {
           {...(isInvalidCode ? INVALID_CODE : NO_ANSWER)}
         />
       </Tile>
-      <Column gap="sm">
-        <ThemedText role="heading" variant="display" align="center">
+      <Column align="center" gap="sm">
+        <ThemedText
+          role="heading"
+          variant="display"
+          align="center"
+          style={styles.title}
+        >
           {title}
         </ThemedText>
         <ScanHint
@@ -33,5 +39,7 @@ const ScanErrorMessage = ({ audience, error }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({ title: { maxWidth: 256 } });
 
 export default ScanErrorMessage;

@@ -31,9 +31,9 @@ const Scanner = ({ audience, header, footer, renderResultFooter }) => {
     <Column fill>
       <ThemeOverrideContext value="dark">
         <Column fill aria-hidden={hasResult}>
-          <Screen header={header} offlineNotice={false}>
+          <Screen header={!hasResult && header} offlineNotice={false}>
             <Column gap="xl" style={styles.content}>
-              <Column gap="sm">
+              <Column gap="sm" style={styles.instructions}>
                 <ThemedText role="heading" variant="display" align="center">
                   {t(`${audience}.title`)}
                 </ThemedText>
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     maxWidth: maxWidths.form,
     paddingVertical: spacing.lg,
   },
+  instructions: { paddingHorizontal: spacing.lg },
   result: { flexGrow: 1 },
 });
 

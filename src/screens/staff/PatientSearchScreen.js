@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, TabHeader } from '../../components/layout';
 import PatientSearchList from '../../components/patients/PatientSearchList';
-import { Button } from '../../components/ui';
+import { Button, IconButton, Row } from '../../components/ui';
 
 const PatientSearchScreen = ({ navigation }) => {
   const { t } = useTranslation('patients');
@@ -17,12 +17,19 @@ const PatientSearchScreen = ({ navigation }) => {
         <TabHeader
           title={t('common:tabs.Patients')}
           action={
-            <Button
-              {...registerAction}
-              label={t('register.title')}
-              variant="outline"
-              size="pill"
-            />
+            <Row>
+              <IconButton
+                icon="message-plus-outline"
+                label={t('compose:title')}
+                onPress={() => navigation.navigate('Compose')}
+              />
+              <Button
+                {...registerAction}
+                label={t('register.title')}
+                variant="outline"
+                size="pill"
+              />
+            </Row>
           }
         />
       }
