@@ -13,7 +13,9 @@ import { Column, ThemedText } from '../ui';
 /** The clinic's date at `instant`. It is hidden from screen readers, so its row must name the date. */
 const DateTile = ({ instant, tone = 'accent' }) => {
   const { tones } = useTheme();
-  const date = useClinicTime().getCalendarDate(instant);
+  const { getCalendarDate } = useClinicTime();
+  const date = getCalendarDate(instant);
+  const year = date.slice(0, 4);
   const textProps = { tone, maxFontSizeMultiplier: FIXED_SHAPE_MAX_FONT_SCALE };
 
   return (
@@ -30,7 +32,9 @@ const DateTile = ({ instant, tone = 'accent' }) => {
         {formatCalendarDate(date, 'dayOfMonth')}
       </ThemedText>
       <ThemedText variant="chip" {...textProps}>
-        {formatCalendarDate(date, 'weekday')}
+        {getCalendarDate().startsWith(year)
+          ? formatCalendarDate(date, 'weekday')
+          : year}
       </ThemedText>
     </Column>
   );

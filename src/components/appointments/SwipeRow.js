@@ -47,9 +47,14 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
     if (isDragging || !areActionsMounted) {
       return undefined;
     }
+    if (isMotionReduced) {
+      translateX.setValue(restingOffset);
+      setAreActionsMounted(isOpen);
+      return undefined;
+    }
     const animation = Animated.timing(translateX, {
       toValue: restingOffset,
-      duration: isMotionReduced ? 0 : durations.short,
+      duration: durations.short,
       useNativeDriver: true,
     });
     animation.start(({ finished }) => finished && setAreActionsMounted(isOpen));

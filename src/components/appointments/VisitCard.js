@@ -31,6 +31,7 @@ const VisitCard = ({
   const actions = listSecondaryActions(appointment);
   const hasActions = actions.length > 0;
   const isExpanded = hasActions && mode === 'expanded';
+  const isSwiped = hasActions && mode === 'swiped';
   const toggleLabel = t(isExpanded ? 'list.hideActions' : 'list.showActions', {
     provider: appointment.provider.displayName,
     day: formatInstant(getStartTime(appointment), 'longDay'),
@@ -49,14 +50,14 @@ const VisitCard = ({
     }));
 
   const handleSummaryPress = () =>
-    mode === 'swiped'
+    isSwiped
       ? onModeChange('collapsed')
       : navigation.navigate('Visit', { appointmentId: appointment.id });
 
   return (
     <SwipeRow
       actions={isExpanded ? [] : swipeActions}
-      isOpen={mode === 'swiped'}
+      isOpen={isSwiped}
       onOpenChange={isOpen => onModeChange(isOpen ? 'swiped' : 'collapsed')}
     >
       <Card

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import {
   FIXED_SHAPE_MAX_FONT_SCALE,
   createThemedStyles,
@@ -24,6 +25,7 @@ const PROGRESS_BY_STATUS = {
 const VisitProgress = ({ status }) => {
   const { t } = useTranslation('appointments');
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   if (!PROGRESS_BY_STATUS[status]) {
     return null;
   }
@@ -66,7 +68,7 @@ const VisitProgress = ({ status }) => {
             <View style={getConnectorStyle(index + 1)} />
           </Row>
           <ThemedText
-            variant="chip"
+            variant={isNarrow ? 'caption' : 'chip'}
             align="center"
             weight={step === currentStep ? 'bold' : 'medium'}
             color={step === currentStep ? 'textAccent' : 'textSubtle'}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import useClinicTime from '../../hooks/useClinicTime';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 import { getScope, getStartTime } from '../../utils/appointments';
 import { Column, Icon, Row, ThemedText, Touchable } from '../ui';
@@ -12,15 +13,18 @@ import DateTile from './DateTile';
 const VisitSummaryButton = ({ appointment, hasChevron, onPress }) => {
   const { t } = useTranslation('appointments');
   const { formatInstant, formatTime } = useClinicTime();
+  const isNarrow = useIsNarrowLayout();
   const { provider, scheduledAt, preferredSlots, reason, status } = appointment;
   const startTime = getStartTime(appointment);
+  const dateText = formatInstant(startTime, 'date');
+  const dateTone = getScope(appointment) === 'past' ? 'neutral' : 'accent';
   const timeText =
     scheduledAt || preferredSlots.length === 1
       ? formatTime(startTime)
       : t('list.preferredCount', { count: preferredSlots.length });
   const label = [
     provider.displayName,
-    formatInstant(startTime, 'date'),
+    dateText,
     timeText,
     reason,
     t(`common:status.${status}`),
@@ -33,11 +37,13 @@ const VisitSummaryButton = ({ appointment, hasChevron, onPress }) => {
       onPress={onPress}
       style={styles.button}
     >
-      <DateTile
-        instant={startTime}
-        tone={getScope(appointment) === 'past' ? 'neutral' : 'accent'}
-      />
+      {!isNarrow && <DateTile instant={startTime} tone={dateTone} />}
       <Column fill gap="xxs">
+        {isNarrow && (
+          <ThemedText weight="semibold" tone={dateTone}>
+            {dateText}
+          </ThemedText>
+        )}
         <ThemedText variant="heading">{provider.displayName}</ThemedText>
         <ThemedText color="textSubtle" numberOfLines={2}>
           {`${timeText} · ${reason}`}

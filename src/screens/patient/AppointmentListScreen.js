@@ -4,16 +4,23 @@ import useVisitActions from '../../components/appointments/useVisitActions';
 import VisitActionSheet from '../../components/appointments/VisitActionSheet';
 import VisitList from '../../components/appointments/VisitList';
 import { Screen, TabHeader } from '../../components/layout';
-import { Button, SegmentedControl } from '../../components/ui';
+import { Button, IconButton, SegmentedControl } from '../../components/ui';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 
 const SCOPES = ['upcoming', 'past'];
 
 const AppointmentListScreen = ({ navigation, route }) => {
   const { t } = useTranslation('appointments');
   const { scope = 'upcoming', highlightedId } = route.params ?? {};
+  const isNarrow = useIsNarrowLayout();
   const query = useAppointmentsQuery(scope);
   const { startAction, sheetProps } = useVisitActions();
   const openRequestForm = () => navigation.navigate('RequestVisit');
+  const requestProps = {
+    label: t('actions.request'),
+    icon: 'plus',
+    onPress: openRequestForm,
+  };
 
   return (
     <Screen
@@ -24,13 +31,11 @@ const AppointmentListScreen = ({ navigation, route }) => {
           <TabHeader
             title={t('list.title')}
             action={
-              <Button
-                label={t('actions.request')}
-                icon="plus"
-                variant="outline"
-                size="pill"
-                onPress={openRequestForm}
-              />
+              isNarrow ? (
+                <IconButton tone="filled" {...requestProps} />
+              ) : (
+                <Button variant="outline" size="pill" {...requestProps} />
+              )
             }
           />
           <SegmentedControl

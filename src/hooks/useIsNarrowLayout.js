@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH = 350;
+
+/** Whether the window is narrow for the user's text size, as on a small phone or with large text. */
+const useIsNarrowLayout = () => {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+};
+
+export default useIsNarrowLayout;
