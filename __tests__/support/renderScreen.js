@@ -17,9 +17,18 @@ import { PATIENT_USER } from './users';
  */
 export const renderScreen = async (
   Screen,
-  { user = PATIENT_USER, params, responses = {}, deviceState } = {},
+  {
+    user = PATIENT_USER,
+    params,
+    responses = {},
+    deviceState,
+    deviceTimeZone = PATIENT_USER.timezone,
+  } = {},
 ) => {
-  const device = createFakeDevice({ initialState: deviceState });
+  const device = createFakeDevice({
+    initialState: deviceState,
+    timeZone: deviceTimeZone,
+  });
   const sendRequest = mockApi(responses);
   const onNavigate = jest.fn();
   setSession(

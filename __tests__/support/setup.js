@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import '../../src/i18n';
 import { useConnectionStore } from '../../src/store/connectionStore';
@@ -12,6 +13,14 @@ jest.mock(
 jest.mock('../../src/hooks/useReducedMotion', () => () => true);
 
 configure({ asyncUtilTimeout: 10000 });
+
+// react-query's garbage collection timers last minutes, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: timer => clearInterval(timer),
+});
 
 beforeEach(() => {
   for (const store of [

@@ -17,7 +17,12 @@ const DEVICE_DETAILS = {
  * A simulated phone. `platform` goes to the app, `store` holds the phone's state, and the other
  * members act as the user or the system.
  */
-export const createFakeDevice = ({ apiUrl, initialState, storage }) => {
+export const createFakeDevice = ({
+  apiUrl,
+  initialState,
+  storage,
+  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+}) => {
   const store = createDeviceStore({ initialState, storage });
   const {
     service: push,
@@ -26,7 +31,6 @@ export const createFakeDevice = ({ apiUrl, initialState, storage }) => {
   } = createFakePushService(store);
   const { service: codeScanner, reportCode } = createFakeCodeScanner(store);
   const backHandlers = createListenerSet();
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const createSetter = state => async () => {
     store.setState(state);
   };

@@ -31,8 +31,9 @@ const BottomSheet = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The library reads a duration of 0 as its default of one second.
-  const duration = useReducedMotion() ? 1 : durations.medium;
+  const duration = isMotionReduced ? 1 : durations.medium;
 
   return (
     <Modal
@@ -46,7 +47,7 @@ const BottomSheet = ({
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
       backdropOpacity={0.5}
-      useNativeDriver
+      useNativeDriver={!isMotionReduced}
       statusBarTranslucent
       navigationBarTranslucent
       style={styles.modal}
