@@ -1,4 +1,4 @@
-import { findMapTiles } from '../../src/utils/mapTiles';
+import { findMapTiles, layOutTiles } from '../../src/utils/mapTiles';
 
 // At zoom 16, one 256 dp tile spans this many degrees of longitude.
 const TILE_DEGREES = 360 / 2 ** 16;
@@ -66,5 +66,24 @@ describe('findMapTiles', () => {
     ['without coordinates', {}],
   ])('returns null for a point %s', (_description, point) => {
     expect(findMapTiles(point)).toBeNull();
+  });
+});
+
+describe('layOutTiles', () => {
+  const map = {
+    tiles: [{ id: 'only', left: -128, top: -128, size: 256 }],
+    extent: { left: -128, top: -128, right: 128, bottom: 128 },
+  };
+
+  it('centres the point in a small viewport', () => {
+    const [{ frame }] = layOutTiles(map, { width: 200, height: 100 });
+
+    expect(frame).toEqual({ left: -28, top: -78, width: 256, height: 256 });
+  });
+
+  it('enlarges the tiles to cover a large viewport', () => {
+    const [{ frame }] = layOutTiles(map, { width: 512, height: 256 });
+
+    expect(frame).toEqual({ left: 0, top: -128, width: 512, height: 512 });
   });
 });

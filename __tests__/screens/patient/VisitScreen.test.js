@@ -1,0 +1,87 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { ApiError } from '../../../src/api/errors';
+import { useAppointmentsQuery } from '../../../src/api/services/appointments';
+import VisitScreen from '../../../src/screens/patient/VisitScreen';
+import { buildAppointment } from '../../support/appointments';
+import { renderScreen } from '../../support/renderScreen';
+
+const params = { appointmentId: 'appointment-1' };
+const DETAIL_ROUTE = 'GET /appointments/appointment-1';
+
+const renderVisit = fields =>
+  renderScreen(VisitScreen, {
+    params,
+    responses: { [DETAIL_ROUTE]: buildAppointment(fields) },
+  });
+
+it.each([
+  ['Requested', 'The clinic has your request'],
+  ['Confirmed', "You're booked"],
+  ['PreCheckinReady', 'Your forms are ready'],
+  ['PreCheckedIn', "You're all set"],
+  ['Arrived', 'You checked in'],
+  ['NoShow', 'This visit was missed'],
+  ['Cancelled', 'This visit is cancelled'],
+  ['Declined', "The clinic couldn't book this"],
+])('explains the status %s', async (status, expectedTitle) => {
+  await renderVisit({ status });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+it('lists the preferred times of a request in order of preference', async () => {
+  await renderVisit({
+    status: 'Requested',
+    scheduledAt: null,
+    preferredSlots: ['2027-01-28T19:30:00Z', '2027-01-26T14:00:00Z'],
+  });
+
+  const [first, second] = await screen.findAllByText(/ at \d+:\d\d [AP]M/);
+
+  expect(first).toHaveTextContent(/2:30 PM/);
+  expect(second).toHaveTextContent(/9:00 AM/);
+});
+
+it('offers no pre check-in once the visit has closed', async () => {
+  await renderVisit({
+    status: 'PreCheckinReady',
+    scheduledAt: '2020-01-06T15:00:00Z',
+    allowedActions: ['precheckin'],
+  });
+
+  expect(
+    await screen.findByText('The time for this visit has passed'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Start pre check-in')).toBeNull();
+});
+
+it('links to the submission once pre check-in is done', async () => {
+  const { onNavigate } = await renderVisit({
+    status: 'PreCheckedIn',
+    precheckinAt: '2027-01-09T15:00:00Z',
+  });
+
+  await userEvent.press(await screen.findByText('Your pre check-in'));
+
+  expect(onNavigate.mock.lastCall[0].payload).toMatchObject({
+    name: 'Submission',
+    params,
+  });
+});
+
+it('shows the copy from the cached list when offline', async () => {
+  const VisitWithLoadedList = props => {
+    useAppointmentsQuery('upcoming');
+    return <VisitScreen {...props} />;
+  };
+
+  await renderScreen(VisitWithLoadedList, {
+    params,
+    responses: {
+      'GET /appointments': { items: [buildAppointment()], nextCursor: null },
+      [DETAIL_ROUTE]: new ApiError('offline'),
+    },
+  });
+
+  expect(await screen.findByText('Dr. Maya Okafor')).toBeOnTheScreen();
+});
