@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.brandSurface,
   },
   topCircle: { top: -110, right: -140 },
-  bottomCircle: { bottom: -150, left: -140 },
+  bottomCircle: { top: '88%', left: -120 },
   instruction: { paddingTop: spacing.sm },
 }));
 

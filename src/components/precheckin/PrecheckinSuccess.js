@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import useHasElapsed from '../../hooks/useHasElapsed';
+import useTimeout from '../../hooks/useTimeout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { dismissToast } from '../../store/toastStore';
 import BrandBackdrop from '../auth/BrandBackdrop';
@@ -16,7 +16,6 @@ const PrecheckinSuccess = ({ appointmentId }) => {
   const { t } = useTranslation('precheckin');
   const navigation = useNavigation();
   const { haptics } = usePlatform();
-  const hasElapsed = useHasElapsed(DISPLAY_DURATION_MS);
   useAnnouncement(t('success.title'));
 
   useEffect(() => {
@@ -25,11 +24,10 @@ const PrecheckinSuccess = ({ appointmentId }) => {
     haptics.trigger('success');
   }, [haptics]);
 
-  useEffect(() => {
-    if (hasElapsed) {
-      navigation.replace('Barcode', { appointmentId });
-    }
-  }, [hasElapsed, navigation, appointmentId]);
+  useTimeout(
+    () => navigation.replace('Barcode', { appointmentId }),
+    DISPLAY_DURATION_MS,
+  );
 
   return (
     <Screen width="form" backdrop={<BrandBackdrop />} offlineNotice={false}>

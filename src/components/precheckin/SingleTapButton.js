@@ -1,4 +1,5 @@
-import useHasElapsed from '../../hooks/useHasElapsed';
+import { useState } from 'react';
+import useTimeout from '../../hooks/useTimeout';
 import { Button } from '../ui';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -8,7 +9,8 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
  * position, and a double tap on it must not decide or submit something that was not read.
  */
 const SingleTapButton = props => {
-  const isReady = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  const [isReady, setIsReady] = useState(false);
+  useTimeout(() => setIsReady(true), DOUBLE_TAP_INTERVAL_MS);
   return <Button {...props} disabled={!isReady || props.isBusy} />;
 };
 

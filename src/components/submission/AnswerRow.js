@@ -17,7 +17,7 @@ const AnswerRow = ({ question, answer, isFlagged }) => {
 
   const answerText = listAnswerValues(answer)
     .map(value => formatAnswerValue(question, value))
-    .join('\n');
+    .join('; ');
 
   return (
     <KeyValueRow label={question.text}>

@@ -30,6 +30,7 @@ const OptionButton = ({
   return (
     <Touchable
       role={role}
+      aria-label={description ? `${label} ${description}` : label}
       aria-checked={isSelected}
       onPress={() => {
         haptics.trigger('selection');

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { ApiError } from '../../../src/api/errors';
+import SubmissionScreen from '../../../src/screens/precheckin/SubmissionScreen';
+import {
+  APPOINTMENT_PATH,
+  findHeading,
+  pressButton,
+} from '../../support/precheckin';
+import { PROFILE } from '../../support/profile';
+import {
+  buildQuestion,
+  buildQuestionnaire,
+} from '../../support/questionnaires';
+import { renderScreen } from '../../support/renderScreen';
+import { STAFF_USER } from '../../support/users';
+
+const SIGNED_AT = '2027-01-09T14:41:00Z';
+const SUBMISSION = {
+  id: 'submission-1',
+  appointmentId: 'appointment-1',
+  submittedAt: SIGNED_AT,
+  voidedAt: null,
+  profile: PROFILE,
+  questionnaires: [
+    buildQuestionnaire(
+      [
+        buildQuestion('Allergies'),
+        buildQuestion('Flu shot', { type: 'date' }),
+        buildQuestion('Notes'),
+      ],
+      {
+        answers: [
+          {
+            questionId: 'Allergies',
+            value: 'penicillin & <latex>',
+            values: null,
+          },
+          { questionId: 'Flu shot', value: '2025-10-03', values: null },
+        ],
+        flaggedQuestionIds: ['Allergies'],
+      },
+    ),
+  ],
+  consents: [],
+  signature: {
+    svgPath: 'M0 0 L90 40',
+    signerName: 'Siobhán O’Dell',
+    signerRelationship: 'Mother',
+    signedAt: SIGNED_AT,
+  },
+};
+
+const renderSubmission = response =>
+  renderScreen(SubmissionScreen, {
+    user: STAFF_USER,
+    params: { appointmentId: 'appointment-1' },
+    responses: { [`GET ${APPOINTMENT_PATH}/submission`]: response },
+  });
+
+it.each([
+  'penicillin & <latex>',
+  'Oct 3, 2025',
+  'Not answered',
+  'Flagged',
+  'Siobhán O’Dell (Mother)',
+])('shows "%s"', async text => {
+  await renderSubmission(SUBMISSION);
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it('downloads the PDF from the staff route for staff', async () => {
+  const { sendRequest } = await renderSubmission(SUBMISSION);
+
+  await pressButton('Share PDF');
+
+  expect(sendRequest).toHaveBeenLastCalledWith(
+    expect.objectContaining({ url: `/staff${APPOINTMENT_PATH}/pdf` }),
+  );
+});
+
+it('marks a void submission and offers no PDF', async () => {
+  await renderScreen(SubmissionScreen, {
+    user: STAFF_USER,
+    params: { submissionId: 'submission-1' },
+    responses: {
+      'GET /staff/submissions/submission-1': {
+        ...SUBMISSION,
+        voidedAt: SIGNED_AT,
+      },
+    },
+  });
+
+  expect(await screen.findByText('This submission is void')).toBeOnTheScreen();
+  expect(screen.queryByText('Share PDF')).toBeNull();
+});
+
+it('shows the empty state for a visit without a submission', async () => {
+  await renderSubmission(
+    new ApiError('rejected', { status: 404, message: 'Not found.' }),
+  );
+
+  expect(await findHeading('Nothing has been submitted')).toBeOnTheScreen();
+});

@@ -1,0 +1,28 @@
+import { createDraft, isDraftObsolete } from '../../src/utils/precheckinDraft';
+
+const READY = {
+  version: 3,
+  rescheduleCount: 0,
+  allowedActions: ['precheckin'],
+};
+
+it.each([
+  ['is unchanged', {}, false],
+  ['was moved by staff', { version: 4 }, false],
+  ['is an older cached copy', { version: 2, allowedActions: [] }, false],
+  ['was cancelled', { version: 4, allowedActions: [] }, true],
+  ['was submitted', { version: 4, allowedActions: ['showBarcode'] }, true],
+  ['has closed', { allowedActions: [] }, true],
+  [
+    'was rescheduled and is ready again',
+    { version: 5, rescheduleCount: 1 },
+    true,
+  ],
+])(
+  'decides whether the draft is obsolete when the visit %s',
+  (_, changes, expected) => {
+    expect(isDraftObsolete(createDraft(READY), { ...READY, ...changes })).toBe(
+      expected,
+    );
+  },
+);
