@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { sendRequest } from './client';
 
 const mergePages = ({ pages }) => ({
@@ -19,6 +20,19 @@ const usePagedQuery = ({ url, params, ...queryOptions }) =>
     select: mergePages,
     ...queryOptions,
   });
+
+/** Loads the remaining pages of `query` one after another, and returns `query`. */
+export const useAllPages = query => {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  return query;
+};
 
 /** Returns the item with `id` from the loaded pages of `queryKey`, or undefined. */
 export const findCachedItem = (queryClient, queryKey, id) =>

@@ -2,15 +2,23 @@ import useLiveUpdates from '../api/useLiveUpdates';
 import AccountScreen from '../screens/account/AccountScreen';
 import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
+import AddTimeOffScreen from '../screens/staff/AddTimeOffScreen';
 import ComposeScreen from '../screens/staff/ComposeScreen';
+import EditLocationScreen from '../screens/staff/EditLocationScreen';
 import EditPatientScreen from '../screens/staff/EditPatientScreen';
+import EditProviderScreen from '../screens/staff/EditProviderScreen';
+import KioskListScreen from '../screens/staff/KioskListScreen';
+import LocationListScreen from '../screens/staff/LocationListScreen';
 import PatientAuditLogScreen from '../screens/staff/PatientAuditLogScreen';
 import PatientMessagesScreen from '../screens/staff/PatientMessagesScreen';
 import PatientRecordScreen from '../screens/staff/PatientRecordScreen';
 import PatientVisitsScreen from '../screens/staff/PatientVisitsScreen';
+import ProviderListScreen from '../screens/staff/ProviderListScreen';
+import ProviderScheduleScreen from '../screens/staff/ProviderScheduleScreen';
 import RegisterPatientScreen from '../screens/staff/RegisterPatientScreen';
 import StaffScanScreen from '../screens/staff/StaffScanScreen';
 import StaffVisitScreen from '../screens/staff/StaffVisitScreen';
+import TimeOffScreen from '../screens/staff/TimeOffScreen';
 import VisitTimeScreen from '../screens/staff/VisitTimeScreen';
 import useSessionUserSync from '../session/useSessionUserSync';
 import { ScreenStack, Stack } from './navigators';
@@ -36,6 +44,17 @@ const StaffNavigator = () => {
       <Stack.Screen name="PatientVisits" component={PatientVisitsScreen} />
       <Stack.Screen name="PatientMessages" component={PatientMessagesScreen} />
       <Stack.Screen name="PatientAuditLog" component={PatientAuditLogScreen} />
+      <Stack.Screen name="Kiosks" component={KioskListScreen} />
+      <Stack.Screen name="Locations" component={LocationListScreen} />
+      <Stack.Screen name="EditLocation" component={EditLocationScreen} />
+      <Stack.Screen name="Providers" component={ProviderListScreen} />
+      <Stack.Screen
+        name="ProviderSchedule"
+        component={ProviderScheduleScreen}
+      />
+      <Stack.Screen name="EditProvider" component={EditProviderScreen} />
+      <Stack.Screen name="AddTimeOff" component={AddTimeOffScreen} />
+      <Stack.Screen name="TimeOff" component={TimeOffScreen} />
     </ScreenStack>
   );
 };

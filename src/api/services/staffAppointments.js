@@ -5,7 +5,7 @@ import { hasPassed } from '../../utils/frontDesk';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
-import usePagedQuery from '../usePagedQuery';
+import usePagedQuery, { useAllPages } from '../usePagedQuery';
 
 const ROOT_URL = '/staff/appointments';
 const ROOT_KEY = [...queryKeys.appointments, 'staff'];
@@ -38,18 +38,8 @@ export const useStaffAppointmentsQuery = filters =>
   });
 
 /** Loads every page of the day `filters.date`, because a waiting patient can be on any of them. */
-export const useDayAppointmentsQuery = filters => {
-  const query = useStaffAppointmentsQuery({ ...filters, limit: MAX_PAGE_SIZE });
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
-
-  return query;
-};
+export const useDayAppointmentsQuery = filters =>
+  useAllPages(useStaffAppointmentsQuery({ ...filters, limit: MAX_PAGE_SIZE }));
 
 /** Data: {@link import('../schema').AppointmentSummary}. */
 export const useAppointmentSummaryQuery = (filters = {}) =>

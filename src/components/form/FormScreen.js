@@ -7,6 +7,7 @@ import FormErrorNotice from './FormErrorNotice';
 /** A screen that holds one `form`. Its submit button stays in view, and Back asks before discarding. */
 const FormScreen = ({
   title,
+  subtitle,
   form,
   mutation,
   submitLabel,
@@ -19,7 +20,7 @@ const FormScreen = ({
   return (
     <Screen
       width="form"
-      header={<StackHeader title={title} />}
+      header={<StackHeader title={title} subtitle={subtitle} />}
       footer={
         <>
           {footerNote}

@@ -1,9 +1,12 @@
 export { default as DiscardChangesGuard } from './DiscardChangesGuard';
 export { default as DiscardChangesSheet } from './DiscardChangesSheet';
+export { default as EditorScreen } from './EditorScreen';
 export { default as FormDateField } from './FormDateField';
 export { default as FormErrorNotice } from './FormErrorNotice';
 export { default as FormScreen } from './FormScreen';
 export { default as FormSection } from './FormSection';
+export { default as FormSwitchRow } from './FormSwitchRow';
 export { default as FormTextField } from './FormTextField';
+export { default as useConflictCheck } from './useConflictCheck';
 export { default as useFormSubmit } from './useFormSubmit';
 export { default as useRequiredField } from './useRequiredField';

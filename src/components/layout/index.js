@@ -1,4 +1,5 @@
 export { default as PagedList } from './PagedList';
+export { default as PagedSection } from './PagedSection';
 export { default as Screen } from './Screen';
 export { default as StackHeader } from './StackHeader';
 export { default as TabHeader } from './TabHeader';

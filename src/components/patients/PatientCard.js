@@ -1,43 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import { formatFullName, formatShortName } from '../../utils/names';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import DetailLine from '../frontDesk/DetailLine';
-import { Avatar, Card, Column, Icon, Row, ThemedText } from '../ui';
+import { Avatar, SummaryCard } from '../ui';
+import AppStatusChips from './AppStatusChips';
 
 /** One result of a patient search. */
 const PatientCard = ({ patient, onSelect }) => {
-  const { t } = useTranslation('patients');
+  const { t } = useTranslation('profile');
 
   return (
-    <Card onPress={() => onSelect(patient)} style={styles.card}>
-      <Row gap="md">
-        <Avatar
-          name={formatShortName(patient)}
-          tone={patient.hasAccount ? 'accent' : 'neutral'}
-        />
-        <Column fill>
-          <ThemedText weight="semibold">{formatFullName(patient)}</ThemedText>
-          <DetailLine
-            parts={[
-              t('profile:born', { date: formatCalendarDate(patient.dob) }),
-            ]}
-          />
-          <DetailLine
-            parts={[
-              formatPhoneNumber(patient.phone) || t('noPhone'),
-              !patient.hasAccount && t('appStatus.noAccount'),
-            ]}
-          />
-        </Column>
-        <Icon name="chevron-right" size={24} />
-      </Row>
-    </Card>
+    <SummaryCard
+      leading={<Avatar name={formatShortName(patient)} />}
+      title={formatFullName(patient)}
+      details={[
+        t('born', { date: formatCalendarDate(patient.dob) }),
+        formatPhoneNumber(patient.phone),
+      ]}
+      chips={!patient.hasAccount && <AppStatusChips hasAccount={false} />}
+      onPress={() => onSelect(patient)}
+    />
   );
 };
-
-const styles = StyleSheet.create({ card: { padding: spacing.md } });
 
 export default PatientCard;

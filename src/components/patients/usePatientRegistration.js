@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import {
   useMatchingPatientsQuery,
   useRegisterPatientMutation,
 } from '../../api/services/patients';
 import useSheetSelection from '../../hooks/useSheetSelection';
 import useSuccessToast from '../../hooks/useSuccessToast';
-import { usePlatform } from '../../platform/PlatformContext';
 import { normalizeBirthDate } from '../../utils/dateInput';
 import { formatShortName } from '../../utils/names';
-import { useFormSubmit } from '../form';
+import { useConflictCheck, useFormSubmit } from '../form';
 import useProfileForm from '../profile/useProfileForm';
 
 const NEW_PATIENT = 'newPatient';
@@ -19,7 +17,6 @@ const NEW_PATIENT = 'newPatient';
 /** The desk registration form. `patientId` is set once a patient is created, or a match is chosen. */
 const usePatientRegistration = () => {
   const { t } = useTranslation('patients');
-  const { haptics } = usePlatform();
   const showSuccessToast = useSuccessToast();
   const [patientId, setPatientId] = useState(null);
   const selectPatient = patient => setPatientId(patient.id);
@@ -47,17 +44,10 @@ const usePatientRegistration = () => {
   const sheet = useSheetSelection(choice =>
     choice === NEW_PATIENT ? registerPatient() : selectPatient(choice),
   );
-
-  // The matches load again here, because the form can be submitted before they have appeared.
-  const registerUnlessDuplicate = async () => {
-    const { data } = await matchesQuery.refetch();
-    if (data?.items.length > 0) {
-      Keyboard.dismiss();
-      sheet.open();
-    } else {
-      await registerPatient();
-    }
-  };
+  const submitForm = useConflictCheck(form, matchesQuery, {
+    onConflict: sheet.open,
+    submitForm: registerPatient,
+  });
 
   return {
     form,
@@ -65,9 +55,7 @@ const usePatientRegistration = () => {
     patientId,
     matchingPatients: matchesQuery.data?.items ?? [],
     selectPatient,
-    submitForm: form.handleSubmit(registerUnlessDuplicate, () =>
-      haptics.trigger('error'),
-    ),
+    submitForm,
     duplicateSheetProps: {
       ...sheet.sheetProps,
       onSelect: sheet.select,

@@ -35,6 +35,7 @@ export { default as SkeletonCards } from './SkeletonCards';
 export { default as SkeletonLines } from './SkeletonLines';
 export { default as StateMessage } from './StateMessage';
 export { default as SuccessMark } from './SuccessMark';
+export { default as SummaryCard } from './SummaryCard';
 export { default as SwitchRow } from './SwitchRow';
 export { default as TextField } from './TextField';
 export { default as ThemedText } from './ThemedText';

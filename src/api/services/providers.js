@@ -1,0 +1,40 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { sendRequest } from '../client';
+import { queryKeys } from '../queryKeys';
+import useApiMutation from '../useApiMutation';
+import usePagedQuery from '../usePagedQuery';
+
+const ROOT_URL = '/staff/providers';
+const getDetailKey = providerId => [
+  ...queryKeys.clinic,
+  'provider',
+  providerId,
+];
+
+/** Data: {@link import('../schema').StaffProviderPage}, with inactive providers too. */
+export const useProvidersQuery = () =>
+  usePagedQuery({
+    queryKey: [...queryKeys.clinic, 'providers'],
+    url: ROOT_URL,
+  });
+
+/** Data: {@link import('../schema').StaffProviderResponse}. */
+export const useProviderQuery = providerId =>
+  useQuery({
+    queryKey: getDetailKey(providerId),
+    queryFn: () => sendRequest({ url: `${ROOT_URL}/${providerId}` }),
+  });
+
+/** Variables: {@link import('../schema').ProviderBody}. Without `providerId` it adds one. */
+export const useSaveProviderMutation = providerId => {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    buildRequest: data =>
+      providerId
+        ? { method: 'PUT', url: `${ROOT_URL}/${providerId}`, data }
+        : { url: ROOT_URL, data },
+    invalidates: [queryKeys.clinic, queryKeys.slots, queryKeys.appointments],
+    onSuccess: provider =>
+      queryClient.setQueryData(getDetailKey(provider.id), provider),
+  });
+};

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useTimeOffListQuery } from '../../api/services/timeOff';
+import useClinicTime from '../../hooks/useClinicTime';
+import { formatTimeOffDates, formatTimeOffHours } from '../../utils/timeOff';
+import { PagedSection } from '../layout';
+import { IconTile, SummaryCard } from '../ui';
+
+/** The current and future time off of `provider`. */
+const TimeOffList = ({ provider }) => {
+  const { t } = useTranslation('clinic', { keyPrefix: 'timeOff' });
+  const navigation = useNavigation();
+  const { formatRelativeDate } = useClinicTime();
+  const query = useTimeOffListQuery(provider.id);
+
+  return (
+    <PagedSection
+      title={t('title')}
+      query={query}
+      emptyRow={{
+        icon: 'calendar-blank-outline',
+        title: t('emptyTitle'),
+        subtitle: t('emptyMessage'),
+      }}
+      renderItem={timeOff => (
+        <SummaryCard
+          leading={<IconTile icon="calendar-remove-outline" tone="warning" />}
+          title={formatTimeOffDates(timeOff, formatRelativeDate)}
+          details={[formatTimeOffHours(timeOff), timeOff.note]}
+          onPress={() => navigation.navigate('TimeOff', { provider, timeOff })}
+        />
+      )}
+    />
+  );
+};
+
+export default TimeOffList;

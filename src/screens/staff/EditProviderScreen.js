@@ -1,0 +1,44 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSaveProviderMutation } from '../../api/services/providers';
+import { EditorScreen, FormSwitchRow } from '../../components/form';
+import ProviderFields from '../../components/providers/ProviderFields';
+import {
+  buildProviderFormValues,
+  buildProviderRequest,
+} from '../../components/providers/providerForm';
+import WeeklyHoursErrorNotice from '../../components/providers/WeeklyHoursErrorNotice';
+import { ListCard } from '../../components/ui';
+
+/** Edits the route's `provider`, or adds one. */
+const EditProviderScreen = ({ route }) => {
+  const { t } = useTranslation('clinic');
+  const provider = route.params?.provider;
+  const form = useForm({ defaultValues: buildProviderFormValues(provider) });
+  const mutation = useSaveProviderMutation(provider?.id);
+
+  return (
+    <EditorScreen
+      title={t(provider ? 'providers.edit' : 'providers.new')}
+      form={form}
+      mutation={mutation}
+      buildVariables={buildProviderRequest}
+      successMessage={t('providers.saved')}
+      footerNote={<WeeklyHoursErrorNotice form={form} />}
+    >
+      <ProviderFields form={form} />
+      {provider && (
+        <ListCard>
+          <FormSwitchRow
+            form={form}
+            name="active"
+            title={t('active')}
+            subtitle={t('activeHint')}
+          />
+        </ListCard>
+      )}
+    </EditorScreen>
+  );
+};
+
+export default EditProviderScreen;
