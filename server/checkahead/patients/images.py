@@ -13,6 +13,7 @@ PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF")
 MAX_MEGAPIXELS = 50
 MAX_STORED_EDGE_LENGTH = 1600
 JPEG_QUALITY = 85
+UPRIGHT_ORIENTATION = 1
 
 UNSUPPORTED_FORMAT_MESSAGE = (
     "We can't read this file. It may be a PDF or HEIC file, or damaged. Use a JPEG or PNG photo."
@@ -42,7 +43,7 @@ def convert_to_jpeg(content: bytes) -> bytes:
         if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"size={source.size} exceeds {MAX_MEGAPIXELS} MP")
         thumbnail = create_thumbnail(source)
-        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        orientation = read_orientation(source)
 
     # A new image has no metadata, and its white shows through transparent pixels.
     canvas = Image.new("RGB", thumbnail.size, "white")
@@ -51,6 +52,14 @@ def convert_to_jpeg(content: bytes) -> bytes:
     output = BytesIO()
     ImageOps.exif_transpose(canvas).save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def read_orientation(image: Image.Image) -> object:
+    """A photo with malformed EXIF data is still usable, and counts as upright."""
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION)
+    except (IndexError, SyntaxError):
+        return UPRIGHT_ORIENTATION
 
 
 def create_thumbnail(image: Image.Image) -> Image.Image:

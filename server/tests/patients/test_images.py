@@ -76,6 +76,23 @@ def test_exif_orientation_is_applied(image_format, orientation, expected_positio
     assert result.getpixel(expected_position) == RED
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize(
+    "tiff_data",
+    [
+        pytest.param(b"not TIFF data", id="invalid header"),
+        pytest.param(
+            bytes.fromhex("4d4d002a 00000008 0001 0112 0003 00000000 00060000 00000000"),
+            id="orientation without a value",
+        ),
+    ],
+)
+def test_malformed_exif_data_is_ignored(image_format, tiff_data):
+    content = encode_image(image_format=image_format, exif=b"Exif\0\0" + tiff_data)
+
+    assert open_normalized(content).size == (64, 40)
+
+
 def test_metadata_is_removed():
     exif = Image.Exif()
     exif[ExifTags.Base.Model] = "Phone"
