@@ -3,6 +3,7 @@ import AccountScreen from '../screens/account/AccountScreen';
 import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
 import AddTimeOffScreen from '../screens/staff/AddTimeOffScreen';
+import BookVisitScreen from '../screens/staff/BookVisitScreen';
 import ComposeScreen from '../screens/staff/ComposeScreen';
 import EditLocationScreen from '../screens/staff/EditLocationScreen';
 import EditPatientScreen from '../screens/staff/EditPatientScreen';
@@ -35,6 +36,7 @@ const StaffNavigator = () => {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="StaffVisit" component={StaffVisitScreen} />
       <Stack.Screen name="VisitTime" component={VisitTimeScreen} />
+      <Stack.Screen name="BookVisit" component={BookVisitScreen} />
       <Stack.Screen name="Submission" component={SubmissionScreen} />
       <Stack.Screen name="Compose" component={ComposeScreen} />
       <Stack.Screen name="StaffScan" component={StaffScanScreen} />
