@@ -12,11 +12,11 @@ export const openAppointments = async (openDevice, patient, deviceOptions) => {
 export const getVisitRow = (page, statusLabel) =>
   page.getByRole('button', { name: new RegExp(`, ${statusLabel}$`) });
 
-/** Presses the down-arrow of the first row. */
-export const expandVisitRow = page =>
+/** Presses the down-arrow of the row at `index`. */
+export const expandVisitRow = (page, index = 0) =>
   page
     .getByRole('button', { name: /^Show actions/ })
-    .first()
+    .nth(index)
     .click();
 
 export const pressVisitAction = async (page, label) => {
