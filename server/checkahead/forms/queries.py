@@ -29,6 +29,8 @@ IS_CURRENT_QUESTIONNAIRE_VERSION = and_(
     QuestionnaireVersion.questionnaire_id == Questionnaire.id,
     QuestionnaireVersion.version == Questionnaire.current_version,
 )
+IS_CONSENT_FORM_RETIRED = ConsentForm.active.is_(False).label("is_retired")
+IS_QUESTIONNAIRE_RETIRED = Questionnaire.active.is_(False).label("is_retired")
 ANSWERABLE_QUESTIONS = func.jsonb_path_query_array(
     QuestionnaireVersion.questions, cast('$[*].type ? (@ != "section")', JSONPATH)
 )
@@ -37,6 +39,7 @@ SELECT_CONSENT_SUMMARIES = (
     select(
         ConsentForm.id,
         ConsentForm.active,
+        IS_CONSENT_FORM_RETIRED,
         ConsentForm.created_at,
         ConsentFormVersion.version,
         ConsentFormVersion.title,
@@ -49,6 +52,7 @@ SELECT_QUESTIONNAIRE_SUMMARIES = (
     select(
         Questionnaire.id,
         Questionnaire.active,
+        IS_QUESTIONNAIRE_RETIRED,
         Questionnaire.created_at,
         Questionnaire.audience,
         Questionnaire.provider_ids,
@@ -66,11 +70,13 @@ SELECT_QUESTIONNAIRES = SELECT_QUESTIONNAIRE_SUMMARIES.add_columns(Questionnaire
 
 CONSENT_FORM_PAGINATOR = Paginator(
     SELECT_CONSENT_SUMMARIES.where(ConsentForm.active.in_(bindparam("active_values"))),
+    IS_CONSENT_FORM_RETIRED,
     ConsentForm.created_at,
     ConsentForm.id,
 )
 QUESTIONNAIRE_PAGINATOR = Paginator(
     SELECT_QUESTIONNAIRE_SUMMARIES.where(Questionnaire.active.in_(bindparam("active_values"))),
+    IS_QUESTIONNAIRE_RETIRED,
     Questionnaire.created_at,
     Questionnaire.id,
 )

@@ -25,7 +25,7 @@ blueprint = ApiBlueprint("forms")
 
 @blueprint.operation("GET", "/staff/consent-forms", Access.STAFF)
 def list_consent_forms(actor: Actor, query: FormListQuery) -> ConsentFormPage:
-    """List the clinic's consent forms, oldest first, without their text."""
+    """List the clinic's consent forms without their text, oldest first and retired ones last."""
     return queries.list_consent_forms(actor, query)
 
 
@@ -53,7 +53,7 @@ def update_consent_form(
 
 @blueprint.operation("GET", "/staff/questionnaires", Access.STAFF)
 def list_questionnaires(actor: Actor, query: FormListQuery) -> QuestionnairePage:
-    """List the clinic's questionnaires, oldest first, without their questions."""
+    """List questionnaires without their questions, oldest first and retired ones last."""
     return queries.list_questionnaires(actor, query)
 
 

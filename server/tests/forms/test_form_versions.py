@@ -98,6 +98,17 @@ def test_list_pages_oldest_first(staff_client, list_path, body, clock):
     assert [form["title"] for form in page["items"]] == ["Third"]
 
 
+def test_list_pages_retired_forms_last(staff_client, list_path, body, clock):
+    staff_client.post(list_path, json=body | {"title": "Retired", "active": False})
+    clock.shift(timedelta(minutes=1))
+    staff_client.post(list_path, json=body | {"title": "Active"})
+    cursor = staff_client.get(list_path, query_string={"limit": 1}).json["nextCursor"]
+
+    page = staff_client.get(list_path, query_string={"cursor": cursor}).json
+
+    assert [form["title"] for form in page["items"]] == ["Retired"]
+
+
 @pytest.mark.usefixtures("form_path")
 def test_list_filters_by_active(staff_client, list_path, body):
     staff_client.post(list_path, json=body | {"title": "Retired", "active": False})
