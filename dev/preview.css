@@ -40,6 +40,11 @@ body,
   text-rendering: geometricPrecision;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .date-picker {
   padding: 14px;
   border: 1px solid #73878f;

@@ -1,6 +1,11 @@
 import useLiveUpdates from '../api/useLiveUpdates';
 import AccountScreen from '../screens/account/AccountScreen';
 import ChangePasswordScreen from '../screens/account/ChangePasswordScreen';
+import ConsentFormEditorScreen from '../screens/forms/ConsentFormEditorScreen';
+import FormDetailScreen from '../screens/forms/FormDetailScreen';
+import FormPreviewScreen from '../screens/forms/FormPreviewScreen';
+import QuestionnaireEditorScreen from '../screens/forms/QuestionnaireEditorScreen';
+import QuestionnaireImportScreen from '../screens/forms/QuestionnaireImportScreen';
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
 import AddTimeOffScreen from '../screens/staff/AddTimeOffScreen';
 import BookVisitScreen from '../screens/staff/BookVisitScreen';
@@ -57,6 +62,20 @@ const StaffNavigator = () => {
       <Stack.Screen name="EditProvider" component={EditProviderScreen} />
       <Stack.Screen name="AddTimeOff" component={AddTimeOffScreen} />
       <Stack.Screen name="TimeOff" component={TimeOffScreen} />
+      <Stack.Screen
+        name="ConsentFormEditor"
+        component={ConsentFormEditorScreen}
+      />
+      <Stack.Screen name="FormDetail" component={FormDetailScreen} />
+      <Stack.Screen name="FormPreview" component={FormPreviewScreen} />
+      <Stack.Screen
+        name="QuestionnaireEditor"
+        component={QuestionnaireEditorScreen}
+      />
+      <Stack.Screen
+        name="QuestionnaireImport"
+        component={QuestionnaireImportScreen}
+      />
     </ScreenStack>
   );
 };

@@ -24,7 +24,7 @@ export const sizes = {
   tabBar: 66,
 };
 
-export const maxWidths = { form: 480, content: 720 };
+export const maxWidths = { form: 480, content: 720, split: 1120 };
 
 export const boxShadows = {
   card: '0 1px 4px rgba(0, 0, 0, 0.05)',

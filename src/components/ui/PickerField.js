@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import Column from './Column';
 import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
@@ -26,7 +27,10 @@ const PickerField = ({
       {!isLabelHidden && <FieldLabel label={label} />}
       <Touchable
         aria-label={t('field.labelWithValue', { label, value: shownText })}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[inputStyles.frame, Boolean(error) && inputStyles.invalidFrame]}
       >
         <Column fill>

@@ -7,17 +7,19 @@ import Touchable from './Touchable';
 const ShortcutTile = ({
   icon,
   label,
-  tone = 'accent',
+  tone: enabledTone = 'accent',
   isBusy = false,
+  isDisabled = false,
   onPress,
   ...touchableProps
 }) => {
   const { tones } = useTheme();
+  const tone = isDisabled ? 'neutral' : enabledTone;
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       {...touchableProps}
       style={[styles.tile, { backgroundColor: tones[tone].background }]}

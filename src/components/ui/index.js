@@ -20,6 +20,7 @@ export { default as ListCard } from './ListCard';
 export { default as ListRow } from './ListRow';
 export { default as Logo } from './Logo';
 export { ModalWrapperContext } from './ModalWrapper';
+export { default as MultiSelectField } from './MultiSelectField';
 export { default as Notice } from './Notice';
 export { default as OptionButton } from './OptionButton';
 export { default as OptionSheet } from './OptionSheet';

@@ -1,0 +1,5 @@
+export const EDITOR_ROUTES = {
+  questionnaire: 'QuestionnaireEditor',
+  consent: 'ConsentFormEditor',
+  import: 'QuestionnaireImport',
+};

@@ -1,0 +1,54 @@
+import { useContext } from 'react';
+import { Keyboard } from 'react-native';
+import { usePlatform } from '../../platform/PlatformContext';
+import { QuestionnaireEditorContext } from '../../store/questionnaireEditorStore';
+import { buildRequest } from '../../utils/questionnaireDraft/conversion';
+import {
+  findMissingFields,
+  groupFieldErrors,
+} from '../../utils/questionnaireDraft/errors';
+
+const hasEntries = object => Object.keys(object).length > 0;
+
+/** Returns the handler that validates and publishes the draft. `listRef` scrolls to the first error. */
+const usePublishDraft = (publisher, listRef) => {
+  const store = useContext(QuestionnaireEditorContext);
+  const { haptics } = usePlatform();
+
+  const showErrors = (fields, request) => {
+    const { draft, actions } = store.getState();
+    const errors = groupFieldErrors(fields, request);
+    const index = draft.questions.findIndex(
+      ({ id }) => errors.questionErrors[id],
+    );
+    actions.setErrors(errors);
+    if (hasEntries(errors.formErrors)) {
+      listRef.current?.scrollToOffset({ offset: 0 });
+    } else if (index !== -1) {
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    }
+  };
+
+  return () => {
+    const request = buildRequest(
+      store.getState().draft,
+      store.getInitialState().draft,
+    );
+    const missingFields = findMissingFields(request);
+    Keyboard.dismiss();
+    showErrors(missingFields, request);
+    if (hasEntries(missingFields)) {
+      haptics.trigger('error');
+      return;
+    }
+    publisher.mutation.mutate(publisher.buildVariables(request), {
+      onSuccess: publisher.onSuccess,
+      onError: error => {
+        haptics.trigger('error');
+        showErrors(error.fields, request);
+      },
+    });
+  };
+};
+
+export default usePublishDraft;

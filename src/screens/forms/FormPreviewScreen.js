@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import PatientPreview from '../../components/formLibrary/PatientPreview';
+import { Screen, StackHeader } from '../../components/layout';
+import { Notice, SectionTitle } from '../../components/ui';
+
+const FormPreviewScreen = ({ route }) => {
+  const { t } = useTranslation('forms');
+  const { formType, form } = route.params;
+  const title = form.title.trim() || t('untitled');
+
+  return (
+    <Screen
+      width="form"
+      header={
+        <StackHeader
+          title={
+            form.version
+              ? t('preview.publishedTitle', { version: form.version })
+              : t('preview.action')
+          }
+        />
+      }
+    >
+      <Notice icon="eye-outline" message={t(`${formType}.previewHint`)} />
+      {formType === 'questionnaire' && <SectionTitle title={title} />}
+      <PatientPreview formType={formType} form={{ ...form, title }} />
+    </Screen>
+  );
+};
+
+export default FormPreviewScreen;
