@@ -1,7 +1,8 @@
 // Sends messages, and acts on their notifications on the simulated phone.
 
 import { expect } from '@playwright/test';
-import { getDeviceState, restartApp, setDeviceState } from './app';
+import { createApiClient } from './api';
+import { getDeviceState, restartApp, setDeviceState, signIn } from './app';
 
 export const sendMessage = (clinic, patient, fields = {}) =>
   clinic.staff.api.post('/staff/messages', {
@@ -47,4 +48,20 @@ export const changeSystemSettings = async (page, changes) => {
   await setDeviceState(page, { appState: 'background' });
   await setDeviceState(page, changes);
   await setDeviceState(page, { appState: 'active' });
+};
+
+export const waitForRegistration = page =>
+  page.waitForResponse('**/device/push-token');
+
+/** Signs `patient` in on a new phone, and waits until the server can push to it. */
+export const openRegisteredDevice = async (openDevice, patient) => {
+  const page = await openDevice({ deviceState: { pushPermission: 'granted' } });
+  await Promise.all([waitForRegistration(page), signIn(page, patient)]);
+  return page;
+};
+
+/** Ends the phone's session on the server, without the app taking part. */
+export const revokeDeviceSession = async page => {
+  const { session } = await getDeviceState(page, 'secureItems');
+  await createApiClient(JSON.parse(session).token).post('/auth/signout');
 };
