@@ -29,13 +29,13 @@ export const openSocket = ({
     auth: { token },
     forceNew: true,
   });
-  let retryTimeoutId;
+  let reconnectTimeoutId;
 
   // Socket.IO stays active and retries after a network failure, but not after a refusal.
   const handleConnectionLoss = () => {
     if (!socket.active) {
       onRefusal();
-      retryTimeoutId = setTimeout(
+      reconnectTimeoutId = setTimeout(
         () => socket.connect(),
         REFUSAL_RETRY_DELAY_MS,
       );
@@ -48,7 +48,7 @@ export const openSocket = ({
   socket.onAny(onEvent);
 
   return () => {
-    clearTimeout(retryTimeoutId);
+    clearTimeout(reconnectTimeoutId);
     socket.off();
     socket.disconnect();
   };

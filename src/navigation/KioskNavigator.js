@@ -5,12 +5,12 @@ import KioskScanScreen from '../screens/kiosk/KioskScanScreen';
 import KioskUnlockScreen from '../screens/kiosk/KioskUnlockScreen';
 import { ScreenStack, Stack } from './navigators';
 
-const HEARTBEAT_INTERVAL_MS = 30000;
+const SESSION_POLL_INTERVAL_MS = 30000;
 
 const KioskNavigator = () => {
   const { keepAwake } = usePlatform();
   // A kiosk has no socket, so polling detects its revocation and the loss or return of the server.
-  useSessionUserQuery({ refetchInterval: HEARTBEAT_INTERVAL_MS });
+  useSessionUserQuery({ refetchInterval: SESSION_POLL_INTERVAL_MS });
 
   useEffect(() => {
     keepAwake.activate();
