@@ -4,9 +4,9 @@ import { enqueueToast } from '../store/toastStore';
 /** Returns a function that confirms a finished action with a haptic and the toast `message`. */
 const useSuccessToast = () => {
   const { haptics } = usePlatform();
-  return message => {
+  return (message, toastOptions) => {
     haptics.trigger('success');
-    enqueueToast({ message });
+    enqueueToast({ message, ...toastOptions });
   };
 };
 

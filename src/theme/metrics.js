@@ -34,6 +34,8 @@ export const boxShadows = {
 /** In milliseconds. */
 export const durations = { short: 180, medium: 260 };
 
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+
 export const PRESSED_OPACITY = 0.65;
 
 /** Caps the text scale inside shapes that cannot grow, such as avatars and badges. */

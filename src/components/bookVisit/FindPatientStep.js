@@ -20,7 +20,7 @@ const FindPatientStep = () => {
         <>
           <StackHeader title={t('book.title')} />
           <Row wrap justify="space-between">
-            <ThemedText role="heading" variant="title">
+            <ThemedText role="heading" variant="heading">
               {t('book.findPatient')}
             </ThemedText>
             <Button

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme';
 import { getStartTime } from '../../utils/appointments';
 import { formatCalendarDate } from '../../utils/calendarDate';
@@ -15,15 +16,21 @@ import VisitChips from './VisitChips';
 const useCardText = (appointment, variant) => {
   const { t } = useTranslation('frontDesk');
   const { formatVisitTime } = useClinicTime();
+  const isWideLayout = useIsWideLayout();
   const { patient, provider, location } = appointment;
   const patientName = formatShortName(patient);
+  const scheduleLine = [provider.displayName, location.name];
 
   if (variant === 'day') {
     const birthDate = t('born', { date: formatCalendarDate(patient.dob) });
-    return { title: patientName, lines: [[birthDate], [provider.displayName]] };
+    return {
+      title: patientName,
+      lines: isWideLayout
+        ? [[birthDate, ...scheduleLine]]
+        : [[birthDate], [provider.displayName]],
+    };
   }
   const visitTime = formatVisitTime(getStartTime(appointment));
-  const scheduleLine = [provider.displayName, location.name];
   return variant === 'patient'
     ? { title: visitTime, lines: [scheduleLine] }
     : { title: patientName, lines: [[visitTime], scheduleLine] };
@@ -57,7 +64,7 @@ const StaffVisitCard = ({
           <StartTile instant={getStartTime(appointment)} />
           <Column fill gap="field">
             <Column>
-              <Row wrap justify="space-between" style={styles.titleRow}>
+              <Row wrap justify="space-between" gap="xs">
                 <ThemedText weight="semibold">{title}</ThemedText>
                 {note}
               </Row>
@@ -83,7 +90,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.md,
   },
-  titleRow: { rowGap: 0 },
 });
 
 export default StaffVisitCard;

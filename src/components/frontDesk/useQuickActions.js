@@ -5,12 +5,12 @@ import { useStaffActionMutation } from '../../api/services/staffAppointments';
 import useTimeout from '../../hooks/useTimeout';
 import { usePlatform } from '../../platform/PlatformContext';
 import { enqueueToast } from '../../store/toastStore';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../theme';
 import { ICONS_BY_ACTION } from './actionIcons';
 import useSuccessFeedback from './useSuccessFeedback';
 
 const UNDO_ACTIONS = { arrive: 'undoArrival', noShow: 'undoNoShow' };
 const UNDO_TOAST_DURATION_MS = 8000;
-const INPUT_LOCK_MS = 500;
 
 /**
  * Runs the actions that need no input. `getActionProps` returns the props of an action's button.
@@ -27,7 +27,7 @@ const useQuickActions = ({ hasUndoToast = false } = {}) => {
   const [isInputLocked, setIsInputLocked] = useState(false);
   useTimeout(
     () => setIsInputLocked(false),
-    isInputLocked ? INPUT_LOCK_MS : null,
+    isInputLocked ? DOUBLE_TAP_INTERVAL_MS : null,
   );
 
   const buildUndoOptions = (undoAction, appointment) => ({

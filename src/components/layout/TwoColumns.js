@@ -1,13 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { maxWidths } from '../../theme';
+import { StyleSheet } from 'react-native';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 import { Column } from '../ui';
-
-const MAX_FONT_SCALE = 1.3;
 
 /** Shows `primary` beside `secondary` where the window is wide enough, and otherwise above it. */
 const TwoColumns = ({ primary, secondary }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width >= maxWidths.content && fontScale <= MAX_FONT_SCALE;
+  const isWide = useIsWideLayout();
 
   return (
     <Column gap="md" style={isWide && styles.row}>

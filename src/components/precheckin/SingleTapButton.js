@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import useTimeout from '../../hooks/useTimeout';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../theme';
 import { Button } from '../ui';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * A Button that ignores taps just after it appears. The previous page's button was in the same

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import useCurrentTime from '../../hooks/useCurrentTime';
+import { spacing } from '../../theme';
 import { hasPassed } from '../../utils/frontDesk';
 import {
   Button,
@@ -43,9 +45,9 @@ const RequestDecision = ({
     <Column gap="md">
       <Column gap="xs">
         <Row gap="md" justify="space-between">
-          <Column fill>
-            <ThemedText>{t('request.quotedReason', { reason })}</ThemedText>
-          </Column>
+          <ThemedText style={styles.reason}>
+            {t('request.quotedReason', { reason })}
+          </ThemedText>
           <Button
             label={t('actions.otherTime')}
             variant="text"
@@ -92,5 +94,9 @@ const RequestDecision = ({
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  reason: { flex: 1, paddingVertical: spacing.sm },
+});
 
 export default RequestDecision;

@@ -48,7 +48,7 @@ const StaffVisitActions = ({ appointment }) => {
         />
       )}
       {otherActions.length > 1 && (
-        <EqualColumns minWidth={66}>
+        <EqualColumns minWidth={otherActions.length > 3 ? 130 : 88}>
           {otherActions.map(action => (
             <ShortcutTile
               key={action}

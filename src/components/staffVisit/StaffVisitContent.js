@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isMissingForms } from '../../utils/frontDesk';
+import { TwoColumns } from '../layout';
 import InsuranceSection from '../submission/InsuranceSection';
 import { Notice } from '../ui';
 import CurrentSubmission from './CurrentSubmission';
@@ -16,25 +17,34 @@ const StaffVisitContent = ({ appointment }) => {
   const { id, status, precheckinAt, insurance, rescheduleCount } = appointment;
 
   return (
-    <>
-      <StaffVisitHero appointment={appointment} />
-      <RequestSection appointment={appointment} />
-      <StaffVisitActions appointment={appointment} />
-      <ProfileChangeNotice appointment={appointment} />
-      {precheckinAt && (
-        <CurrentSubmission key={precheckinAt} appointmentId={id} />
-      )}
-      {isMissingForms(appointment) && (
-        <Notice
-          icon="clipboard-text-clock-outline"
-          title={t('noSubmissionTitle')}
-          message={t(`noSubmission.${status}`)}
-        />
-      )}
-      <VisitFactsCard appointment={appointment} />
-      <InsuranceSection insurance={insurance} />
-      {rescheduleCount > 0 && <VoidSubmissionsCard appointmentId={id} />}
-    </>
+    <TwoColumns
+      primary={
+        <>
+          <StaffVisitHero appointment={appointment} />
+          <RequestSection appointment={appointment} />
+          <StaffVisitActions appointment={appointment} />
+          <ProfileChangeNotice appointment={appointment} />
+          <VisitFactsCard appointment={appointment} />
+        </>
+      }
+      secondary={
+        <>
+          {' '}
+          {precheckinAt && (
+            <CurrentSubmission key={precheckinAt} appointmentId={id} />
+          )}
+          {isMissingForms(appointment) && (
+            <Notice
+              icon="clipboard-text-clock-outline"
+              title={t('noSubmissionTitle')}
+              message={t(`noSubmission.${status}`)}
+            />
+          )}
+          <InsuranceSection insurance={insurance} />
+          {rescheduleCount > 0 && <VoidSubmissionsCard appointmentId={id} />}
+        </>
+      }
+    />
   );
 };
 

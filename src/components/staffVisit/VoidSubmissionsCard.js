@@ -6,7 +6,7 @@ import { QueryContent } from '../feedback';
 import { Button, ListCard, ListRow } from '../ui';
 
 const VoidSubmissionsCard = ({ appointmentId }) => {
-  const { t } = useTranslation('frontDesk', { keyPrefix: 'visit' });
+  const { t } = useTranslation('frontDesk');
   const navigation = useNavigation();
   const { formatInstant, formatVisitTime } = useClinicTime();
   const query = useSubmissionHistoryQuery(appointmentId);
@@ -14,8 +14,8 @@ const VoidSubmissionsCard = ({ appointmentId }) => {
   const renderCard = submissions =>
     submissions.length > 0 && (
       <ListCard
-        title={t('voidSubmissions')}
-        subtitle={t('voidSubmissionsHint')}
+        title={t('visit.voidSubmissions')}
+        subtitle={t('visit.voidSubmissionsHint')}
       >
         {submissions.map(({ id, submittedAt, voidedAt }) => (
           <ListRow
@@ -23,7 +23,9 @@ const VoidSubmissionsCard = ({ appointmentId }) => {
             icon="history"
             tone="neutral"
             title={formatVisitTime(submittedAt)}
-            subtitle={t('voidSince', { date: formatInstant(voidedAt, 'date') })}
+            subtitle={t('visit.voidSince', {
+              date: formatInstant(voidedAt, 'date'),
+            })}
             onPress={() =>
               navigation.navigate('Submission', { submissionId: id })
             }
@@ -31,7 +33,7 @@ const VoidSubmissionsCard = ({ appointmentId }) => {
         ))}
         {query.hasNextPage && (
           <Button
-            label={t('showMore')}
+            label={t('common:actions.showMore')}
             variant="text"
             isBusy={query.isFetchingNextPage}
             onPress={query.fetchNextPage}

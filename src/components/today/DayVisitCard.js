@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 import { sizes } from '../../theme';
 import { formatShortName } from '../../utils/names';
 import StaffVisitCard from '../frontDesk/StaffVisitCard';
@@ -7,22 +9,26 @@ import useIsVisitToday from '../frontDesk/useIsVisitToday';
 import { Button, ShortcutTile } from '../ui';
 import AttendanceNote from './AttendanceNote';
 
-// Window widths at a font scale of 1.
-const MIN_WIDTH_FOR_TILE = 360;
-const MIN_WIDTH_FOR_INLINE_BUTTON = 600;
-
-/** Returns the StaffVisitCard props that show the action in the space that `width` leaves. */
-const buildActionSlots = (actionProps, width) => {
+/** Returns the StaffVisitCard props that show the action in the space that the window leaves. */
+const useActionSlots = actionProps => {
+  const { fontScale } = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
+  const isNarrowLayout = useIsNarrowLayout();
   const button = <Button variant="tonal" size="compact" {...actionProps} />;
-  if (width >= MIN_WIDTH_FOR_INLINE_BUTTON) {
+  if (isWideLayout) {
     return { trailing: button };
   }
-  if (width < MIN_WIDTH_FOR_TILE) {
+  if (isNarrowLayout) {
     return { footer: button };
   }
   return {
     trailing: (
-      <View style={styles.tile}>
+      <View
+        style={{
+          width: sizes.shortcutTile * fontScale,
+          minHeight: sizes.dateTileHeight,
+        }}
+      >
         <ShortcutTile tone="success" {...actionProps} />
       </View>
     ),
@@ -32,7 +38,6 @@ const buildActionSlots = (actionProps, width) => {
 /** A visit in the day's list. One of today's has a Mark arrived button. */
 const DayVisitCard = ({ appointment, now, quickActions }) => {
   const { t } = useTranslation('frontDesk');
-  const { width, fontScale } = useWindowDimensions();
   const isToday = useIsVisitToday(appointment);
   const canMarkArrived =
     isToday && appointment.allowedActions.includes('arrive');
@@ -43,19 +48,16 @@ const DayVisitCard = ({ appointment, now, quickActions }) => {
       value: formatShortName(appointment.patient),
     }),
   };
+  const actionSlots = useActionSlots(actionProps);
 
   return (
     <StaffVisitCard
       variant={appointment.arrivedOnOtherDay ? 'queue' : 'day'}
       appointment={appointment}
       note={<AttendanceNote appointment={appointment} now={now} />}
-      {...(canMarkArrived && buildActionSlots(actionProps, width / fontScale))}
+      {...(canMarkArrived && actionSlots)}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  tile: { width: sizes.shortcutTile, minHeight: sizes.dateTileHeight },
-});
 
 export default DayVisitCard;

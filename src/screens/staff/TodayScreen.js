@@ -9,11 +9,13 @@ import useDayFilters from '../../components/today/useDayFilters';
 import useSelectedDay from '../../components/today/useSelectedDay';
 import { Button, Row } from '../../components/ui';
 import useClinicTime from '../../hooks/useClinicTime';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { formatCalendarDate } from '../../utils/calendarDate';
 
 const TodayScreen = () => {
   const { t } = useTranslation('frontDesk');
   const { formatRelativeDate } = useClinicTime();
+  const datePattern = useIsNarrowLayout() ? 'shortDay' : 'longDay';
   const day = useSelectedDay();
   const filters = useDayFilters();
   const quickActions = useQuickActions({ hasUndoToast: true });
@@ -25,7 +27,7 @@ const TodayScreen = () => {
         <>
           <TabHeader
             title={formatRelativeDate(day.date, 'monthAndDay')}
-            subtitle={formatCalendarDate(day.date, 'longDay')}
+            subtitle={formatCalendarDate(day.date, datePattern)}
             action={
               <Row>
                 <DayFilterButton filters={filters} />

@@ -1,0 +1,75 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { ApiError } from '../../../src/api/errors';
+import TodayScreen from '../../../src/screens/staff/TodayScreen';
+import { renderScreen } from '../../support/renderScreen';
+import { buildStaffAppointment } from '../../support/staffAppointments';
+import { advanceTime } from '../../support/timers';
+import { STAFF_USER } from '../../support/users';
+
+const buildInstant = time => `2027-01-11T${time}:00-05:00`;
+
+const VISIT = buildStaffAppointment({ scheduledAt: buildInstant('10:30') });
+
+const renderToday = (time, listResponse) => {
+  jest.useFakeTimers({ now: Date.parse(buildInstant(time)) });
+  return renderScreen(TodayScreen, {
+    user: STAFF_USER,
+    responses: { 'GET /staff/appointments': listResponse },
+  });
+};
+
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  ['09:20', 'Just arrived'],
+  ['09:36', 'Waiting 16 min'],
+  ['10:25', 'Waiting 1 h 5 min'],
+  ['11:00', 'Arrived 9:20 AM'],
+])(
+  'at %s, describes a 09:20 arrival for 10:30 as "%s"',
+  async (time, expected) => {
+    const visit = {
+      ...VISIT,
+      status: 'Arrived',
+      arrivedAt: buildInstant('09:20'),
+    };
+
+    await renderToday(time, { items: [visit], nextCursor: null });
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  },
+);
+
+it('says how late a patient is', async () => {
+  await renderToday('10:42', { items: [VISIT], nextCursor: null });
+
+  expect(await screen.findByText('12 min late')).toBeOnTheScreen();
+});
+
+it("advances to the next day at the clinic's midnight", async () => {
+  await renderToday('23:59', { items: [], nextCursor: null });
+
+  await advanceTime(60000);
+
+  expect(screen.getByText('Tuesday, January 12')).toBeOnTheScreen();
+});
+
+it('opens the scanner from Scan', async () => {
+  const { onNavigate } = await renderToday('10:00', {
+    items: [],
+    nextCursor: null,
+  });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Scan' }));
+
+  expect(onNavigate.mock.lastCall[0].payload.name).toBe('StaffScan');
+});
+
+it.each([
+  ['offline', 'This needs a connection'],
+  ['server', "We couldn't load this"],
+])('shows the %s error state', async (kind, title) => {
+  await renderToday('10:00', new ApiError(kind));
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
