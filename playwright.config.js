@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { DATABASE_SUFFIX } from './e2e/support/cli';
 import {
   API_PORT,
   API_URL,
@@ -29,8 +30,7 @@ export default defineConfig({
   },
   webServer: [
     {
-      command:
-        'poetry -C server run python -m dev --database-suffix _e2e --reset --no-seed',
+      command: `poetry -C server run python -m dev --database-suffix ${DATABASE_SUFFIX} --reset --no-seed`,
       url: `${API_URL}/ready`,
       env: serverEnvironment,
     },

@@ -47,3 +47,14 @@ export const issueAccessCode = async page => {
   await expect(getSheet(page)).toHaveCount(0);
   return code;
 };
+
+/** Registers a patient without an account through the API. The result has only `user`. */
+export const registerDeskPatient = async (clinic, fields = {}) => ({
+  user: await clinic.staff.api.post('/staff/patients', {
+    firstName: 'Walter',
+    lastName: 'Brandt',
+    dob: '1941-01-23',
+    phone: '2025550171',
+    ...fields,
+  }),
+});

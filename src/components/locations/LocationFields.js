@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { parseCoordinates } from '../../utils/coordinates';
 import { FormSection, FormTextField } from '../form';
 import { getFieldProps } from '../profile/fieldProps';
-import { EqualColumns } from '../ui';
 import CoordinatesPreview from './CoordinatesPreview';
 
 const LocationFields = ({ form }) => {
@@ -32,18 +31,16 @@ const LocationFields = ({ form }) => {
           nextField="city"
           isRequired
         />
-        <EqualColumns minWidth={130}>
-          <FormTextField
-            {...getContactProps('city')}
-            nextField="postcode"
-            isRequired
-          />
-          <FormTextField
-            {...getContactProps('postcode')}
-            nextField="phone"
-            autoCapitalize="characters"
-          />
-        </EqualColumns>
+        <FormTextField
+          {...getContactProps('city')}
+          nextField="postcode"
+          isRequired
+        />
+        <FormTextField
+          {...getContactProps('postcode')}
+          nextField="phone"
+          autoCapitalize="characters"
+        />
         <FormTextField
           {...getContactProps('phone')}
           nextField="coordinates"

@@ -1,0 +1,30 @@
+// The staff's Clinic tab and the screens under it.
+
+import { openTab, pickValue, pressButton } from './app';
+
+/** Signs the clinic's staff in on a new phone, and opens the Clinic tab. */
+export const openClinic = async (openDevice, clinic) => {
+  const page = await openDevice({ account: clinic.staff });
+  await openTab(page, 'Clinic');
+  return page;
+};
+
+/** A card or row whose text starts with `title`. */
+export const getListItem = (page, title) =>
+  page.getByRole('button', { name: new RegExp(`^${title}`) });
+
+export const openProvider = async (openDevice, clinic) => {
+  const page = await openClinic(openDevice, clinic);
+  await pressButton(page, 'Providers');
+  await getListItem(page, clinic.provider.displayName).click();
+  return page;
+};
+
+/** Sets the last time field that has `label`. */
+export const pickTime = async (page, label, wallClockTime) => {
+  await page
+    .getByRole('button', { name: `${label}:` })
+    .last()
+    .click();
+  await pickValue(page, wallClockTime);
+};
