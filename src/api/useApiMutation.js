@@ -29,12 +29,14 @@ const reportFailure = (error, retry) => {
  * @param {(data: any, variables: any) => any} [options.onSuccess]
  * @param {(error: import('./errors').ApiError, variables: any) => void} [options.onRejection]
  *   Gets each 4xx rejection, also one whose `error` a later call has replaced.
+ * @param {() => boolean} [options.isObsolete] When it returns true, a failure shows no toast.
  */
 const useApiMutation = ({
   buildRequest,
   invalidates = [],
   onSuccess,
   onRejection,
+  isObsolete,
 }) => {
   const queryClient = useQueryClient();
   // The latest request that the server may have committed without the app getting the response.
@@ -85,7 +87,7 @@ const useApiMutation = ({
       dismissToast();
     }
     mutateAsync(variables, callbacks).catch(error => {
-      if (token === getSession()?.token) {
+      if (token === getSession()?.token && !isObsolete?.()) {
         reportFailure(error, () => mutate(variables, callbacks));
       }
     });

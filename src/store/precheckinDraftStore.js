@@ -22,6 +22,9 @@ export const deleteDraft = appointmentId => {
   setDrafts(otherDrafts);
 };
 
+export const hasDraft = appointmentId =>
+  Boolean(usePrecheckinDraftStore.getState().drafts?.[appointmentId]);
+
 /** Returns null while the drafts are being read. */
 export const useDraft = appointmentId =>
   usePrecheckinDraftStore(

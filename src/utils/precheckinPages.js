@@ -73,12 +73,17 @@ export const findCurrentPage = (pages, draft) =>
       !isPageComplete(page, draft),
   );
 
-/** Whether the current `page` changed, or was added, after the patient had passed it. */
-export const isPageUpdated = (page, { pageStates, targetPageKey }) => {
-  const completedRevision = pageStates[page.key]?.revision;
-  return completedRevision === undefined
+/** Whether the current `page` changed, or was added, after the patient passed or signed it. */
+export const isPageUpdated = (
+  page,
+  { pageStates, signature, targetPageKey },
+) => {
+  const previousRevision = (
+    page.step === 'signature' ? signature : pageStates[page.key]
+  )?.revision;
+  return previousRevision === undefined
     ? Boolean(page.form) && page.key !== targetPageKey
-    : completedRevision !== page.revision;
+    : previousRevision !== page.revision;
 };
 
 /** Returns the `pageStates` of `draft` in which each of `pageKeys` has to be completed again. */

@@ -130,6 +130,28 @@ describe('submitting', () => {
     expect(await findHeading("You're all set")).toBeOnTheScreen();
   });
 
+  it('offers no Retry for a timeout that follows the barcode', async () => {
+    let appointment = READY_APPOINTMENT;
+    let rejectRequest;
+    await renderWizardAfterDetails(
+      {},
+      {
+        [`GET ${APPOINTMENT_PATH}`]: () => appointment,
+        [SUBMIT_REQUEST]: new Promise((_, reject) => {
+          rejectRequest = reject;
+        }),
+      },
+    );
+    await signAndSubmit();
+    appointment = SUBMITTED_APPOINTMENT;
+    await refetchQueries();
+    await findHeading("You're all set");
+
+    await act(() => rejectRequest(new ApiError('timeout')));
+
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
   it('shows a rejection without fields on Review', async () => {
     const error = new ApiError('rejected', {
       status: 429,

@@ -84,6 +84,12 @@ describe('after Change on a signed decision', () => {
     expect(await findHeading('Review')).toBeOnTheScreen();
   });
 
+  it('Decline says why the signature is gone', async () => {
+    await pressButton('Decline');
+
+    expect(screen.getByText('Please sign again')).toBeOnTheScreen();
+  });
+
   it('Decline needs a new signature', async () => {
     await pressButton('Decline');
     await pressButton('Continue');

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { hasDraft } from '../../store/precheckinDraftStore';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
@@ -24,6 +25,8 @@ export const useSubmitPrecheckinMutation = appointmentId => {
     }),
     invalidates: [queryKeys.appointments, queryKeys.messages],
     onSuccess: appointment => cacheAppointment(queryClient, appointment),
+    // A live update can bring the barcode, and delete the draft, before the request times out.
+    isObsolete: () => !hasDraft(appointmentId),
   });
 };
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
 import useAnimatedNumber from '../../hooks/useAnimatedNumber';
@@ -13,6 +14,8 @@ const StepScreen = ({ wizard, subtitle, children, ...screenProps }) => {
   const { t } = useTranslation('precheckin');
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const { page, pages, draft } = wizard;
+  // Read once, so that the notice does not disappear and move the page during an edit.
+  const [isUpdated] = useState(() => isPageUpdated(page, draft));
   // A clinic without questionnaires or consent forms has fewer steps.
   const steps = Array.from(new Set(pages.map(({ step }) => step)));
   const position = {
@@ -56,7 +59,7 @@ const StepScreen = ({ wizard, subtitle, children, ...screenProps }) => {
           </Row>
           <ThemedText color="textSubtle">{subtitle}</ThemedText>
         </Column>
-        {isPageUpdated(page, draft) && (
+        {isUpdated && (
           <Notice
             tone="warning"
             icon="update"
