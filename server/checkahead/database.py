@@ -4,19 +4,15 @@ import logging
 from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
-from pathlib import Path
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from flask import Flask
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from checkahead.config import Settings
-
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 logger = logging.getLogger(__name__)
 
@@ -61,7 +57,6 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

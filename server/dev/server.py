@@ -9,12 +9,12 @@ from datetime import UTC
 import gevent
 from apscheduler.schedulers.gevent import GeventScheduler
 from flask import Flask
-from flask_migrate import upgrade
 from gevent.event import Event
 from gevent.pywsgi import WSGIServer
 
 from checkahead.app import create_app
 from checkahead.jobs import schedule_periodic_jobs
+from checkahead.migrations import upgrade_database
 from checkahead.realtime.revocation import watch_sessions
 from dev.databases import connect_to_server, create_database, drop_database
 from dev.demo import seed_demo_data
@@ -48,9 +48,9 @@ def main() -> None:
     create_database(settings.database_url)
     app = create_app(settings, FAKE_PUSH_SENDERS)
     app.register_blueprint(dev_blueprint)
-    with app.app_context():
-        upgrade()
-        if not arguments.no_seed:
+    upgrade_database(app)
+    if not arguments.no_seed:
+        with app.app_context():
             seed_demo_data()
     serve_until_interrupted(app, int(os.environ.get("API_PORT", DEFAULT_PORT)))
 

@@ -1,19 +1,13 @@
 """Each module defines `database_url`, and gets its own Redis and production processes."""
 
 import pytest
-from flask_migrate import upgrade
 
-from checkahead.app import create_app
-from checkahead.config import Settings
-from checkahead.push.keys import encode_private_key, generate_private_key
-from dev.databases import drop_database, recreate_database
+from dev.databases import drop_database
 from system_tests.support.clients import RecordingSocket, SessionClient
-from system_tests.support.deployment import run_deployment
+from system_tests.support.deployment import build_environment, create_database_app, run_deployment
 from system_tests.support.push_service import LoopbackPushService
 from system_tests.support.services import run_redis
 from tests.support.factories import OrganisationFactory, PatientFactory, StaffFactory
-
-SECRET_KEY = "system-test-secret-key-not-for-production"
 
 
 @pytest.fixture(scope="module")
@@ -35,27 +29,14 @@ def push_service():
 
 @pytest.fixture(scope="module")
 def app(database_url):
-    """Gives the tests access to the deployment's database. It serves no request."""
-    recreate_database(database_url)
-    settings = Settings(database_url=database_url, secret_key=SECRET_KEY, redis_url=None)
-    app = create_app(settings, push_senders={})
-    with app.app_context():
-        upgrade()
-    yield app
+    yield create_database_app(database_url)
     drop_database(database_url)
 
 
 @pytest.fixture(scope="module")
 def deployment(app, database_url, redis, push_service, log_directory):
-    environment = {
-        "DATABASE_URL": database_url,
-        "REDIS_URL": redis.url,
-        "SECRET_KEY": SECRET_KEY,
-        "VAPID_PRIVATE_KEY": encode_private_key(generate_private_key()),
-        "VAPID_SUBJECT": "mailto:it@example.test",
-        "WEB_PUSH_ENDPOINT_PREFIX": push_service.url,
-    }
-    with run_deployment(environment, log_directory) as deployment:
+    environment = build_environment(database_url, redis.url, push_service.url)
+    with run_deployment(environment, log_directory, replica_count=2) as deployment:
         yield deployment
 
 

@@ -2,12 +2,12 @@ from functools import partial
 
 import pytest
 import time_machine
-from flask_migrate import upgrade
 from sqlalchemy import text
 
 from checkahead.accounts.actor import Role
 from checkahead.app import create_app
 from checkahead.database import Base, db
+from checkahead.migrations import upgrade_database
 from checkahead.web.rate_limits import limiter
 from dev.databases import drop_database, recreate_database
 from dev.push import FAKE_PUSH_SENDERS, fake_push_sender
@@ -31,8 +31,7 @@ def app(worker_id):
     recreate_database(settings.database_url)
     app = create_app(settings, FAKE_PUSH_SENDERS)
     app.test_client_class = IsolatedClient
-    with app.app_context():
-        upgrade()
+    upgrade_database(app)
     yield app
     drop_database(settings.database_url)
 

@@ -6,6 +6,7 @@ from pydantic import SecretStr
 
 from checkahead.app import create_app
 from checkahead.config import Settings, load_settings
+from checkahead.migrations import init_migrations
 
 
 class CliSettings(Settings):
@@ -14,3 +15,4 @@ class CliSettings(Settings):
 
 
 app = create_app(load_settings(CliSettings), push_senders={})
+init_migrations(app)

@@ -8,9 +8,15 @@ from pathlib import Path
 
 import httpx
 
+from checkahead.app import create_app
+from checkahead.config import Settings
+from checkahead.migrations import upgrade_database
+from checkahead.push.keys import encode_private_key, generate_private_key
+from dev.databases import recreate_database
 from system_tests.support.processes import HOST, ChildProcess, find_free_port
 from system_tests.support.services import Service
 
+SECRET_KEY = "system-test-secret-key-not-for-production"
 SERVER_DIRECTORY = Path(__file__).parents[2]
 WORKER_COMMAND = "celery --quiet --app checkahead.entrypoints.worker worker --concurrency 2"
 SCHEDULER_COMMAND = "checkahead.entrypoints.scheduler"
@@ -27,6 +33,26 @@ class Deployment:
         return [*(api.process for api in self.apis), self.worker, *self.schedulers]
 
 
+def create_database_app(database_url):
+    """Create and migrate the database. The returned app accesses it and serves no request."""
+    recreate_database(database_url)
+    settings = Settings(database_url=database_url, secret_key=SECRET_KEY, redis_url=None)
+    app = create_app(settings, push_senders={})
+    upgrade_database(app)
+    return app
+
+
+def build_environment(database_url, redis_url, push_service_url):
+    return {
+        "DATABASE_URL": database_url,
+        "REDIS_URL": redis_url,
+        "SECRET_KEY": SECRET_KEY,
+        "VAPID_PRIVATE_KEY": encode_private_key(generate_private_key()),
+        "VAPID_SUBJECT": "mailto:it@example.test",
+        "WEB_PUSH_ENDPOINT_PREFIX": push_service_url,
+    }
+
+
 def is_api_ready(url):
     try:
         return httpx.get(f"{url}/ready").is_success
@@ -35,7 +61,9 @@ def is_api_ready(url):
 
 
 @contextmanager
-def run_deployment(environment, log_directory):
+def run_deployment(environment, log_directory, replica_count):
+    """Start one push worker, and `replica_count` API processes and schedulers."""
+
     def create_process(name, module_command, is_ready=lambda: True):
         return ChildProcess(
             [sys.executable, "-m", *module_command.split()],
@@ -52,9 +80,11 @@ def run_deployment(environment, log_directory):
         return Service(url, create_process(name, command, lambda: is_api_ready(url)))
 
     deployment = Deployment(
-        apis=[create_api(f"api{index}") for index in range(2)],
+        apis=[create_api(f"api{index}") for index in range(replica_count)],
         worker=create_process("worker", WORKER_COMMAND),
-        schedulers=[create_process(f"scheduler{index}", SCHEDULER_COMMAND) for index in range(2)],
+        schedulers=[
+            create_process(f"scheduler{index}", SCHEDULER_COMMAND) for index in range(replica_count)
+        ],
     )
     with ExitStack() as stack:
         for process in deployment.processes:
