@@ -51,3 +51,8 @@ textarea {
   border-radius: 14px;
   font: 18px Inter-Regular;
 }
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -43,7 +43,7 @@ test('a request with two times appears in the list and in the staff queue', asyn
   await pressButton(page, 'Send request');
 
   await expect(getVisitRow(page, 'Requested')).toHaveAccessibleName(
-    /^Dr\. Priya Raman, .+, 2 preferred times, Knee pain, Requested$/,
+    /Dr\. Priya Raman, 2 preferred times, Knee pain, Requested$/,
   );
   const staffPage = await openRequests(openDevice, clinic);
   await expect(getRequestCard(staffPage, 'Ada Quinlan')).toContainText(

@@ -47,6 +47,7 @@ export const lightColors = {
     Cancelled: { text: '#4F6068', background: '#E8EDEF' },
     Declined: { text: '#A8221B', background: '#FDE3E1' },
     NoShow: { text: '#4F6068', background: '#E8EDEF' },
+    Expired: { text: '#4F6068', background: '#E8EDEF' },
   },
 };
 
@@ -96,5 +97,6 @@ export const darkColors = {
     Cancelled: { text: '#BAC8CD', background: '#2E3F46' },
     Declined: { text: '#FFB0AA', background: '#511F1D' },
     NoShow: { text: '#BAC8CD', background: '#2E3F46' },
+    Expired: { text: '#BAC8CD', background: '#2E3F46' },
   },
 };

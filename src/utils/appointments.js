@@ -33,9 +33,11 @@ export const applyDeadlines = (appointment, now) => {
 export const isPastCutoff = ({ allowedActions }, error) =>
   allowedActions.includes('callClinic') || error?.code === 'past_cutoff';
 
-/** Whether the visit closed before the clinic recorded an outcome. */
-export const hasExpired = ({ status, isClosed = false }) =>
-  isClosed && status !== 'Arrived' && !ENDED_STATUSES.includes(status);
+/** Returns the status, or 'Expired' if the visit closed before the clinic recorded an outcome. */
+export const getDisplayStatus = ({ status, isClosed }) => {
+  const hasOutcome = status === 'Arrived' || ENDED_STATUSES.includes(status);
+  return isClosed && !hasOutcome ? 'Expired' : status;
+};
 
 /** Returns 'upcoming' or 'past'. */
 export const getScope = ({ status, isClosed }) =>

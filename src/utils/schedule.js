@@ -29,6 +29,13 @@ export const resolveSchedule = (organisation, schedule) => {
   return { locationId, providerId: resolveId(providers, schedule?.providerId) };
 };
 
+export const isBookable = (organisation, schedule) => {
+  const { locationId, providerId } = resolveSchedule(organisation, schedule);
+  return (
+    locationId === schedule.locationId && providerId === schedule.providerId
+  );
+};
+
 /**
  * Groups ascending `slots` into `{ date, slots }` by the clinic's calendar date. Zone conversion
  * is slow on Hermes, so it runs for each day and not for each slot.

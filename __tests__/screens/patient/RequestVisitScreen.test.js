@@ -42,14 +42,14 @@ describe('a new request', () => {
 
     expect(
       await screen.findByRole('tab', { selected: true }),
-    ).toHaveAccessibleName('Friday, March 12');
+    ).toHaveAccessibleName('Fri 12 March');
   });
 
   it('offers 9:00 AM on both sides of a daylight saving change', async () => {
     const { sendRequest } = await renderForm();
 
     await pressTime('9:00 AM');
-    await pressControl('tab', 'Monday, March 15');
+    await pressControl('tab', 'Mon 15 March');
     await pressTime('9:00 AM');
     await pressSend();
 
@@ -193,6 +193,17 @@ describe('rescheduling', () => {
   const RESCHEDULE_ROUTE = 'POST /appointments/appointment-1/reschedule';
   const buildConflict = code =>
     new ApiError('rejected', { status: 409, code, message: 'Conflict.' });
+
+  it("says so when the visit's provider can no longer be booked", async () => {
+    await renderForm(
+      { [DETAIL_ROUTE]: buildAppointment({ providerId: 'inactive' }) },
+      params,
+    );
+
+    expect(
+      await screen.findByText(/^Your earlier provider or location/),
+    ).toBeOnTheScreen();
+  });
 
   it('asks for a call when the server says that the cut-off has passed', async () => {
     await renderForm(

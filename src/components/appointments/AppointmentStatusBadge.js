@@ -10,6 +10,7 @@ const ICONS_BY_STATUS = {
   NoShow: 'account-cancel-outline',
   Cancelled: 'calendar-remove',
   Declined: 'close-circle-outline',
+  Expired: 'history',
 };
 
 const AppointmentStatusBadge = ({ status }) => {

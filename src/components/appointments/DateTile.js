@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import useClinicTime from '../../hooks/useClinicTime';
 import {
   FIXED_SHAPE_MAX_FONT_SCALE,
   radii,
@@ -7,15 +6,13 @@ import {
   spacing,
   useTheme,
 } from '../../theme';
-import { formatCalendarDate } from '../../utils/calendarDate';
 import { Column, ThemedText } from '../ui';
+import useDateLabels from './useDateLabels';
 
 /** The clinic's date at `instant`. It is hidden from screen readers, so its row must name the date. */
 const DateTile = ({ instant, tone = 'accent' }) => {
   const { tones } = useTheme();
-  const { getCalendarDate } = useClinicTime();
-  const date = getCalendarDate(instant);
-  const year = date.slice(0, 4);
+  const { month, day, detail } = useDateLabels(instant);
   const textProps = { tone, maxFontSizeMultiplier: FIXED_SHAPE_MAX_FONT_SCALE };
 
   return (
@@ -26,15 +23,13 @@ const DateTile = ({ instant, tone = 'accent' }) => {
       style={[styles.tile, { backgroundColor: tones[tone].background }]}
     >
       <ThemedText variant="chip" style={styles.month} {...textProps}>
-        {formatCalendarDate(date, 'month')}
+        {month}
       </ThemedText>
       <ThemedText variant="title" {...textProps}>
-        {formatCalendarDate(date, 'dayOfMonth')}
+        {day}
       </ThemedText>
       <ThemedText variant="chip" {...textProps}>
-        {getCalendarDate().startsWith(year)
-          ? formatCalendarDate(date, 'weekday')
-          : year}
+        {detail}
       </ThemedText>
     </Column>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
-import { getScope } from '../../utils/appointments';
+import { getDisplayStatus, getScope } from '../../utils/appointments';
 import { Card, Column, Row, ThemedText } from '../ui';
 import AppointmentStatusBadge from './AppointmentStatusBadge';
 import VisitMainButton from './VisitMainButton';
@@ -20,7 +20,7 @@ const VisitHero = ({ appointment }) => {
     <Card variant="hero" gap="lg">
       <Column gap="sm">
         <Row>
-          <AppointmentStatusBadge status={status} />
+          <AppointmentStatusBadge status={getDisplayStatus(appointment)} />
         </Row>
         <ThemedText role="heading" variant="title">
           {scheduledAt ? formatVisitTime(scheduledAt) : unbookedTitle}

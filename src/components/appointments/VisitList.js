@@ -21,8 +21,9 @@ const VisitList = ({ query, highlightedId, emptyMessage, onAction }) => {
     if (!rowLayout) {
       return;
     }
-    const rowBottom = list.getFirstItemOffset() + rowLayout.y + rowHeight;
-    const offset = rowBottom + insets.bottom - list.getWindowSize().height;
+    const rowTop = list.getFirstItemOffset() + rowLayout.y;
+    const visibleHeight = list.getWindowSize().height - insets.bottom;
+    const offset = rowTop - Math.max(0, visibleHeight - rowHeight);
     if (offset > list.getAbsoluteLastScrollOffset()) {
       list.scrollToOffset({ offset, animated: !isMotionReduced });
     }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
-import { getScope, hasExpired } from '../../utils/appointments';
+import { getDisplayStatus, getScope } from '../../utils/appointments';
 import { Button, Card, Column, ThemedText } from '../ui';
 import VisitActionTiles from './VisitActionTiles';
 
@@ -12,7 +12,7 @@ const VisitNextStepCard = ({ appointment, onAction }) => {
   const { formatTime } = useClinicTime();
   const { status, arrivedAt, declineReason, locationId, providerId, reason } =
     appointment;
-  const key = `nextStep.${hasExpired(appointment) ? 'expired' : status}`;
+  const key = `nextStep.${getDisplayStatus(appointment)}`;
 
   return (
     <Card>

@@ -4,27 +4,34 @@ import { Pressable } from 'react-native-gesture-handler';
 import useClinicTime from '../../hooks/useClinicTime';
 import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
-import { getScope, getStartTime } from '../../utils/appointments';
+import {
+  getDisplayStatus,
+  getScope,
+  getStartTime,
+} from '../../utils/appointments';
 import { Column, Icon, Row, ThemedText, Touchable } from '../ui';
 import AppointmentStatusBadge from './AppointmentStatusBadge';
 import DateTile from './DateTile';
+import useDateLabels from './useDateLabels';
 
 /** The date, provider, time and status on a VisitCard. */
 const VisitSummaryButton = ({ appointment, hasChevron, onPress }) => {
   const { t } = useTranslation('appointments');
-  const { formatInstant, formatTime } = useClinicTime();
+  const { formatTime } = useClinicTime();
   const isNarrow = useIsNarrowLayout();
-  const { provider, scheduledAt, preferredSlots, reason, status } = appointment;
+  const { provider, scheduledAt, preferredSlots, reason } = appointment;
+  const status = getDisplayStatus(appointment);
   const startTime = getStartTime(appointment);
-  const dateText = formatInstant(startTime, 'date');
+  const { month, day, detail } = useDateLabels(startTime);
+  const dateText = `${month} ${day}, ${detail}`;
   const dateTone = getScope(appointment) === 'past' ? 'neutral' : 'accent';
   const timeText =
     scheduledAt || preferredSlots.length === 1
       ? formatTime(startTime)
       : t('list.preferredCount', { count: preferredSlots.length });
   const label = [
-    provider.displayName,
     dateText,
+    provider.displayName,
     timeText,
     reason,
     t(`common:status.${status}`),

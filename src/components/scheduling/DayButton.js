@@ -20,7 +20,7 @@ const DayButton = ({ date, chosenCount, isSelected, onPress }) => {
       role="tab"
       aria-selected={isSelected}
       aria-label={t('slots.dayLabel', {
-        day: formatCalendarDate(date, 'longDay'),
+        day: formatCalendarDate(date, 'weekdayDayAndMonth'),
         count: chosenCount,
       })}
       onPress={() => {

@@ -9,7 +9,7 @@ import { Column, Icon, Row, ThemedText, Touchable } from '../ui';
 const ChosenSlots = ({ slots, onChange }) => {
   const { t } = useTranslation('appointments');
   const styles = useStyles();
-  const { formatInstant, formatVisitTime } = useClinicTime();
+  const { formatInstant } = useClinicTime();
   if (slots.length === 0) {
     return null;
   }
@@ -27,7 +27,8 @@ const ChosenSlots = ({ slots, onChange }) => {
           key={slot}
           aria-label={t('request.removeSlot', {
             rank: index + 1,
-            time: formatVisitTime(slot),
+            day: formatInstant(slot, 'monthAndDay'),
+            time: formatInstant(slot, 'time'),
           })}
           onPress={() =>
             onChange(slots.filter(otherSlot => otherSlot !== slot))

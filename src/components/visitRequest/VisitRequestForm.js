@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
+import { isBookable } from '../../utils/schedule';
 import { DiscardChangesGuard } from '../form';
 import { Screen } from '../layout';
 import ReasonField from '../scheduling/ReasonField';
@@ -77,6 +78,10 @@ const VisitRequestForm = ({
           message={t('reschedule.bookedMessage')}
         />
       )}
+      {initialValues?.providerId &&
+        !isBookable(organisation, initialValues) && (
+          <Notice message={t('request.scheduleUnavailable')} />
+        )}
       <ScheduleChooser organisation={organisation} {...schedule} />
       <ReasonField form={form} />
       <View
