@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+import psycopg
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
@@ -57,6 +58,12 @@ def init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
     }
     db.init_app(app)
+
+
+def open_autocommit_connection() -> psycopg.Connection[Any]:
+    """Return a connection outside the pool, for commands that cannot share a transaction."""
+    url = db.engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
+    return psycopg.connect(url, autocommit=True, connect_timeout=5, keepalives_idle=60)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -15,7 +15,7 @@ from flask import Flask
 from sqlalchemy import ARRAY, Text, Uuid, any_, func, literal, select
 
 from checkahead.accounts.models import UserSession
-from checkahead.database import db
+from checkahead.database import db, open_autocommit_connection
 from checkahead.realtime.sockets import disconnect_local_sockets, list_connected_session_ids
 
 CHANNEL = "session_revoked"
@@ -35,18 +35,13 @@ def watch_sessions(app: Flask) -> None:
     while True:
         with app.app_context():
             try:
-                with open_listener_connection() as connection:
+                with open_autocommit_connection() as connection:
                     handle_revocations(connection)
             except Exception:
                 logger.exception("Session watcher failed and will reconnect")
                 # After a database restart, a pooled connection would fail the next request.
                 db.engine.dispose()
         time.sleep(RECONNECT_DELAY_SECONDS)
-
-
-def open_listener_connection() -> psycopg.Connection[Any]:
-    url = db.engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
-    return psycopg.connect(url, autocommit=True, connect_timeout=5, keepalives_idle=60)
 
 
 def handle_revocations(connection: psycopg.Connection[Any]) -> None:
