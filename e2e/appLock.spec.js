@@ -1,3 +1,4 @@
+import { openAccount } from './support/account';
 import {
   fillFields,
   getButton,
@@ -16,7 +17,7 @@ const COVER_TEXT = 'Check in before you arrive.';
 /** Leaves the app on Account, with the lock on and a sensor that fails from now on. */
 const openWithLock = async (openDevice, account) => {
   const page = await openDevice({ account });
-  await pressButton(page, 'Account');
+  await openAccount(page);
   await page.getByRole('switch', { name: 'App lock' }).click();
   await expect(page.getByRole('switch')).toBeChecked();
   await setDeviceState(page, { biometricResult: 'failure' });

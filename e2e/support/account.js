@@ -14,9 +14,11 @@ export const submitSignUp = async (
   return { username, password: PASSWORD };
 };
 
+export const openAccount = page => pressButton(page, /^Account/);
+
 /** From a screen with the Account button, opens the row of Account that starts with `title`. */
 export const openAccountRow = async (page, title) => {
-  await pressButton(page, 'Account');
+  await openAccount(page);
   await page.getByRole('button', { name: title }).click();
 };
 

@@ -16,8 +16,7 @@ const NewCredentialsFields = ({ form, onSubmit }) => {
         note={t('usernameFormat')}
         autoCapitalize="none"
         autoCorrect={false}
-        autoComplete="username-new"
-        textContentType="username"
+        autoComplete="username"
       />
       <NewPasswordField
         form={form}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnreadCount } from '../../api/services/messages';
 import { useSessionUser } from '../../store/sessionStore';
 import { FIXED_SHAPE_MAX_FONT_SCALE } from '../../theme';
-import { formatShortName } from '../../utils/names';
+import { formatShortName, getInitials } from '../../utils/names';
 import { Avatar, Column, IconButton, Row, ThemedText, Touchable } from '../ui';
 
 /** Uses the device's zone, not the clinic's: the greeting is for where the patient is. */
@@ -19,15 +19,16 @@ const GreetingHeader = ({ now }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const user = useSessionUser();
+  const name = formatShortName(user);
   const unreadCount = useUnreadCount();
 
   return (
     <Row gap="md">
       <Touchable
-        aria-label={t('account:title')}
+        aria-label={t('accountLabel', { initials: getInitials(name) })}
         onPress={() => navigation.navigate('Account')}
       >
-        <Avatar name={formatShortName(user)} tone="filled" />
+        <Avatar name={name} tone="filled" />
       </Touchable>
       <Column fill>
         <ThemedText

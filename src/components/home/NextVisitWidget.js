@@ -21,10 +21,22 @@ const NextVisitWidget = ({ query, appointment, now }) => {
         query={query}
         skeleton={
           <>
-            <SkeletonLines widths={['75%']} lineHeight={28} />
-            <SkeletonLines widths={['50%', '85%']} />
-            <SkeletonLines widths={['100%']} lineHeight={40} />
-            <SkeletonLines widths={['100%']} lineHeight={52} />
+            <SkeletonLines
+              color="accentLine"
+              widths={['75%']}
+              lineHeight={28}
+            />
+            <SkeletonLines color="accentLine" widths={['50%', '85%']} />
+            <SkeletonLines
+              color="accentLine"
+              widths={['100%']}
+              lineHeight={40}
+            />
+            <SkeletonLines
+              color="accentLine"
+              widths={['100%']}
+              lineHeight={52}
+            />
           </>
         }
       >

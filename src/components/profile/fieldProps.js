@@ -1,14 +1,15 @@
 import i18next from '../../i18n';
 
-const AUTOFILL_HINTS = {
-  firstName: 'given-name',
-  middleName: 'additional-name',
-  lastName: 'family-name',
-  phone: 'tel',
-  email: 'email',
-  addressLine: 'street-address',
-  city: 'postal-address-locality',
-  postcode: 'postal-code',
+const AUTOFILL_PROPS = {
+  firstName: { autoComplete: 'given-name' },
+  middleName: { autoComplete: 'additional-name' },
+  lastName: { autoComplete: 'family-name' },
+  phone: { autoComplete: 'tel' },
+  email: { autoComplete: 'email' },
+  addressLine: { autoComplete: 'street-address' },
+  // React Native maps 'address-line2' to Android's locality hint. iOS reads `textContentType`.
+  city: { autoComplete: 'address-line2', textContentType: 'addressCity' },
+  postcode: { autoComplete: 'postal-code' },
 };
 
 /**
@@ -21,5 +22,6 @@ export const getFieldProps = (name, { form, isStaffEntry }) => ({
   label: i18next.t(`profile:fields.${name}`),
   autoCapitalize: 'words',
   autoCorrect: false,
-  autoComplete: isStaffEntry ? 'off' : (AUTOFILL_HINTS[name] ?? 'off'),
+  autoComplete: 'off',
+  ...(!isStaffEntry && AUTOFILL_PROPS[name]),
 });

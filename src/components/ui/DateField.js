@@ -90,7 +90,7 @@ const DateField = ({
             caption={t(`field.${part.name}`)}
             width={part.width}
             isInvalid={Boolean(error) && suspectPartNames.includes(part.name)}
-            autoComplete={isBirthDate ? `birthdate-${part.name}` : 'off'}
+            autoComplete={isBirthDate ? `bday-${part.name}` : 'off'}
             returnKeyType="next"
             value={splitDateInput(value)[part.name]}
             onChangeText={text => handlePartChange(part, text)}

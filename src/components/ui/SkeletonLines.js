@@ -1,24 +1,26 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii } from '../../theme';
+import { radii, useTheme } from '../../theme';
 import Column from './Column';
 
 /** Placeholders for lines of text, one for each of the distinct `widths`. */
-const SkeletonLines = ({ widths, lineHeight = 14, ...columnProps }) => {
-  const styles = useStyles();
+const SkeletonLines = ({
+  widths,
+  lineHeight = 14,
+  color = 'skeletonFill',
+  ...columnProps
+}) => {
+  const lineStyle = {
+    height: lineHeight,
+    borderRadius: radii.control,
+    backgroundColor: useTheme().colors[color],
+  };
   return (
     <Column gap="sm" {...columnProps}>
       {widths.map(width => (
-        <View
-          key={width}
-          style={[styles.line, { width, height: lineHeight }]}
-        />
+        <View key={width} style={[lineStyle, { width }]} />
       ))}
     </Column>
   );
 };
-
-const useStyles = createThemedStyles(colors => ({
-  line: { borderRadius: radii.control, backgroundColor: colors.skeletonFill },
-}));
 
 export default SkeletonLines;
