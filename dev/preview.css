@@ -52,7 +52,9 @@ textarea {
   font: 18px Inter-Regular;
 }
 
-/* On a phone, a multiline TextInput grows with its text. */
-textarea {
-  field-sizing: content;
+/* On a phone, a covered screen keeps its layout. With `display: none`, FlashList measures each
+   row as 0 high and mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
