@@ -45,6 +45,7 @@ export const usePatientQuery = patientId =>
     queryFn: () => sendRequest({ url: `${ROOT_URL}/${patientId}` }),
     // Each staff view is audited, so the record leaves the cache with its last screen.
     gcTime: 0,
+    meta: { isAffectedBy: event => event.id === patientId },
   });
 
 /** Data: {@link import('../schema').MessagePage}. */

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
-import DetailLine from '../frontDesk/DetailLine';
-import { Button, Card, Column, IconTile, Row, ThemedText } from '../ui';
+import { Button, Card, Column, Divider, KeyValueRow, ListRow } from '../ui';
 
 const KioskCard = ({ kiosk, onRevoke }) => {
   const { t } = useTranslation('clinic', { keyPrefix: 'kiosks' });
@@ -9,20 +8,23 @@ const KioskCard = ({ kiosk, onRevoke }) => {
   const name = kiosk.locationName ?? t('noLocation');
 
   return (
-    <Card>
-      <Row gap="md" align="flex-start">
-        <IconTile icon="tablet" />
-        <Column fill>
-          <ThemedText weight="semibold">{name}</ThemedText>
-          <DetailLine parts={[t('startedBy', { name: kiosk.startedByName })]} />
-          <DetailLine
-            parts={[t('started'), formatVisitTime(kiosk.createdAt)]}
-          />
-          <DetailLine
-            parts={[t('lastActive'), formatVisitTime(kiosk.lastSeenAt)]}
-          />
-        </Column>
-      </Row>
+    <Card gap="xs">
+      <Column>
+        <ListRow
+          icon="tablet"
+          title={name}
+          subtitle={t('startedBy', { name: kiosk.startedByName })}
+        />
+        <KeyValueRow
+          label={t('started')}
+          value={formatVisitTime(kiosk.createdAt)}
+        />
+        <Divider />
+        <KeyValueRow
+          label={t('lastActive')}
+          value={formatVisitTime(kiosk.lastSeenAt)}
+        />
+      </Column>
       <Button
         label={t('revoke.open')}
         aria-label={t('revoke.openLabel', { name })}

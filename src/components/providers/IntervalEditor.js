@@ -17,37 +17,37 @@ const IntervalEditor = ({ interval, locations, error, onChange, onRemove }) => {
   );
   const getInputProps = name => ({
     label: t(name),
-    isLabelHidden: true,
     value: interval[name],
     onChange: value => onChange({ ...interval, [name]: value }),
   });
 
   return (
-    <Row align="flex-start" gap="xxs">
-      <Column fill gap="sm">
-        <EqualColumns minWidth={130}>
-          <TimeField {...getInputProps('startTime')} />
-          <TimeField {...getInputProps('endTime')} />
+    <Column gap="sm">
+      <Row align="flex-end" gap="xxs">
+        <EqualColumns fill minWidth={106}>
+          <TimeField {...getInputProps('startTime')} icon={null} />
+          <TimeField {...getInputProps('endTime')} icon={null} />
         </EqualColumns>
-        {hasOtherLocation && (
-          <SelectField
-            {...getInputProps('locationId')}
-            options={locations.map(({ id, name }) => ({
-              value: id,
-              label: name,
-            }))}
-          />
-        )}
-        <FieldMessage error={error} />
-      </Column>
-      <IconButton
-        isPlain
-        icon="trash-can-outline"
-        tone="neutral"
-        label={t('remove')}
-        onPress={onRemove}
-      />
-    </Row>
+        <IconButton
+          isPlain
+          icon="trash-can-outline"
+          tone="neutral"
+          label={t('remove')}
+          onPress={onRemove}
+        />
+      </Row>
+      <FieldMessage error={error} />
+      {hasOtherLocation && (
+        <SelectField
+          {...getInputProps('locationId')}
+          isLabelHidden
+          options={locations.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          }))}
+        />
+      )}
+    </Column>
   );
 };
 

@@ -4,7 +4,7 @@ import { useTimeOffListQuery } from '../../api/services/timeOff';
 import useClinicTime from '../../hooks/useClinicTime';
 import { formatTimeOffDates, formatTimeOffHours } from '../../utils/timeOff';
 import { PagedSection } from '../layout';
-import { IconTile, SummaryCard } from '../ui';
+import { Chip, IconTile, SummaryCard } from '../ui';
 
 /** The current and future time off of `provider`. */
 const TimeOffList = ({ provider }) => {
@@ -27,6 +27,7 @@ const TimeOffList = ({ provider }) => {
           leading={<IconTile icon="calendar-remove-outline" tone="warning" />}
           title={formatTimeOffDates(timeOff, formatRelativeDate)}
           details={[formatTimeOffHours(timeOff), timeOff.note]}
+          chips={<Chip icon="phone-outline" label={t('openFollowUps')} />}
           onPress={() => navigation.navigate('TimeOff', { provider, timeOff })}
         />
       )}

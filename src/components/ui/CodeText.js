@@ -1,13 +1,13 @@
 import { View } from 'react-native';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatCode } from '../../utils/codes';
 import ThemedText from './ThemedText';
 
-const MAX_FONT_SCALE = 1.5;
-
 /** An invite or access code, large enough to read across a desk. Screen readers spell it out. */
 const CodeText = ({ label, code }) => {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View
       accessible
@@ -17,9 +17,8 @@ const CodeText = ({ label, code }) => {
     >
       <ThemedText
         selectable
-        variant="jumbo"
+        variant={isNarrow ? 'display' : 'jumbo'}
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.code}
       >
         {formatCode(code)}
@@ -30,6 +29,7 @@ const CodeText = ({ label, code }) => {
 
 const useStyles = createThemedStyles(colors => ({
   frame: {
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radii.control,
     borderWidth: 1,

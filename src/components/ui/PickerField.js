@@ -38,7 +38,7 @@ const PickerField = ({
             {shownText}
           </ThemedText>
         </Column>
-        <Icon name={icon} />
+        {icon && <Icon name={icon} />}
       </Touchable>
       <FieldMessage error={error} hint={hint} />
     </Column>

@@ -13,8 +13,8 @@ const TimeField = ({ value, onChange, ...fieldProps }) => {
   return (
     <>
       <PickerField
-        {...fieldProps}
         icon="clock-outline"
+        {...fieldProps}
         valueText={value && formatWallClockTime(value)}
         onPress={picker.open}
       />

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Screen, TabHeader } from '../../components/layout';
 import PatientSearchList from '../../components/patients/PatientSearchList';
 import { Button, IconButton, Row } from '../../components/ui';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 
 const PatientSearchScreen = ({ navigation }) => {
   const { t } = useTranslation('patients');
+  const isNarrow = useIsNarrowLayout();
   const registerAction = {
     icon: 'account-plus-outline',
     onPress: () => navigation.navigate('RegisterPatient'),
@@ -23,12 +25,16 @@ const PatientSearchScreen = ({ navigation }) => {
                 label={t('compose:title')}
                 onPress={() => navigation.navigate('Compose')}
               />
-              <Button
-                {...registerAction}
-                label={t('register.title')}
-                variant="outline"
-                size="pill"
-              />
+              {isNarrow ? (
+                <IconButton {...registerAction} label={t('register.title')} />
+              ) : (
+                <Button
+                  {...registerAction}
+                  label={t('register.title')}
+                  variant="outline"
+                  size="pill"
+                />
+              )}
             </Row>
           }
         />
