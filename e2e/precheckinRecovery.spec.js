@@ -33,9 +33,12 @@ import {
 
 const SUBMIT_URL_PATTERN = '**/appointments/*/precheckin';
 
-/** Opens the wizard on a phone that gets no live updates, so it learns of a change only by HTTP. */
-const openWizardWithoutSocket = async (openDevice, patient) => {
-  const page = await openDevice({ account: patient });
+/** The phone gets no socket event and no push, so it learns of a change only from a response. */
+const openWizardWithoutLiveUpdates = async (openDevice, patient) => {
+  const page = await openDevice({
+    account: patient,
+    deviceState: { pushPermission: 'denied' },
+  });
   await page.routeWebSocket(/socket\.io/, socket => socket.close());
   await restartApp(page);
   await pressButton(page, 'Start pre check-in');
@@ -53,7 +56,7 @@ test('answers survive Back, a restart and a 401 on submit', async ({
     { text: 'Medicines', type: 'text', required: true },
   ]);
   const visit = await bookVisit(clinic, patient);
-  const page = await openWizardWithoutSocket(openDevice, patient);
+  const page = await openWizardWithoutLiveUpdates(openDevice, patient);
   await confirmDetails(page);
   await chooseAnswer(page, 'Do you smoke?', 'No');
   await fillFields(page, { 'Drinks a week': '0', Medicines: 'Metformin' });
@@ -92,7 +95,7 @@ test('a form published during the wizard is reviewed alone and signed again', as
   const otherVisit = await bookVisit(clinic, otherPatient, { hoursAhead: 24 });
   await submitPrecheckin(otherPatient, otherVisit);
   const visit = await bookVisit(clinic, patient);
-  const page = await openWizardWithoutSocket(openDevice, patient);
+  const page = await openWizardWithoutLiveUpdates(openDevice, patient);
   await fillWizard(page, {
     answerQuestions: () => fillFields(page, { Medicines: 'Metformin' }),
     decisions: ['Accept', 'Accept'],
@@ -123,7 +126,7 @@ test('Retry after a timeout shows the barcode of the first request', async ({
   patient,
 }) => {
   await bookVisit(clinic, patient);
-  const page = await openWizardWithoutSocket(openDevice, patient);
+  const page = await openWizardWithoutLiveUpdates(openDevice, patient);
   await fillWizard(page);
   let firstToken;
   const withholdResponse = async route => {
