@@ -133,7 +133,7 @@ describe('submitting', () => {
   it('offers no Retry for a timeout that follows the barcode', async () => {
     let appointment = READY_APPOINTMENT;
     let rejectRequest;
-    await renderWizardAfterDetails(
+    const { onNavigate } = await renderWizardAfterDetails(
       {},
       {
         [`GET ${APPOINTMENT_PATH}`]: () => appointment,
@@ -147,7 +147,8 @@ describe('submitting', () => {
     await refetchQueries();
     await findHeading("You're all set");
 
-    await act(() => rejectRequest(new ApiError('timeout')));
+    rejectRequest(new ApiError('timeout'));
+    await waitFor(() => expect(onNavigate).toHaveBeenCalled());
 
     expect(screen.queryByText('Retry')).toBeNull();
   });
