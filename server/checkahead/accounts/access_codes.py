@@ -1,10 +1,8 @@
 """Single-use codes with which a patient takes control of their record."""
 
-import hmac
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from flask import current_app
 from sqlalchemy import delete, select
 
 from checkahead.accounts.actor import Actor
@@ -14,6 +12,7 @@ from checkahead.audit.models import AuditAction, AuditResource
 from checkahead.audit.operations import record_audit_event
 from checkahead.codes import InvalidCodeError, generate_code
 from checkahead.database import db
+from checkahead.digests import compute_keyed_digest
 from checkahead.patients.queries import lock_clinic_patient
 
 ACCESS_CODE_LIFETIME = timedelta(hours=24)
@@ -32,7 +31,7 @@ def issue_access_code(actor: Actor, patient_id: UUID, now: datetime) -> AccessCo
         AccessCode(
             patient_id=patient_id,
             org_id=actor.org_id,
-            code_hash=hash_access_code(code),
+            code_hash=compute_keyed_digest(code.encode()),
             expires_at=expires_at,
         )
     )
@@ -43,14 +42,14 @@ def issue_access_code(actor: Actor, patient_id: UUID, now: datetime) -> AccessCo
     return AccessCodeResponse(code=code, expires_at=expires_at)
 
 
-def consume_access_code(details: AccessCodeRequest, now: datetime) -> User:
+def consume_access_code(body: AccessCodeRequest, now: datetime) -> User:
     """Delete the code and return its patient, locked. Every kind of mismatch gets one message."""
-    has_code = AccessCode.code_hash == hash_access_code(details.code)
+    has_code = AccessCode.code_hash == compute_keyed_digest(body.code.encode())
     user = db.session.scalar(
         select(User)
         .join(AccessCode, AccessCode.patient_id == User.id)
         .where(has_code, AccessCode.expires_at > now)
-        .where(User.org_id == AccessCode.org_id, User.dob == details.dob)
+        .where(User.org_id == AccessCode.org_id, User.dob == body.dob)
         .with_for_update(key_share=True, of=User)
     )
     # The DELETE finds nothing when a concurrent request used the code while this one waited.
@@ -58,8 +57,3 @@ def consume_access_code(details: AccessCodeRequest, now: datetime) -> User:
     if user is None or db.session.scalar(delete_code) is None:
         raise InvalidCodeError({"code": INVALID_ACCESS_CODE_MESSAGE})
     return user
-
-
-def hash_access_code(code: str) -> bytes:
-    # Keyed, because a code is short enough to recover from a plain hash by exhaustive search.
-    return hmac.digest(current_app.config["SECRET_KEY"].encode(), code.encode(), "sha256")

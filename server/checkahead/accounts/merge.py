@@ -39,8 +39,8 @@ PROFILE_FIELD_GROUPS = (
 )
 
 
-def merge_patient_record(actor: Actor, details: AccessCodeRequest, now: datetime) -> None:
-    source = consume_access_code(details, now)
+def merge_patient_record(actor: Actor, body: AccessCodeRequest, now: datetime) -> None:
+    source = consume_access_code(body, now)
     if source.auth_id is not None:
         raise ConflictError(
             "record_has_login",

@@ -30,27 +30,27 @@ from checkahead.realtime.events import Event, publish_event
 from checkahead.web.models import IdempotencyRecord
 
 
-def sign_up(details: SignUpRequest, now: datetime) -> SessionResponse:
-    credentials = create_credentials(details.username, details.password)
-    user = create_patient(details, details.dob, now, auth_id=credentials.id)
+def sign_up(body: SignUpRequest, now: datetime) -> SessionResponse:
+    credentials = create_credentials(body.username, body.password)
+    user = create_patient(body, body.dob, now, auth_id=credentials.id)
     return start_session(user, now)
 
 
-def sign_in(details: SignInRequest, now: datetime) -> SessionResponse:
+def sign_in(body: SignInRequest, now: datetime) -> SessionResponse:
     # The lock makes a concurrent password change wait, so that it also revokes this session.
     credentials = db.session.scalar(
-        select(Credentials).filter_by(username=details.username).with_for_update(read=True)
+        select(Credentials).filter_by(username=body.username).with_for_update(read=True)
     )
-    if not verify_password(credentials, details.password) or credentials is None:
+    if not verify_password(credentials, body.password) or credentials is None:
         raise UnauthorizedError("invalid_credentials", "Incorrect username or password")
     user = db.session.scalars(select(User).filter_by(auth_id=credentials.id)).one()
     return start_session(user, now)
 
 
-def redeem_access_code(details: RedeemAccessCodeRequest, now: datetime) -> SessionResponse:
-    user = consume_access_code(details, now)
+def redeem_access_code(body: RedeemAccessCodeRequest, now: datetime) -> SessionResponse:
+    user = consume_access_code(body, now)
     delete_credentials(user)
-    user.auth_id = create_credentials(details.username, details.password).id
+    user.auth_id = create_credentials(body.username, body.password).id
     revoke_user_sessions(user.id)
     # The request has no session, and so no Actor for `record_audit_event`.
     db.session.add(
@@ -72,10 +72,10 @@ def start_session(user: User, now: datetime) -> SessionResponse:
     return SessionResponse(token=create_session(user.id, user.role, now), user=get_user(user.id))
 
 
-def change_password(actor: Actor, details: ChangePasswordRequest) -> None:
+def change_password(actor: Actor, body: ChangePasswordRequest) -> None:
     user = lock_user(actor.user_id)
-    credentials = confirm_password(user, details.current_password, field_name="currentPassword")
-    credentials.password_hash = hash_password(details.new_password)
+    credentials = confirm_password(user, body.current_password, field_name="currentPassword")
+    credentials.password_hash = hash_password(body.new_password)
     db.session.execute(delete(AccessCode).filter_by(patient_id=user.id))
     revoke_user_sessions(user.id, except_session_id=actor.session_id)
 

@@ -4,14 +4,11 @@ from datetime import datetime
 from uuid import UUID
 
 from checkahead.accounts.actor import Actor
-from checkahead.appointments.lifecycle import (
-    add_row_lock,
-    apply_transition,
-    lock_appointment,
-    select_visible_appointments,
-)
+from checkahead.appointments.lifecycle import apply_transition, lock_appointment
 from checkahead.appointments.models import Appointment, AppointmentStatus, CheckinToken
+from checkahead.appointments.queries import add_row_lock, select_visible_appointments
 from checkahead.appointments.tokens import (
+    INVALID_TOKEN_MESSAGE,
     issue_checkin_token,
     mark_token_used,
     revoke_checkin_token,
@@ -19,8 +16,6 @@ from checkahead.appointments.tokens import (
 from checkahead.appointments.transitions import ARRIVAL, AppointmentAction
 from checkahead.database import db
 from checkahead.errors import InvalidInputError
-
-INVALID_TOKEN_MESSAGE = "Code not valid — see front desk"
 
 
 def complete_precheckin(

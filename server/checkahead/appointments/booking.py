@@ -8,7 +8,7 @@ from sqlalchemy import or_, select
 from checkahead.accounts.actor import Actor
 from checkahead.appointments.lifecycle import SlotTakenError, save_appointment
 from checkahead.appointments.models import Appointment, AppointmentStatus
-from checkahead.appointments.schemas import AppointmentTimeBody, StaffBookingBody
+from checkahead.appointments.schemas import AppointmentTimeRequest, StaffBookingRequest
 from checkahead.appointments.transitions import PRECHECKIN_LEAD_TIME
 from checkahead.audit.models import AuditAction
 from checkahead.database import db
@@ -33,7 +33,7 @@ def lock_schedule(actor: Actor) -> None:
 def assign_time(
     actor: Actor,
     appointment: Appointment,
-    body: AppointmentTimeBody | StaffBookingBody,
+    body: AppointmentTimeRequest | StaffBookingRequest,
     now: datetime,
 ) -> None:
     """Set any free future time, also outside weekly hours. The caller holds the schedule lock."""

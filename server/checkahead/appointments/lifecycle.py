@@ -8,57 +8,27 @@ from datetime import datetime
 from uuid import UUID
 
 from psycopg.errors import DeadlockDetected, ExclusionViolation
-from sqlalchemy import Select, select
 from sqlalchemy.exc import DBAPIError
 
 from checkahead.accounts.actor import Actor, Role
-from checkahead.appointments.models import Appointment, AppointmentStatus
-from checkahead.appointments.transitions import TRANSITIONS, AppointmentAction
+from checkahead.appointments.models import Appointment
+from checkahead.appointments.queries import load_appointment
+from checkahead.appointments.transitions import (
+    TRANSITIONS,
+    AppointmentAction,
+    check_action,
+    describe_status,
+)
 from checkahead.audit.models import AuditAction, AuditResource
 from checkahead.audit.operations import record_audit_event
 from checkahead.database import db
-from checkahead.errors import ConflictError, NotFoundError
-from checkahead.formatting import format_visit_time
+from checkahead.errors import ConflictError
 from checkahead.realtime.events import Event, publish_event
-
-STATUS_DESCRIPTIONS = {
-    AppointmentStatus.REQUESTED: "waiting for the clinic to confirm a time",
-    AppointmentStatus.CONFIRMED: "confirmed for {time}, and pre check-in is not open yet",
-    AppointmentStatus.PRECHECKIN_READY: "confirmed for {time}, and ready for pre check-in",
-    AppointmentStatus.PRECHECKED_IN: "confirmed for {time}, and pre check-in is done",
-    AppointmentStatus.ARRIVED: "marked as arrived",
-    AppointmentStatus.NO_SHOW: "marked as a no-show",
-    AppointmentStatus.CANCELLED: "cancelled",
-    AppointmentStatus.DECLINED: "declined",
-}
 
 
 class SlotTakenError(ConflictError):
     def __init__(self) -> None:
         super().__init__("slot_taken", "That time was just taken. Pick another.")
-
-
-def select_visible_appointments(actor: Actor) -> Select[Appointment]:
-    if actor.role is Role.PATIENT:
-        return select(Appointment).where(Appointment.patient_id == actor.user_id)
-    return select(Appointment).where(Appointment.org_id == actor.org_id)
-
-
-def add_row_lock(
-    statement: Select[Appointment], *, skip_locked: bool = False
-) -> Select[Appointment]:
-    """Use FOR NO KEY UPDATE, which does not block the insert of a row that refers to the visit."""
-    return statement.with_for_update(
-        of=Appointment, key_share=True, skip_locked=skip_locked
-    ).execution_options(populate_existing=True)
-
-
-def load_appointment(actor: Actor, appointment_id: UUID, *, lock: bool = False) -> Appointment:
-    statement = select_visible_appointments(actor).where(Appointment.id == appointment_id)
-    appointment = db.session.scalar(add_row_lock(statement) if lock else statement)
-    if appointment is None:
-        raise NotFoundError("visit")
-    return appointment
 
 
 def lock_appointment(
@@ -75,22 +45,6 @@ def lock_appointment(
         raise ConflictError("version_mismatch", message)
     check_action(actor, appointment, action, now)
     return appointment
-
-
-def check_action(
-    actor: Actor, appointment: Appointment, action: AppointmentAction, now: datetime
-) -> None:
-    transition = TRANSITIONS[actor.role][action]
-    if appointment.status not in transition.sources:
-        message = f"This visit is {describe_status(actor, appointment)}."
-        raise ConflictError("invalid_status", message)
-    if rule := transition.find_violated_rule(appointment.scheduled_at, now):
-        raise ConflictError(rule.error_code, rule.error_message)
-
-
-def describe_status(actor: Actor, appointment: Appointment) -> str:
-    visit_time = format_visit_time(appointment.sort_at, actor.timezone)
-    return STATUS_DESCRIPTIONS[appointment.status].format(time=visit_time)
 
 
 def apply_transition(

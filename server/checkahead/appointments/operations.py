@@ -10,7 +10,7 @@ from checkahead.appointments import notifications
 from checkahead.appointments.lifecycle import apply_transition, lock_appointment, save_appointment
 from checkahead.appointments.models import Appointment, AppointmentStatus
 from checkahead.appointments.queries import BELONGS_TO_PATIENT, IS_REQUESTED
-from checkahead.appointments.schemas import AppointmentRequestBody, RescheduleBody
+from checkahead.appointments.schemas import AppointmentRequest, RescheduleRequest
 from checkahead.appointments.tokens import revoke_checkin_token
 from checkahead.appointments.transitions import AppointmentAction
 from checkahead.audit.models import AuditAction
@@ -26,7 +26,7 @@ MAX_OPEN_REQUESTS = 10
 COUNT_OPEN_REQUESTS = select(func.count()).where(BELONGS_TO_PATIENT, IS_REQUESTED)
 
 
-def request_appointment(actor: Actor, body: AppointmentRequestBody, now: datetime) -> Appointment:
+def request_appointment(actor: Actor, body: AppointmentRequest, now: datetime) -> Appointment:
     lock_clinic_patient(actor, actor.user_id)
     check_open_request_limit(actor)
     check_preferred_slots(actor, body, now)
@@ -43,7 +43,7 @@ def request_appointment(actor: Actor, body: AppointmentRequestBody, now: datetim
 
 
 def reschedule_appointment(
-    actor: Actor, appointment_id: UUID, body: RescheduleBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: RescheduleRequest, now: datetime
 ) -> None:
     action = AppointmentAction.RESCHEDULE
     lock_clinic_patient(actor, actor.user_id)
@@ -87,7 +87,7 @@ def check_open_request_limit(actor: Actor) -> None:
 
 
 def check_preferred_slots(
-    actor: Actor, body: AppointmentRequestBody, now: datetime, excluded_id: UUID | None = None
+    actor: Actor, body: AppointmentRequest, now: datetime, excluded_id: UUID | None = None
 ) -> None:
     schedule = load_schedule(actor, body.provider_id, body.location_id)
     if not schedule.weekly_hours:
@@ -97,7 +97,7 @@ def check_preferred_slots(
         raise InvalidInputError({"preferredSlots": message})
 
 
-def set_request_fields(appointment: Appointment, body: AppointmentRequestBody) -> None:
+def set_request_fields(appointment: Appointment, body: AppointmentRequest) -> None:
     appointment.location_id = body.location_id
     appointment.provider_id = body.provider_id
     appointment.reason = body.reason

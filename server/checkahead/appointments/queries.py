@@ -105,6 +105,29 @@ PATIENT_PAGINATORS = {
 }
 
 
+def select_visible_appointments(actor: Actor) -> Select[Appointment]:
+    if actor.role is Role.PATIENT:
+        return select(Appointment).where(Appointment.patient_id == actor.user_id)
+    return select(Appointment).where(Appointment.org_id == actor.org_id)
+
+
+def add_row_lock(
+    statement: Select[Appointment], *, skip_locked: bool = False
+) -> Select[Appointment]:
+    """Use FOR NO KEY UPDATE, which does not block the insert of a row that refers to the visit."""
+    return statement.with_for_update(
+        of=Appointment, key_share=True, skip_locked=skip_locked
+    ).execution_options(populate_existing=True)
+
+
+def load_appointment(actor: Actor, appointment_id: UUID, *, lock: bool = False) -> Appointment:
+    statement = select_visible_appointments(actor).where(Appointment.id == appointment_id)
+    appointment = db.session.scalar(add_row_lock(statement) if lock else statement)
+    if appointment is None:
+        raise NotFoundError("visit")
+    return appointment
+
+
 def get_appointment_response(
     actor: Actor, appointment_id: UUID, now: datetime
 ) -> AppointmentResponse:

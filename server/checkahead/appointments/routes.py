@@ -8,10 +8,10 @@ from checkahead.appointments.queries import get_appointment_response, list_patie
 from checkahead.appointments.schemas import (
     AppointmentListQuery,
     AppointmentPage,
-    AppointmentRequestBody,
+    AppointmentRequest,
     AppointmentResponse,
-    RescheduleBody,
-    VersionedBody,
+    RescheduleRequest,
+    VersionedRequest,
 )
 from checkahead.web.routing import ApiBlueprint
 
@@ -29,7 +29,7 @@ def list_appointments(actor: Actor, query: AppointmentListQuery, now: datetime) 
 
 @blueprint.operation("POST", "/appointments", Access.PATIENT, status=HTTPStatus.CREATED)
 def request_appointment(
-    actor: Actor, body: AppointmentRequestBody, now: datetime
+    actor: Actor, body: AppointmentRequest, now: datetime
 ) -> AppointmentResponse:
     """Request a visit at one to three offered slots, in order of preference."""
     appointment = operations.request_appointment(actor, body, now)
@@ -43,8 +43,8 @@ def get_appointment(actor: Actor, appointment_id: UUID, now: datetime) -> Appoin
 
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/reschedule", Access.PATIENT)
-def reschedule_visit(
-    actor: Actor, appointment_id: UUID, body: RescheduleBody, now: datetime
+def reschedule_appointment(
+    actor: Actor, appointment_id: UUID, body: RescheduleRequest, now: datetime
 ) -> AppointmentResponse:
     """Give up the booked time and the pre check-in, and request new slots."""
     operations.reschedule_appointment(actor, appointment_id, body, now)
@@ -52,8 +52,8 @@ def reschedule_visit(
 
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/cancel", Access.PATIENT_OR_STAFF)
-def cancel_visit(
-    actor: Actor, appointment_id: UUID, body: VersionedBody, now: datetime
+def cancel_appointment(
+    actor: Actor, appointment_id: UUID, body: VersionedRequest, now: datetime
 ) -> AppointmentResponse:
     """Cancel a request or a visit. A patient can do so until 2 hours before its start."""
     operations.cancel_appointment(actor, appointment_id, now, body.expected_version)

@@ -34,11 +34,11 @@ StatusList = Annotated[
 ]
 
 
-class VersionedBody(ApiModel):
+class VersionedRequest(ApiModel):
     expected_version: Annotated[int, Field(ge=0, le=2**31)] | None = None
 
 
-class AppointmentRequestBody(ApiModel):
+class AppointmentRequest(ApiModel):
     location_id: UUID
     provider_id: UUID
     reason: Reason
@@ -47,11 +47,11 @@ class AppointmentRequestBody(ApiModel):
     ]
 
 
-class RescheduleBody(AppointmentRequestBody, VersionedBody):
+class RescheduleRequest(AppointmentRequest, VersionedRequest):
     pass
 
 
-class AppointmentTimeBody(VersionedBody):
+class AppointmentTimeRequest(VersionedRequest):
     """The visit keeps its provider and location unless new ones are given."""
 
     scheduled_at: Instant
@@ -59,11 +59,11 @@ class AppointmentTimeBody(VersionedBody):
     location_id: UUID | None = None
 
 
-class DeclineBody(VersionedBody):
+class DeclineRequest(VersionedRequest):
     reason: Reason
 
 
-class StaffBookingBody(ApiModel):
+class StaffBookingRequest(ApiModel):
     patient_id: UUID
     location_id: UUID
     provider_id: UUID

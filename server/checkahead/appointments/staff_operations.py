@@ -14,10 +14,10 @@ from checkahead.appointments.lifecycle import (
 )
 from checkahead.appointments.models import Appointment, AppointmentStatus
 from checkahead.appointments.schemas import (
-    AppointmentTimeBody,
-    DeclineBody,
+    AppointmentTimeRequest,
+    DeclineRequest,
     StaffAppointmentDetail,
-    StaffBookingBody,
+    StaffBookingRequest,
 )
 from checkahead.appointments.staff_queries import get_appointment_detail
 from checkahead.appointments.tokens import update_token_expiry
@@ -34,7 +34,7 @@ def view_appointment(actor: Actor, appointment_id: UUID, now: datetime) -> Staff
     return detail
 
 
-def book_appointment(actor: Actor, body: StaffBookingBody, now: datetime) -> Appointment:
+def book_appointment(actor: Actor, body: StaffBookingRequest, now: datetime) -> Appointment:
     lock_schedule(actor)
     lock_clinic_patient(actor, body.patient_id)
     appointment = Appointment(
@@ -53,7 +53,7 @@ def book_appointment(actor: Actor, body: StaffBookingBody, now: datetime) -> App
 
 
 def confirm_appointment(
-    actor: Actor, appointment_id: UUID, body: AppointmentTimeBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: AppointmentTimeRequest, now: datetime
 ) -> None:
     action = AppointmentAction.CONFIRM
     lock_schedule(actor)
@@ -65,7 +65,7 @@ def confirm_appointment(
 
 
 def move_appointment(
-    actor: Actor, appointment_id: UUID, body: AppointmentTimeBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: AppointmentTimeRequest, now: datetime
 ) -> None:
     action = AppointmentAction.MOVE
     lock_schedule(actor)
@@ -84,7 +84,7 @@ def move_appointment(
 
 
 def decline_appointment(
-    actor: Actor, appointment_id: UUID, body: DeclineBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: DeclineRequest, now: datetime
 ) -> None:
     action = AppointmentAction.DECLINE
     appointment = lock_appointment(actor, appointment_id, action, now, body.expected_version)

@@ -6,15 +6,15 @@ from checkahead.accounts.actor import Access, Actor
 from checkahead.appointments import attendance, staff_operations, staff_queries
 from checkahead.appointments.schemas import (
     AppointmentSummary,
-    AppointmentTimeBody,
-    DeclineBody,
+    AppointmentTimeRequest,
+    DeclineRequest,
     StaffAppointmentDetail,
     StaffAppointmentFilters,
     StaffAppointmentListQuery,
     StaffAppointmentPage,
     StaffAppointmentResponse,
-    StaffBookingBody,
-    VersionedBody,
+    StaffBookingRequest,
+    VersionedRequest,
 )
 from checkahead.appointments.staff_queries import get_staff_appointment_response
 from checkahead.web.routing import ApiBlueprint
@@ -41,7 +41,9 @@ def summarize_appointments(
 
 
 @blueprint.operation("POST", "/staff/appointments", Access.STAFF, status=HTTPStatus.CREATED)
-def book_visit(actor: Actor, body: StaffBookingBody, now: datetime) -> StaffAppointmentResponse:
+def book_appointment(
+    actor: Actor, body: StaffBookingRequest, now: datetime
+) -> StaffAppointmentResponse:
     """Book a confirmed visit for a patient, who needs no account."""
     appointment = staff_operations.book_appointment(actor, body, now)
     return get_staff_appointment_response(actor, appointment.id, now)
@@ -56,8 +58,8 @@ def get_staff_appointment(
 
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/confirm", Access.STAFF)
-def confirm_visit(
-    actor: Actor, appointment_id: UUID, body: AppointmentTimeBody, now: datetime
+def confirm_appointment(
+    actor: Actor, appointment_id: UUID, body: AppointmentTimeRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Confirm a request at a preferred slot or any other free future time."""
     staff_operations.confirm_appointment(actor, appointment_id, body, now)
@@ -65,8 +67,8 @@ def confirm_visit(
 
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/decline", Access.STAFF)
-def decline_visit(
-    actor: Actor, appointment_id: UUID, body: DeclineBody, now: datetime
+def decline_appointment(
+    actor: Actor, appointment_id: UUID, body: DeclineRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Decline a request with a reason that the patient sees."""
     staff_operations.decline_appointment(actor, appointment_id, body, now)
@@ -74,8 +76,8 @@ def decline_visit(
 
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/move", Access.STAFF)
-def move_visit(
-    actor: Actor, appointment_id: UUID, body: AppointmentTimeBody, now: datetime
+def move_appointment(
+    actor: Actor, appointment_id: UUID, body: AppointmentTimeRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Move a visit. Its pre check-in stays, and its token and reminders follow the new time."""
     staff_operations.move_appointment(actor, appointment_id, body, now)
@@ -84,7 +86,7 @@ def move_visit(
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/open-precheckin", Access.STAFF)
 def open_precheckin(
-    actor: Actor, appointment_id: UUID, body: VersionedBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: VersionedRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Open pre check-in before it opens automatically."""
     staff_operations.open_precheckin(actor, appointment_id, now, body.expected_version)
@@ -93,7 +95,7 @@ def open_precheckin(
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/remind", Access.STAFF)
 def remind_patient(
-    actor: Actor, appointment_id: UUID, body: VersionedBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: VersionedRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Send the patient a reminder now."""
     staff_operations.remind_patient(actor, appointment_id, now, body.expected_version)
@@ -102,7 +104,7 @@ def remind_patient(
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/arrive", Access.STAFF)
 def mark_arrived(
-    actor: Actor, appointment_id: UUID, body: VersionedBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: VersionedRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Record an arrival at the desk, which consumes the visit's token."""
     attendance.mark_arrived(actor, appointment_id, now, body.expected_version)
@@ -111,7 +113,7 @@ def mark_arrived(
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/undo-arrival", Access.STAFF)
 def undo_arrival(
-    actor: Actor, appointment_id: UUID, body: VersionedBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: VersionedRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Restore the status before the arrival. A PreCheckedIn visit gets a new token."""
     attendance.undo_arrival(actor, appointment_id, now, body.expected_version)
@@ -120,7 +122,7 @@ def undo_arrival(
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/no-show", Access.STAFF)
 def mark_no_show(
-    actor: Actor, appointment_id: UUID, body: VersionedBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: VersionedRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Record that the patient missed a visit that has started."""
     attendance.mark_no_show(actor, appointment_id, now, body.expected_version)
@@ -129,7 +131,7 @@ def mark_no_show(
 
 @blueprint.operation("POST", f"{APPOINTMENT_PATH}/undo-no-show", Access.STAFF)
 def undo_no_show(
-    actor: Actor, appointment_id: UUID, body: VersionedBody, now: datetime
+    actor: Actor, appointment_id: UUID, body: VersionedRequest, now: datetime
 ) -> StaffAppointmentResponse:
     """Restore the status before the no-show."""
     attendance.undo_no_show(actor, appointment_id, now, body.expected_version)

@@ -12,12 +12,9 @@ from sqlalchemy.dialects.postgresql import insert
 
 from checkahead.accounts.actor import Role
 from checkahead.appointments import notifications
-from checkahead.appointments.lifecycle import (
-    add_row_lock,
-    advance_status,
-    publish_appointment_event,
-)
+from checkahead.appointments.lifecycle import advance_status, publish_appointment_event
 from checkahead.appointments.models import Appointment, AppointmentStatus, SentReminder
+from checkahead.appointments.queries import add_row_lock
 from checkahead.appointments.transitions import (
     GRACE_PERIOD,
     PRECHECKIN_LEAD_TIME,

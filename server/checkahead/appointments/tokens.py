@@ -12,6 +12,7 @@ from checkahead.database import db
 
 TOKEN_LENGTH = 32
 TOKEN_ALPHABET = ascii_letters + digits
+INVALID_TOKEN_MESSAGE = "Code not valid — see front desk"
 
 INSERT_TOKEN = insert(CheckinToken)
 

@@ -5,9 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from checkahead.accounts.actor import Role
-from checkahead.appointments.models import BOOKED_STATUSES, OPEN_STATUSES
+from checkahead.accounts.actor import Actor, Role
+from checkahead.appointments.models import BOOKED_STATUSES, OPEN_STATUSES, Appointment
 from checkahead.appointments.models import AppointmentStatus as Status
+from checkahead.errors import ConflictError
+from checkahead.formatting import format_visit_time
 
 PRECHECKIN_LEAD_TIME = timedelta(hours=72)
 CANCELLATION_CUTOFF = timedelta(hours=2)
@@ -117,6 +119,17 @@ TRANSITIONS: dict[Role, dict[AppointmentAction, Transition]] = {
     Role.KIOSK: {AppointmentAction.ARRIVE: ARRIVAL},
 }
 
+STATUS_DESCRIPTIONS = {
+    Status.REQUESTED: "waiting for the clinic to confirm a time",
+    Status.CONFIRMED: "confirmed for {time}, and pre check-in is not open yet",
+    Status.PRECHECKIN_READY: "confirmed for {time}, and ready for pre check-in",
+    Status.PRECHECKED_IN: "confirmed for {time}, and pre check-in is done",
+    Status.ARRIVED: "marked as arrived",
+    Status.NO_SHOW: "marked as a no-show",
+    Status.CANCELLED: "cancelled",
+    Status.DECLINED: "declined",
+}
+
 
 def list_allowed_actions(
     role: Role, status: Status, scheduled_at: datetime | None, now: datetime
@@ -126,3 +139,19 @@ def list_allowed_actions(
         for action, transition in TRANSITIONS[role].items()
         if status in transition.sources and not transition.find_violated_rule(scheduled_at, now)
     ]
+
+
+def check_action(
+    actor: Actor, appointment: Appointment, action: AppointmentAction, now: datetime
+) -> None:
+    transition = TRANSITIONS[actor.role][action]
+    if appointment.status not in transition.sources:
+        message = f"This visit is {describe_status(actor, appointment)}."
+        raise ConflictError("invalid_status", message)
+    if rule := transition.find_violated_rule(appointment.scheduled_at, now):
+        raise ConflictError(rule.error_code, rule.error_message)
+
+
+def describe_status(actor: Actor, appointment: Appointment) -> str:
+    visit_time = format_visit_time(appointment.sort_at, actor.timezone)
+    return STATUS_DESCRIPTIONS[appointment.status].format(time=visit_time)

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import insert
 
-from checkahead.accounts.actor import Actor
+from checkahead.accounts.actor import Actor, Role
 from checkahead.accounts.queries import lock_user
 from checkahead.appointments.attendance import complete_precheckin
 from checkahead.appointments.lifecycle import lock_appointment
@@ -15,9 +15,11 @@ from checkahead.audit.models import AuditAction, AuditResource
 from checkahead.audit.operations import record_audit_event
 from checkahead.checkin.models import ConsentDecision, Decision, QuestionnaireAnswers, Submission
 from checkahead.checkin.queries import load_visit_forms
-from checkahead.checkin.schemas import DecisionRequest, PrecheckinRequest, Signer
+from checkahead.checkin.schemas import DecisionRequest, PrecheckinRequest, Signer, SubmissionRecord
+from checkahead.checkin.submission_queries import find_current_submission, find_submission
 from checkahead.checkin.validation import check_forms_are_current, validate_submission
 from checkahead.database import db
+from checkahead.errors import NotFoundError
 from checkahead.formatting import format_visit_time
 from checkahead.forms.answers import list_flagged_question_ids
 from checkahead.forms.questions import ANSWER_LIST, Answer
@@ -130,3 +132,25 @@ def build_completion_message(actor: Actor, appointment: Appointment) -> MessageD
         title="Pre check-in complete",
         body=f"You're all set for {visit_time}. Show your barcode when you arrive.",
     )
+
+
+def view_current_submission(actor: Actor, appointment_id: UUID, now: datetime) -> SubmissionRecord:
+    return audit_submission_view(actor, find_current_submission(actor, appointment_id), now)
+
+
+def view_submission(actor: Actor, submission_id: UUID, now: datetime) -> SubmissionRecord:
+    return audit_submission_view(actor, find_submission(actor, Submission.id == submission_id), now)
+
+
+def audit_submission_view(
+    actor: Actor, record: SubmissionRecord | None, now: datetime
+) -> SubmissionRecord:
+    """Return `record`, with an audit event when `actor` is staff. None raises NotFoundError."""
+    if record is None:
+        raise NotFoundError("pre check-in")
+    if actor.role is Role.STAFF:
+        action, resource = AuditAction.VIEWED, AuditResource.SUBMISSION
+        record_audit_event(
+            actor, action, resource, now, patient_id=record.patient_id, resource_id=record.id
+        )
+    return record

@@ -8,9 +8,9 @@ from sqlalchemy import Uuid, and_, any_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from checkahead.accounts.actor import Actor
-from checkahead.appointments.lifecycle import check_action, load_appointment
 from checkahead.appointments.models import Appointment, AppointmentStatus
-from checkahead.appointments.transitions import AppointmentAction
+from checkahead.appointments.queries import load_appointment
+from checkahead.appointments.transitions import AppointmentAction, check_action
 from checkahead.checkin.models import QuestionnaireAnswers, Submission
 from checkahead.checkin.schemas import (
     PrecheckinConsentForm,

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from checkahead.accounts.actor import Access, Actor
 from checkahead.appointments.schemas import AppointmentResponse
-from checkahead.checkin import operations, queries, records, scan
+from checkahead.checkin import operations, queries, scan, submission_queries
 from checkahead.checkin.schemas import (
     PrecheckinForms,
     PrecheckinRequest,
@@ -37,19 +37,19 @@ def submit_precheckin(
 )
 def get_current_submission(actor: Actor, appointment_id: UUID, now: datetime) -> SubmissionRecord:
     """Return the visit's signed pre check-in, exactly as it was submitted."""
-    return records.view_current_submission(actor, appointment_id, now)
+    return operations.view_current_submission(actor, appointment_id, now)
 
 
 @blueprint.operation("GET", "/staff/appointments/<uuid:appointment_id>/submissions", Access.STAFF)
 def list_submissions(actor: Actor, appointment_id: UUID, query: PageQuery) -> SubmissionPage:
     """List the visit's submissions, newest first, with those that a reschedule made void."""
-    return records.list_submissions(actor, appointment_id, query)
+    return submission_queries.list_submissions(actor, appointment_id, query)
 
 
 @blueprint.operation("GET", "/staff/submissions/<uuid:submission_id>", Access.STAFF)
 def get_submission(actor: Actor, submission_id: UUID, now: datetime) -> SubmissionRecord:
     """Return one submission, current or void."""
-    return records.view_submission(actor, submission_id, now)
+    return operations.view_submission(actor, submission_id, now)
 
 
 @blueprint.operation("POST", "/checkin/scan", Access.STAFF_OR_KIOSK)

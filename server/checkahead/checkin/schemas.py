@@ -5,9 +5,8 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
-from checkahead.appointments.attendance import INVALID_TOKEN_MESSAGE
-from checkahead.appointments.schemas import VersionedBody
-from checkahead.appointments.tokens import TOKEN_ALPHABET, TOKEN_LENGTH
+from checkahead.appointments.schemas import VersionedRequest
+from checkahead.appointments.tokens import INVALID_TOKEN_MESSAGE, TOKEN_ALPHABET, TOKEN_LENGTH
 from checkahead.checkin.models import Decision
 from checkahead.forms.questions import (
     MAX_QUESTION_COUNT,
@@ -70,7 +69,7 @@ class Signer(ApiModel):
     signer_relationship: Annotated[Line, Field(min_length=1, max_length=100)] | None
 
 
-class PrecheckinRequest(VersionedBody):
+class PrecheckinRequest(VersionedRequest):
     questionnaires: list[AnswersRequest] = Field(default_factory=list, max_length=MAX_FORM_COUNT)
     consents: list[DecisionRequest] = Field(default_factory=list, max_length=MAX_FORM_COUNT)
     signature: SignatureRequest

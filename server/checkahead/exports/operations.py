@@ -14,7 +14,7 @@ from checkahead.exports.queries import VisitExport, load_card_photos, load_visit
 from checkahead.threadpool import run_in_thread_pool
 
 # `render_pdf` changes reportlab's global font registry, so a process renders one PDF at a time.
-PDF_RENDER_LOCK = BoundedSemaphore()
+render_semaphore = BoundedSemaphore(1)
 
 
 @dataclass(frozen=True)
@@ -29,7 +29,7 @@ def export_pdf(actor: Actor, appointment_id: UUID, now: datetime) -> ExportFile:
 
     visit = start_export(actor, appointment_id, now)
     card_photos = load_card_photos(visit)
-    with PDF_RENDER_LOCK:
+    with render_semaphore:
         content = run_in_thread_pool(lambda: render_pdf(visit, card_photos))
     return ExportFile(build_file_name(visit, "pdf"), content)
 

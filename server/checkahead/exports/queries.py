@@ -6,8 +6,8 @@ from zoneinfo import ZoneInfo
 from checkahead.accounts.actor import Actor
 from checkahead.appointments.queries import get_appointment_response
 from checkahead.appointments.schemas import AppointmentFields
-from checkahead.checkin.records import find_current_submission
 from checkahead.checkin.schemas import SubmissionRecord
+from checkahead.checkin.submission_queries import find_current_submission
 from checkahead.database import db
 from checkahead.formatting import format_full_name
 from checkahead.organisations.models import Organisation

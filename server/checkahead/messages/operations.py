@@ -90,22 +90,22 @@ def send_messages(drafts: Sequence[MessageDraft], now: datetime) -> list[UUID]:
     return message_ids
 
 
-def compose_message(actor: Actor, request: ComposeMessageRequest, now: datetime) -> MessageResponse:
-    patient = lock_clinic_patient(actor, request.recipient_id)
-    if request.appointment_id:
+def compose_message(actor: Actor, body: ComposeMessageRequest, now: datetime) -> MessageResponse:
+    patient = lock_clinic_patient(actor, body.recipient_id)
+    if body.appointment_id:
         patient_appointment = select(Appointment.id).filter_by(
-            id=request.appointment_id, org_id=actor.org_id, patient_id=patient.id
+            id=body.appointment_id, org_id=actor.org_id, patient_id=patient.id
         )
         if db.session.scalar(patient_appointment) is None:
-            raise NotFoundError("appointment")
+            raise NotFoundError("visit")
 
     draft = MessageDraft(
         org_id=actor.org_id,
         recipient_id=patient.id,
-        appointment_id=request.appointment_id,
+        appointment_id=body.appointment_id,
         kind=MessageKind.GENERAL,
-        title=request.title,
-        body=request.body,
+        title=body.title,
+        body=body.body,
     )
     [message_id] = send_messages([draft], now)
     record_audit_event(

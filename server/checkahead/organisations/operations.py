@@ -67,20 +67,20 @@ def link_patient(actor: Actor, organisation: Organisation, now: datetime) -> Act
     return actor
 
 
-def create_location(actor: Actor, details: LocationRequest) -> Location:
-    location = Location(org_id=actor.org_id, **dict(details))
+def create_location(actor: Actor, body: LocationRequest) -> Location:
+    location = Location(org_id=actor.org_id, **dict(body))
     db.session.add(location)
     db.session.flush()
     publish_event(Event.CLINIC_CHANGED, actor.org_id, org_id=actor.org_id)
     return location
 
 
-def update_location(actor: Actor, location_id: UUID, details: LocationRequest) -> Location:
+def update_location(actor: Actor, location_id: UUID, body: LocationRequest) -> Location:
     location = db.session.scalar(select(Location).filter_by(id=location_id, org_id=actor.org_id))
     if location is None:
         raise NotFoundError("location")
-    for field_name in details.model_fields_set:
-        setattr(location, field_name, getattr(details, field_name))
+    for field_name in body.model_fields_set:
+        setattr(location, field_name, getattr(body, field_name))
     db.session.flush()
     publish_event(Event.CLINIC_CHANGED, actor.org_id, org_id=actor.org_id)
     return location

@@ -60,18 +60,18 @@ def delete_patient(patient_id: UUID) -> None:
     db.session.execute(delete(User).filter_by(id=patient_id))
 
 
-def update_profile(actor: Actor, details: ProfileRequest, now: datetime) -> ProfileResponse:
+def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> ProfileResponse:
     user = lock_user(actor.user_id)
-    if apply_own_changes(user, details.get_provided_values(), now):
+    if apply_own_changes(user, body.get_provided_values(), now):
         record_patient_change(actor, user, AuditAction.CHANGED, AuditResource.PROFILE, now)
     return get_profile(user.id)
 
 
 def register_patient(
-    actor: Actor, details: PatientRecordRequest, now: datetime
+    actor: Actor, body: PatientRecordRequest, now: datetime
 ) -> PatientRecordResponse:
-    user = create_patient(details, details.dob, now, org_id=actor.org_id)
-    apply_changes(user, details.get_provided_values(), now)
+    user = create_patient(body, body.dob, now, org_id=actor.org_id)
+    apply_changes(user, body.get_provided_values(), now)
     record_patient_change(actor, user, AuditAction.CREATED, AuditResource.PROFILE, now)
     return get_patient_record(actor, user.id)
 
@@ -83,10 +83,10 @@ def view_patient_record(actor: Actor, patient_id: UUID, now: datetime) -> Patien
 
 
 def update_patient_record(
-    actor: Actor, patient_id: UUID, details: PatientRecordRequest, now: datetime
+    actor: Actor, patient_id: UUID, body: PatientRecordRequest, now: datetime
 ) -> PatientRecordResponse:
     user = lock_clinic_patient(actor, patient_id)
-    if not apply_changes(user, details.get_provided_values(), now):
+    if not apply_changes(user, body.get_provided_values(), now):
         return view_patient_record(actor, patient_id, now)
     record_patient_change(actor, user, AuditAction.CHANGED, AuditResource.PROFILE, now)
     return get_patient_record(actor, patient_id)

@@ -18,18 +18,18 @@ APNS_TOKEN_PATTERN = re.compile(r"[0-9a-fA-F]{64,200}")
 PRINTABLE_ASCII_PATTERN = re.compile(r"[!-~]+")
 
 
-def register_device(actor: Actor, registration: PushTokenRequest, now: datetime) -> None:
+def register_device(actor: Actor, body: PushTokenRequest, now: datetime) -> None:
     """Replace the session's registration. A token that another user holds moves to `actor`."""
-    token = normalize_push_token(registration)
+    token = normalize_push_token(body)
     values = {
         "user_id": actor.user_id,
         "session_id": actor.session_id,
-        "platform": registration.platform,
-        "public_key": registration.keys.p256dh if registration.keys else "",
-        "auth_secret": registration.keys.auth if registration.keys else "",
-        "model": registration.model,
-        "os_version": registration.os_version,
-        "app_version": registration.app_version,
+        "platform": body.platform,
+        "public_key": body.keys.p256dh if body.keys else "",
+        "auth_secret": body.keys.auth if body.keys else "",
+        "model": body.model,
+        "os_version": body.os_version,
+        "app_version": body.app_version,
         "registered_at": now,
     }
     db.session.execute(
@@ -54,19 +54,19 @@ def publish_registration_change(actor: Actor) -> None:
         publish_event(Event.PATIENT_CHANGED, actor.user_id, org_id=actor.org_id)
 
 
-def normalize_push_token(registration: PushTokenRequest) -> str:
+def normalize_push_token(body: PushTokenRequest) -> str:
     """Raise InvalidInputError unless the token is safe to use in a request's URL."""
-    if registration.platform is DevicePlatform.IOS:
-        if not APNS_TOKEN_PATTERN.fullmatch(registration.token):
+    if body.platform is DevicePlatform.IOS:
+        if not APNS_TOKEN_PATTERN.fullmatch(body.token):
             raise InvalidInputError({"token": "Use 64 to 200 hexadecimal digits."})
-        return registration.token.lower()
+        return body.token.lower()
 
     prefix = get_settings().web_push_endpoint_prefix
-    if not is_allowed_endpoint(registration.token, prefix):
+    if not is_allowed_endpoint(body.token, prefix):
         raise InvalidInputError({"token": f"Use a push address that starts with {prefix}"})
-    if registration.keys is None:
+    if body.keys is None:
         raise InvalidInputError({"keys": "This is required on Android."})
-    return registration.token
+    return body.token
 
 
 def is_allowed_endpoint(endpoint: str, prefix: str) -> bool:

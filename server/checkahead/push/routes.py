@@ -1,15 +1,14 @@
 from datetime import datetime
 
-import click
-
 from checkahead.accounts.actor import Access, Actor
 from checkahead.config import get_settings
-from checkahead.push.keys import encode_private_key, encode_public_key, generate_private_key
-from checkahead.push.operations import register_device, unregister_device
+from checkahead.push import commands, operations
+from checkahead.push.keys import encode_public_key
 from checkahead.push.schemas import PushConfigResponse, PushTokenRequest
 from checkahead.web.routing import ApiBlueprint
 
 blueprint = ApiBlueprint("push")
+blueprint.cli.add_command(commands.generate_vapid_key)
 
 
 @blueprint.operation("GET", "/device/push-config", Access.PATIENT)
@@ -23,16 +22,10 @@ def get_push_config() -> PushConfigResponse:
 @blueprint.operation("POST", "/device/push-token", Access.PATIENT)
 def save_push_token(actor: Actor, body: PushTokenRequest, now: datetime) -> None:
     """Register this session's phone for push notifications."""
-    register_device(actor, body, now)
+    operations.register_device(actor, body, now)
 
 
 @blueprint.operation("DELETE", "/device/push-token", Access.PATIENT)
 def delete_push_token(actor: Actor) -> None:
     """Stop push notifications to this session's phone."""
-    unregister_device(actor)
-
-
-@blueprint.cli.command("generate-vapid-key")
-def generate_vapid_key() -> None:
-    """Print a new signing key for Web Push."""
-    click.echo(f"VAPID_PRIVATE_KEY={encode_private_key(generate_private_key())}")
+    operations.unregister_device(actor)

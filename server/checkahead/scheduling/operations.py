@@ -8,9 +8,9 @@ from sqlalchemy import delete, select
 from checkahead.accounts.actor import Actor
 from checkahead.appointments import notifications
 from checkahead.appointments.booking import lock_schedule
-from checkahead.appointments.lifecycle import add_row_lock
 from checkahead.appointments.models import Appointment
 from checkahead.appointments.operations import apply_cancellation
+from checkahead.appointments.queries import add_row_lock
 from checkahead.database import db
 from checkahead.errors import InvalidInputError
 from checkahead.organisations.models import Location
@@ -24,24 +24,24 @@ from checkahead.scheduling.queries import (
     load_provider,
     load_time_off,
 )
-from checkahead.scheduling.schemas import CreatedTimeOff, ProviderBody, TimeOffBody
+from checkahead.scheduling.schemas import CreatedTimeOff, ProviderRequest, TimeOffRequest
 from checkahead.scheduling.slots import UNKNOWN_LOCATION_MESSAGE
 from checkahead.web.pagination import PageQuery
 
 
-def create_provider(actor: Actor, body: ProviderBody) -> Provider:
+def create_provider(actor: Actor, body: ProviderRequest) -> Provider:
     provider = Provider(org_id=actor.org_id)
     save_provider(provider, body)
     return provider
 
 
-def update_provider(actor: Actor, provider_id: UUID, body: ProviderBody) -> None:
+def update_provider(actor: Actor, provider_id: UUID, body: ProviderRequest) -> None:
     """Replace the provider's details and hours. Booked visits keep their times and lengths."""
     lock_schedule(actor)
     save_provider(load_provider(actor, provider_id), body)
 
 
-def save_provider(provider: Provider, body: ProviderBody) -> None:
+def save_provider(provider: Provider, body: ProviderRequest) -> None:
     location_ids = set(db.session.scalars(select(Location.id).filter_by(org_id=provider.org_id)))
     for index, interval in enumerate(body.weekly_hours):
         if interval.location_id not in location_ids:
@@ -62,7 +62,7 @@ def save_provider(provider: Provider, body: ProviderBody) -> None:
 
 
 def create_time_off(
-    actor: Actor, provider_id: UUID, body: TimeOffBody, now: datetime
+    actor: Actor, provider_id: UUID, body: TimeOffRequest, now: datetime
 ) -> CreatedTimeOff:
     lock_schedule(actor)
     provider = load_provider(actor, provider_id)

@@ -8,13 +8,13 @@ from checkahead.scheduling.schemas import (
     AffectedVisitPage,
     CreatedTimeOff,
     OverlappingVisitsQuery,
-    ProviderBody,
+    ProviderRequest,
     SlotList,
     SlotQuery,
     StaffProviderPage,
     StaffProviderResponse,
-    TimeOffBody,
     TimeOffPage,
+    TimeOffRequest,
 )
 from checkahead.scheduling.slots import list_free_slots
 from checkahead.web.pagination import PageQuery
@@ -39,7 +39,7 @@ def list_providers(actor: Actor, query: PageQuery) -> StaffProviderPage:
 
 
 @blueprint.operation("POST", "/staff/providers", Access.STAFF, status=HTTPStatus.CREATED)
-def create_provider(actor: Actor, body: ProviderBody) -> StaffProviderResponse:
+def create_provider(actor: Actor, body: ProviderRequest) -> StaffProviderResponse:
     """Add a provider with weekly hours."""
     provider = operations.create_provider(actor, body)
     return queries.get_provider_response(actor, provider.id)
@@ -52,7 +52,9 @@ def get_provider(actor: Actor, provider_id: UUID) -> StaffProviderResponse:
 
 
 @blueprint.operation("PUT", PROVIDER_PATH, Access.STAFF)
-def update_provider(actor: Actor, provider_id: UUID, body: ProviderBody) -> StaffProviderResponse:
+def update_provider(
+    actor: Actor, provider_id: UUID, body: ProviderRequest
+) -> StaffProviderResponse:
     """Replace a provider's details and weekly hours. Booked visits do not change."""
     operations.update_provider(actor, provider_id, body)
     return queries.get_provider_response(actor, provider_id)
@@ -74,7 +76,7 @@ def list_time_off(actor: Actor, provider_id: UUID, query: PageQuery, now: dateti
 
 @blueprint.operation("POST", f"{PROVIDER_PATH}/time-off", Access.STAFF, status=HTTPStatus.CREATED)
 def create_time_off(
-    actor: Actor, provider_id: UUID, body: TimeOffBody, now: datetime
+    actor: Actor, provider_id: UUID, body: TimeOffRequest, now: datetime
 ) -> CreatedTimeOff:
     """Add time off. With `cancelVisits`, cancel the visits in it and message their patients."""
     return operations.create_time_off(actor, provider_id, body, now)

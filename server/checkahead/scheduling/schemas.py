@@ -98,7 +98,7 @@ def reject_overlapping_intervals(intervals: list[WeeklyInterval]) -> list[Weekly
     return intervals
 
 
-class ProviderBody(ApiModel):
+class ProviderRequest(ApiModel):
     display_name: Annotated[Line, Field(min_length=1, max_length=100)]
     specialty: Annotated[Line, Field(max_length=100), NULL_AS_EMPTY] = ""
     visit_minutes: int = Field(ge=5, le=480)
@@ -146,7 +146,7 @@ class TimeOffRange(ApiModel):
         return end_time
 
 
-class TimeOffBody(TimeOffRange):
+class TimeOffRequest(TimeOffRange):
     note: Annotated[Text, Field(max_length=200), NULL_AS_EMPTY] = ""
     cancel_visits: bool = False
 

@@ -1,15 +1,15 @@
 """Replay of the stored response when a user repeats a POST with the same Idempotency-Key."""
 
-import hmac
 from collections.abc import Callable
 from datetime import datetime, timedelta
 
-from flask import Response, current_app, request
+from flask import Response, request
 from sqlalchemy import bindparam, delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from checkahead.accounts.actor import Actor
 from checkahead.database import db
+from checkahead.digests import compute_keyed_digest
 from checkahead.errors import InvalidInputError
 from checkahead.web.models import IdempotencyRecord
 
@@ -46,10 +46,8 @@ def run_idempotently(
 
 
 def compute_request_digest(actor: Actor) -> bytes:
-    # Keyed, because a body can hold a password. The role keeps a kiosk session from replaying a
-    # response that was made for the staff member who started it.
-    content = f"{actor.role} {request.path} ".encode() + request.get_data()
-    return hmac.digest(current_app.config["SECRET_KEY"].encode(), content, "sha256")
+    # The role keeps a kiosk from replaying a response to the staff member who started it.
+    return compute_keyed_digest(f"{actor.role} {request.path} ".encode() + request.get_data())
 
 
 def replay_response(actor: Actor, key: str, digest: bytes) -> Response:

@@ -10,7 +10,7 @@ from checkahead.organisations.models import Location, Organisation
 from checkahead.organisations.operations import create_location, create_organisation
 from checkahead.organisations.schemas import LocationRequest, NewOrganisation
 from checkahead.scheduling.operations import create_provider
-from checkahead.scheduling.schemas import ProviderBody, WeeklyInterval
+from checkahead.scheduling.schemas import ProviderRequest, WeeklyInterval
 from dev.demo.logins import LOGINS
 
 DAILY_HOURS = (("08:00", "12:00"), ("13:00", "18:00"))
@@ -62,7 +62,7 @@ class Clinic:
             for weekday in range(7)
             for start, end in DAILY_HOURS
         ]
-        body = ProviderBody(
+        body = ProviderRequest(
             display_name=display_name,
             specialty=specialty,
             visit_minutes=VISIT_MINUTES,

@@ -6,10 +6,10 @@ from uuid import UUID
 
 from checkahead.appointments import attendance, operations, staff_operations, timers
 from checkahead.appointments.schemas import (
-    AppointmentRequestBody,
-    AppointmentTimeBody,
-    DeclineBody,
-    StaffBookingBody,
+    AppointmentRequest,
+    AppointmentTimeRequest,
+    DeclineRequest,
+    StaffBookingRequest,
 )
 from checkahead.checkin.operations import submit_precheckin
 from dev.demo.clinics import Clinic
@@ -50,7 +50,7 @@ class Visit:
 
     def add_request(self, instant: datetime, *preferred_slots: datetime) -> Self:
         self.scheduled_at = preferred_slots[0]
-        body = AppointmentRequestBody(preferred_slots=list(preferred_slots), **self.fields)
+        body = AppointmentRequest(preferred_slots=list(preferred_slots), **self.fields)
 
         def request_appointment(now: datetime) -> None:
             self.id = operations.request_appointment(self.patient, body, now).id
@@ -59,7 +59,7 @@ class Visit:
 
     def add_booking(self, scheduled_at: datetime) -> Self:
         self.scheduled_at = scheduled_at
-        body = StaffBookingBody(
+        body = StaffBookingRequest(
             patient_id=self.patient.user_id, scheduled_at=scheduled_at, **self.fields
         )
 
@@ -69,14 +69,14 @@ class Visit:
         return self.add_step(scheduled_at - BOOKING_LEAD_TIME, book_appointment).add_reminders()
 
     def add_confirmation(self, instant: datetime) -> Self:
-        body = AppointmentTimeBody(scheduled_at=self.scheduled_at)
+        body = AppointmentTimeRequest(scheduled_at=self.scheduled_at)
         return self.add_step(
             instant,
             lambda now: staff_operations.confirm_appointment(self.staff, self.id, body, now),
         ).add_reminders()
 
     def add_decline(self, instant: datetime, reason: str) -> Self:
-        body = DeclineBody(reason=reason)
+        body = DeclineRequest(reason=reason)
         return self.add_step(
             instant,
             lambda now: staff_operations.decline_appointment(self.staff, self.id, body, now),

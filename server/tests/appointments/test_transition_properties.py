@@ -5,10 +5,10 @@ from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
 from checkahead.accounts.actor import Actor, Membership, Role
-from checkahead.appointments.lifecycle import advance_status, check_action
+from checkahead.appointments.lifecycle import advance_status
 from checkahead.appointments.models import BOOKED_STATUSES, Appointment
 from checkahead.appointments.models import AppointmentStatus as Status
-from checkahead.appointments.transitions import TRANSITIONS, list_allowed_actions
+from checkahead.appointments.transitions import TRANSITIONS, check_action, list_allowed_actions
 from checkahead.appointments.transitions import AppointmentAction as Action
 from checkahead.errors import ConflictError
 from tests.support.clock import CLINIC_TIMEZONE, NOW

@@ -120,7 +120,7 @@ const useAppointmentMutation = buildRequest => {
 
 /**
  * Requests a new visit, or new times for the visit `rescheduledId`.
- * Variables: {@link import('../schema').RescheduleBody}.
+ * Variables: {@link import('../schema').RescheduleRequest}.
  */
 export const useRequestAppointmentMutation = rescheduledId =>
   useAppointmentMutation(data => ({

@@ -25,7 +25,7 @@ export const useProviderQuery = providerId =>
     queryFn: () => sendRequest({ url: `${ROOT_URL}/${providerId}` }),
   });
 
-/** Variables: {@link import('../schema').ProviderBody}. Without `providerId` it adds one. */
+/** Variables: {@link import('../schema').ProviderRequest}. Without `providerId` it adds one. */
 export const useSaveProviderMutation = providerId => {
   const queryClient = useQueryClient();
   return useApiMutation({

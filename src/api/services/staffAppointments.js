@@ -124,7 +124,7 @@ export const useStaffActionMutation = ({ onSuccess, onRejection }) => {
   });
 };
 
-/** Variables: {@link import('../schema').StaffBookingBody}. */
+/** Variables: {@link import('../schema').StaffBookingRequest}. */
 export const useBookVisitMutation = () =>
   useApiMutation({
     buildRequest: data => ({ url: ROOT_URL, data }),

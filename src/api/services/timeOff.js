@@ -38,7 +38,7 @@ export const useTimeOffVisitsQuery = (timeOffId, { isEnabled }) =>
   );
 
 /**
- * Variables: {@link import('../schema').TimeOffBody}.
+ * Variables: {@link import('../schema').TimeOffRequest}.
  * Data: {@link import('../schema').CreatedTimeOff}.
  */
 export const useAddTimeOffMutation = providerId =>

@@ -1,14 +1,11 @@
 """The signed record of a pre check-in, for review and export."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select
 
 from checkahead.accounts.actor import Actor, Role
-from checkahead.appointments.lifecycle import load_appointment, select_visible_appointments
-from checkahead.audit.models import AuditAction, AuditResource
-from checkahead.audit.operations import record_audit_event
+from checkahead.appointments.queries import load_appointment, select_visible_appointments
 from checkahead.checkin.models import ConsentDecision, QuestionnaireAnswers, Submission
 from checkahead.checkin.schemas import (
     SubmissionPage,
@@ -18,7 +15,6 @@ from checkahead.checkin.schemas import (
     SubmittedSignature,
 )
 from checkahead.database import db
-from checkahead.errors import NotFoundError
 from checkahead.forms.answers import list_flagged_question_ids
 from checkahead.forms.models import (
     ConsentForm,
@@ -45,26 +41,6 @@ def list_submissions(actor: Actor, appointment_id: UUID, query: PageQuery) -> Su
     appointment = load_appointment(actor, appointment_id)
     rows, next_cursor = SUBMISSION_PAGINATOR.fetch_page(query, appointment_id=appointment.id)
     return SubmissionPage.model_validate({"items": rows, "next_cursor": next_cursor})
-
-
-def view_current_submission(actor: Actor, appointment_id: UUID, now: datetime) -> SubmissionRecord:
-    return record_view(actor, find_current_submission(actor, appointment_id), now)
-
-
-def view_submission(actor: Actor, submission_id: UUID, now: datetime) -> SubmissionRecord:
-    return record_view(actor, find_submission(actor, Submission.id == submission_id), now)
-
-
-def record_view(actor: Actor, record: SubmissionRecord | None, now: datetime) -> SubmissionRecord:
-    """Return `record`, with an audit event when `actor` is staff. None raises NotFoundError."""
-    if record is None:
-        raise NotFoundError("pre check-in")
-    if actor.role is Role.STAFF:
-        action, resource = AuditAction.VIEWED, AuditResource.SUBMISSION
-        record_audit_event(
-            actor, action, resource, now, patient_id=record.patient_id, resource_id=record.id
-        )
-    return record
 
 
 def find_current_submission(actor: Actor, appointment_id: UUID) -> SubmissionRecord | None:
