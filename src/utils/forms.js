@@ -14,7 +14,13 @@ export const buildFormListItems = forms => {
   );
 };
 
-/** `providers` are the clinic's active ones. The audience is a count unless each has a name. */
+/** Returns "Version 2", followed by a questionnaire's `questionCount`. */
+export const formatFormDetail = ({ version, questionCount }) =>
+  questionCount === undefined
+    ? t('version', { version })
+    : t('versionAndCount', { version, count: questionCount });
+
+/** `providers` are the clinic's active ones. The audience is a count unless it is one or two of them. */
 export const formatAudience = ({ audience, providerIds }, providers = []) => {
   if (audience !== 'providers') {
     return t(`audience.${audience}.label`);

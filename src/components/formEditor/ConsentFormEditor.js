@@ -7,9 +7,9 @@ import {
   useFormSubmit,
 } from '../form';
 import { Card, Column, EqualColumns } from '../ui';
-import EditorScreen from './EditorScreen';
 import LiveConsentPreview from './LiveConsentPreview';
 import NextVersionHint from './NextVersionHint';
+import PublishingScreen from './PublishingScreen';
 import useIsSplitLayout from './useIsSplitLayout';
 import usePublisher from './usePublisher';
 
@@ -32,7 +32,7 @@ const ConsentFormEditor = ({ publishedForm }) => {
   });
 
   return (
-    <EditorScreen
+    <PublishingScreen
       publisher={publisher}
       errorNotice={<FormErrorNotice form={form} />}
       buildPreview={() => ({ ...form.getValues() })}
@@ -71,7 +71,7 @@ const ConsentFormEditor = ({ publishedForm }) => {
         isDirty={form.formState.isDirty}
         mutation={mutation}
       />
-    </EditorScreen>
+    </PublishingScreen>
   );
 };
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormsQuery } from '../../api/services/forms';
 import { buildFormListItems } from '../../utils/forms';
 import { PagedList } from '../layout';
-import { Card, SectionTitle } from '../ui';
+import { SectionTitle } from '../ui';
 import { EDITOR_ROUTES } from './editorRoutes';
+import FormCard from './FormCard';
 import { FORM_ICONS } from './formIcons';
-import FormSummary from './FormSummary';
 
 const getItemType = item => (item.isTitle ? 'title' : 'form');
 
@@ -19,13 +19,7 @@ const FormList = ({ formType }) => {
     item.isTitle ? (
       <SectionTitle title={t('list.retiredTitle')} />
     ) : (
-      <Card
-        onPress={() =>
-          navigation.navigate('FormDetail', { formType, formId: item.id })
-        }
-      >
-        <FormSummary formType={formType} form={item} />
-      </Card>
+      <FormCard formType={formType} form={item} />
     );
 
   return (

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   getQuestionError,
   useEditorState,
@@ -33,7 +32,11 @@ const OutlineRow = ({
       style={[styles.card, isSelected && styles.selectedCard]}
     >
       <Row gap="xxs">
-        <Touchable onPress={() => onOpen(question.id)} style={styles.summary}>
+        <Touchable
+          accessibilityHint={number && t('question.title', { number })}
+          onPress={() => onOpen(question.id)}
+          style={styles.summary}
+        >
           <QuestionSummary
             question={question}
             number={number}
@@ -51,12 +54,11 @@ const OutlineRow = ({
         />
       </Row>
       {isExpanded && (
-        <View style={styles.actions}>
-          <OutlineRowActions
-            question={question}
-            onChoosePosition={onChoosePosition}
-          />
-        </View>
+        <OutlineRowActions
+          key={question.id}
+          question={question}
+          onChoosePosition={onChoosePosition}
+        />
       )}
     </Card>
   );
@@ -66,7 +68,6 @@ const useStyles = createThemedStyles(colors => ({
   card: { gap: 0, padding: 0, marginBottom: spacing.sm },
   selectedCard: { borderColor: colors.controlBorderActive },
   summary: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
-  actions: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));
 
 export default memo(OutlineRow);

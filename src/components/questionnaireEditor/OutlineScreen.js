@@ -8,7 +8,7 @@ import {
 } from '../../store/questionnaireEditorStore';
 import { buildPreview } from '../../utils/questionnaireDraft/conversion';
 import { createQuestion } from '../../utils/questionnaireDraft/questions';
-import EditorScreen from '../formEditor/EditorScreen';
+import PublishingScreen from '../formEditor/PublishingScreen';
 import useIsSplitLayout from '../formEditor/useIsSplitLayout';
 import QuestionPane from '../questionEditor/QuestionPane';
 import QuestionTypeSheet from '../questionEditor/QuestionTypeSheet';
@@ -55,7 +55,7 @@ const OutlineScreen = ({ publisher }) => {
   });
 
   return (
-    <EditorScreen
+    <PublishingScreen
       isScrollable={false}
       publisher={publisher}
       headerAction={
@@ -82,7 +82,7 @@ const OutlineScreen = ({ publisher }) => {
         {isSplitLayout && <QuestionPane />}
       </Row>
       <QuestionTypeSheet title={t('outline.add')} sheet={typeSheet} />
-    </EditorScreen>
+    </PublishingScreen>
   );
 };
 

@@ -7,6 +7,7 @@ import {
   findMissingFields,
   groupFieldErrors,
 } from '../../utils/questionnaireDraft/errors';
+import useIsSplitLayout from '../formEditor/useIsSplitLayout';
 
 const hasEntries = object => Object.keys(object).length > 0;
 
@@ -14,6 +15,7 @@ const hasEntries = object => Object.keys(object).length > 0;
 const usePublishDraft = (publisher, listRef) => {
   const store = useContext(QuestionnaireEditorContext);
   const { haptics } = usePlatform();
+  const isSplitLayout = useIsSplitLayout();
 
   const showErrors = (fields, request) => {
     const { draft, actions } = store.getState();
@@ -26,6 +28,9 @@ const usePublishDraft = (publisher, listRef) => {
       listRef.current?.scrollToOffset({ offset: 0 });
     } else if (index !== -1) {
       listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+      if (isSplitLayout) {
+        actions.selectQuestion(draft.questions[index].id);
+      }
     }
   };
 

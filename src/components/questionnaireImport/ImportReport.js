@@ -1,19 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { countQuestions } from '../../utils/forms';
+import FormHero from '../formLibrary/FormHero';
 import { FORM_ICONS } from '../formLibrary/formIcons';
 import QuestionnairePreview from '../formLibrary/QuestionnairePreview';
-import DetailLine from '../frontDesk/DetailLine';
-import {
-  Card,
-  Chip,
-  Column,
-  IconTile,
-  Notice,
-  Row,
-  SectionTitle,
-  ThemedText,
-} from '../ui';
+import { Chip, Notice, SectionTitle } from '../ui';
 import ImportNoticeList from './ImportNoticeList';
 
 const SKIPPED_APPEARANCE = { icon: 'minus-circle-outline', tone: 'warning' };
@@ -28,33 +19,29 @@ const ImportReport = ({ fileName, preview }) => {
 
   return (
     <>
-      <Card variant="hero">
-        <Row align="flex-start" gap="md">
-          <IconTile icon={FORM_ICONS.import} tone="surface" />
-          <Column fill>
-            <ThemedText role="heading" variant="heading">
-              {title}
-            </ThemedText>
-            <DetailLine parts={[fileName]} />
-          </Column>
-        </Row>
-        <Row wrap gap="field">
-          <Chip tone="surface" icon="check" label={countText} />
-          {skippedItems.length > 0 && (
-            <Chip
-              {...SKIPPED_APPEARANCE}
-              label={t('import.skippedCount', { count: skippedItems.length })}
-            />
-          )}
-          {warnings.length > 0 && (
-            <Chip
-              tone="surface"
-              icon={CHANGED_ICON}
-              label={t('import.changeCount', { count: warnings.length })}
-            />
-          )}
-        </Row>
-      </Card>
+      <FormHero
+        icon={FORM_ICONS.import}
+        title={title}
+        detail={fileName}
+        chips={
+          <>
+            <Chip tone="surface" icon="check" label={countText} />
+            {skippedItems.length > 0 && (
+              <Chip
+                {...SKIPPED_APPEARANCE}
+                label={t('import.skippedCount', { count: skippedItems.length })}
+              />
+            )}
+            {warnings.length > 0 && (
+              <Chip
+                tone="surface"
+                icon={CHANGED_ICON}
+                label={t('import.changeCount', { count: warnings.length })}
+              />
+            )}
+          </>
+        }
+      />
       {skippedItems.length + warnings.length === 0 && (
         <Notice tone="success" message={t('import.complete')} />
       )}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import Column from './Column';
 import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
@@ -33,7 +34,7 @@ const PickerField = ({
         }}
         style={[inputStyles.frame, Boolean(error) && inputStyles.invalidFrame]}
       >
-        <Column fill>
+        <Column fill style={styles.value}>
           <ThemedText color={valueText ? 'textDefault' : 'textPlaceholder'}>
             {shownText}
           </ThemedText>
@@ -44,5 +45,7 @@ const PickerField = ({
     </Column>
   );
 };
+
+const styles = StyleSheet.create({ value: { paddingVertical: spacing.md } });
 
 export default PickerField;

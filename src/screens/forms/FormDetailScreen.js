@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useFormQuery } from '../../api/services/forms';
 import { QueryContent } from '../../components/feedback';
+import AudienceChip from '../../components/formLibrary/AudienceChip';
 import FormActions from '../../components/formLibrary/FormActions';
-import FormSummary from '../../components/formLibrary/FormSummary';
+import FormHero from '../../components/formLibrary/FormHero';
+import { FORM_ICONS } from '../../components/formLibrary/formIcons';
 import PatientPreview from '../../components/formLibrary/PatientPreview';
 import { Screen, StackHeader } from '../../components/layout';
-import { Card, SectionTitle } from '../../components/ui';
+import { Chip, SectionTitle } from '../../components/ui';
+import useClinicTime from '../../hooks/useClinicTime';
+import { formatFormDetail } from '../../utils/forms';
 
 const FormDetailScreen = ({ route }) => {
   const { t } = useTranslation('forms');
+  const { formatInstant } = useClinicTime();
   const { formType, formId } = route.params;
   const query = useFormQuery(formType, formId);
 
@@ -23,9 +28,22 @@ const FormDetailScreen = ({ route }) => {
       <QueryContent query={query}>
         {form => (
           <>
-            <Card variant="hero">
-              <FormSummary isOnHero formType={formType} form={form} />
-            </Card>
+            <FormHero
+              icon={FORM_ICONS[formType]}
+              title={form.title}
+              detail={formatFormDetail(form)}
+              chips={
+                <>
+                  <AudienceChip form={form} tone="surface" />
+                  <Chip
+                    tone="surface"
+                    label={t('updatedOn', {
+                      date: formatInstant(form.updatedAt, 'date'),
+                    })}
+                  />
+                </>
+              }
+            />
             <SectionTitle
               title={t(
                 form.active ? 'preview.sectionTitle' : 'preview.retiredTitle',

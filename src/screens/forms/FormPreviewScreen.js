@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import PatientPreview from '../../components/formLibrary/PatientPreview';
 import { Screen, StackHeader } from '../../components/layout';
-import { Notice, SectionTitle } from '../../components/ui';
+import { Notice, ThemedText } from '../../components/ui';
 
 const FormPreviewScreen = ({ route }) => {
   const { t } = useTranslation('forms');
@@ -22,7 +22,11 @@ const FormPreviewScreen = ({ route }) => {
       }
     >
       <Notice icon="eye-outline" message={t(`${formType}.previewHint`)} />
-      {formType === 'questionnaire' && <SectionTitle title={title} />}
+      {formType === 'questionnaire' && (
+        <ThemedText role="heading" variant="title">
+          {title}
+        </ThemedText>
+      )}
       <PatientPreview formType={formType} form={{ ...form, title }} />
     </Screen>
   );

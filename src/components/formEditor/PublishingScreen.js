@@ -10,7 +10,7 @@ import useIsSplitLayout from './useIsSplitLayout';
  * The frame of a form editor, with Preview and Publish. `publisher` is from usePublisher.
  * `buildPreview` returns the draft as a form. A version conflict replaces `errorNotice`.
  */
-const EditorScreen = ({
+const PublishingScreen = ({
   publisher,
   headerAction,
   errorNotice,
@@ -71,4 +71,4 @@ const EditorScreen = ({
   );
 };
 
-export default EditorScreen;
+export default PublishingScreen;
