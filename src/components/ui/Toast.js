@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import useAnimatedNumber from '../../hooks/useAnimatedNumber';
@@ -16,25 +15,12 @@ import Icon from './Icon';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
-const DISPLAY_DURATION_MS = 4500;
-
 const Toast = ({ toast }) => {
   const { message, icon = 'check-circle', action } = toast;
   const { t } = useTranslation();
   const styles = useStyles();
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
   useAnnouncement(message);
-
-  useEffect(() => {
-    if (toast.action && !toast.durationMs) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(
-      dismissToast,
-      toast.durationMs ?? DISPLAY_DURATION_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
 
   const runAction = () => {
     dismissToast();

@@ -1,21 +1,33 @@
 import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { registerToastHost, useToastStore } from '../../store/toastStore';
+import useTimeout from '../../hooks/useTimeout';
+import {
+  dismissToast,
+  registerToastHost,
+  useToastStore,
+} from '../../store/toastStore';
 import { spacing } from '../../theme';
 import Toast from './Toast';
+
+const DEFAULT_DURATION_MS = 4500;
+
+const getDurationMs = ({ durationMs, action }) =>
+  durationMs ?? (action ? null : DEFAULT_DURATION_MS);
 
 /** Shows the current toast at the top of the screen, where the keyboard cannot cover it. */
 const ToastHost = () => {
   const hostId = useId();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore(state =>
-    state.hostIds.at(-1) === hostId ? state.toast : null,
-  );
+  const toast = useToastStore(state => state.toast);
+  const isTopHost = useToastStore(state => state.hostIds.at(-1) === hostId);
 
   useEffect(() => registerToastHost(hostId), [hostId]);
+  // A covered host keeps its timer, so opening a sheet does not extend the toast.
+  useTimeout(dismissToast, toast && getDurationMs(toast), toast);
 
   return (
+    isTopHost &&
     toast && (
       <View style={[styles.host, { top: insets.top + spacing.sm }]}>
         <Toast toast={toast} />
