@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDraftQuestions } from '../../store/questionnaireEditorStore';
 import { spacing } from '../../theme';
 import { describeConditions } from '../../utils/questionnaireDraft/conditions';
 import { numberQuestions } from '../../utils/questionnaireDraft/questions';
@@ -11,6 +10,7 @@ import MoveQuestionSheet from './MoveQuestionSheet';
 import OutlineFooter from './OutlineFooter';
 import OutlineHeader from './OutlineHeader';
 import OutlineRow from './OutlineRow';
+import useOutlineQuestions from './useOutlineQuestions';
 
 // Anchoring would scroll the list whenever its first visible row is the one that moves.
 const SCROLL_ANCHORING = { disabled: true };
@@ -18,7 +18,7 @@ const SCROLL_ANCHORING = { disabled: true };
 const getQuestionId = question => question.id;
 
 const OutlineList = ({ ref, publishedForm, onOpenQuestion, onAddQuestion }) => {
-  const questions = useDraftQuestions();
+  const questions = useOutlineQuestions(ref);
   const isSplitLayout = useIsSplitLayout();
   const insets = useContentInsets(isSplitLayout ? 'split' : 'content');
   const [expandedId, setExpandedId] = useState(null);

@@ -51,7 +51,6 @@ const OutlineScreen = ({ publisher }) => {
     const question = createQuestion(type);
     insertQuestion(question);
     openQuestion(question.id);
-    listRef.current.scrollToEnd({ animated: false });
   });
 
   return (

@@ -1,0 +1,85 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ApiError } from '../../../src/api/errors';
+import QuestionnaireEditorScreen from '../../../src/screens/forms/QuestionnaireEditorScreen';
+import { PAIN_QUESTION, buildStaffQuestionnaire } from '../../support/forms';
+import { pressButton } from '../../support/precheckin';
+import { renderScreen } from '../../support/renderScreen';
+import { STAFF_USER } from '../../support/users';
+
+const CONFLICT_ERROR = new ApiError('rejected', {
+  status: 409,
+  code: 'version_mismatch',
+  message: 'Changed.',
+});
+const SIZE_ERROR = new ApiError('rejected', {
+  status: 413,
+  code: 'too_large',
+  message: 'That is too large.',
+});
+
+jest.useFakeTimers();
+
+const renderEditor = async saveResponse => {
+  await renderScreen(QuestionnaireEditorScreen, {
+    user: STAFF_USER,
+    params: { formId: 'form-1' },
+    responses: {
+      'GET /staff/questionnaires/form-1': buildStaffQuestionnaire(),
+      'PUT /staff/questionnaires/form-1': saveResponse,
+    },
+  });
+  await screen.findByText(PAIN_QUESTION.text);
+};
+
+const openPainQuestion = async () => {
+  await renderEditor();
+  await fireEvent.press(screen.getByText(PAIN_QUESTION.text));
+};
+
+it.each([
+  ['A colleague published first', CONFLICT_ERROR],
+  ['That is too large.', SIZE_ERROR],
+  ["You're offline", new ApiError('offline')],
+])(
+  'keeps the draft when publishing ends in "%s"',
+  async (expectedText, error) => {
+    await renderEditor(error);
+    await fireEvent.changeText(screen.getByLabelText('Title'), 'My title');
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('My title');
+  },
+);
+
+it('explains why a question cannot move above its source', async () => {
+  await renderEditor();
+  await pressButton('Move or delete: Where does it hurt?');
+
+  await pressButton('Up');
+
+  expect(screen.getByText(/so it has to stay below it/)).toBeOnTheScreen();
+});
+
+it('adds an option below when the return key is pressed', async () => {
+  await openPainQuestion();
+
+  await fireEvent(screen.getByLabelText('Option 1'), 'submitEditing');
+
+  expect(screen.getByLabelText('Option 2')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Option 3')).toHaveDisplayValue('Severe');
+});
+
+it('names the limit when a pasted list has too many options', async () => {
+  await openPainQuestion();
+
+  await fireEvent.changeText(
+    screen.getByLabelText('Option 1'),
+    'Line\n'.repeat(100),
+  );
+
+  expect(
+    screen.getByText('That would make 101 options. The limit is 100.'),
+  ).toBeOnTheScreen();
+});
