@@ -4,10 +4,14 @@ import { downloadFile, pickDocument, pickPhoto } from './files';
 import { installNetworkSwitch } from './networkSwitch';
 import { startPushPolling } from './pushPolling';
 
-/** The simulated phone of this browser tab. Reloading the page restarts its app. */
+/**
+ * The simulated phone of this browser tab. Reloading the page restarts its app. The query parameter
+ * `apiPort` selects a local API in place of the proxied one.
+ */
 export const createBrowserDevice = () => {
+  const apiPort = Number(new URLSearchParams(location.search).get('apiPort'));
   const device = createFakeDevice({
-    apiUrl: `${location.origin}/api`,
+    apiUrl: apiPort ? `http://127.0.0.1:${apiPort}` : `${location.origin}/api`,
     storage: sessionStorage,
   });
   installNetworkSwitch(device.store);
