@@ -1,4 +1,4 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+const STORAGE_KEY = 'queryCache';
 
 /** A cache that was written with another value is discarded and refetched. */
 const CACHE_FORMAT_VERSION = '1';
@@ -14,8 +14,50 @@ const limitPageCount = data =>
       }
     : data;
 
+/** The failure of a refetch must not show again at the next launch. */
+const omitFetchError = query => ({
+  ...query,
+  state: { ...query.state, status: 'success', error: null },
+});
+
+const getRevision = queries =>
+  queries.map(query => query.queryHash + query.state.dataUpdateCount).join();
+
+export const discardPersistedQueries = storage =>
+  storage.removeItem(STORAGE_KEY).catch(() => {});
+
+/**
+ * Writes as soon as persisted data changes. The library's persister delays a write by a second or
+ * more, which loses a new barcode if the app is closed in that time.
+ */
+const createPersister = storage => {
+  let savedRevision = getRevision([]);
+
+  return {
+    persistClient: async ({ clientState, ...metadata }) => {
+      const queries = clientState.queries.map(omitFetchError);
+      const revision = getRevision(queries);
+      if (revision === savedRevision) {
+        return;
+      }
+      savedRevision = revision;
+      try {
+        await storage.setItem(
+          STORAGE_KEY,
+          JSON.stringify({ ...metadata, clientState: { queries } }),
+        );
+      } catch {
+        // The next event of the query cache repeats the write.
+        savedRevision = null;
+      }
+    },
+    restoreClient: async () => JSON.parse(await storage.getItem(STORAGE_KEY)),
+    removeClient: () => discardPersistedQueries(storage),
+  };
+};
+
 export const createPersistOptions = storage => ({
-  persister: createAsyncStoragePersister({ storage, key: 'queryCache' }),
+  persister: createPersister(storage),
   buster: CACHE_FORMAT_VERSION,
   // A barcode can be issued days before the visit, so nothing expires by age.
   maxAge: Infinity,

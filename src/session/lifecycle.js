@@ -13,15 +13,16 @@ import { generateEncryptionKey } from './encryptedStorage';
 const SESSION_KEY = 'session';
 const DATA_OWNER_KEY = 'dataOwner';
 const LOCK_SETTING_KEY = 'isLockEnabled';
-// In cache storage, which an uninstall erases. The iOS Keychain survives an uninstall.
+const SECURE_KEYS = [SESSION_KEY, DATA_OWNER_KEY, LOCK_SETTING_KEY];
+// In cache storage, which an uninstall erases. Secure storage counts only while the marker is set,
+// because the iOS Keychain survives an uninstall, and a removal at sign-out can fail.
 const INSTALL_MARKER_KEY = 'isInstalled';
 
-/** An unreadable item reads as absent, which leads to Sign in. */
-const readSecureItem = (platform, key) =>
-  platform.secureStorage
-    .getItem(key)
-    .then(JSON.parse)
-    .catch(() => null);
+const hasInstallMarker = async ({ cacheStorage }) =>
+  Boolean(await cacheStorage.getItem(INSTALL_MARKER_KEY));
+
+const readSecureItem = async ({ secureStorage }, key) =>
+  JSON.parse(await secureStorage.getItem(key));
 
 const reportUnsavedSession = () =>
   enqueueToast({
@@ -34,34 +35,45 @@ const writeSecureItem = (platform, key, value) =>
     .setItem(key, JSON.stringify(value))
     .catch(reportUnsavedSession);
 
-const resetCacheStorage = async cacheStorage => {
-  await cacheStorage.clear();
-  await cacheStorage.setItem(INSTALL_MARKER_KEY, 'true');
+/** Tries every removal, and sets the install marker only if all of them succeed. */
+const resetStorage = async ({ secureStorage, cacheStorage }) => {
+  const results = await Promise.allSettled([
+    cacheStorage.clear(),
+    ...SECURE_KEYS.map(key => secureStorage.removeItem(key)),
+  ]);
+  if (results.every(({ status }) => status === 'fulfilled')) {
+    await cacheStorage.setItem(INSTALL_MARKER_KEY, 'true');
+  }
 };
 
-/** Each step runs even if another fails. */
-const eraseDeviceData = ({ secureStorage, cacheStorage, push }) => {
-  push.setBadge(0);
+const eraseDeviceData = platform => {
+  platform.push.setBadge(0);
   setLockEnabled(false);
   return Promise.allSettled([
-    secureStorage.removeItem(SESSION_KEY),
-    secureStorage.removeItem(DATA_OWNER_KEY),
-    secureStorage.removeItem(LOCK_SETTING_KEY),
-    resetCacheStorage(cacheStorage),
-    push.unregister(),
+    resetStorage(platform),
+    platform.push.unregister(),
   ]);
 };
 
-export const restoreSession = async platform => {
-  const installMarker = await platform.cacheStorage
-    .getItem(INSTALL_MARKER_KEY)
-    .catch(() => null);
-  if (!installMarker) {
-    await eraseDeviceData(platform);
-  }
-  setSession(await readSecureItem(platform, SESSION_KEY));
-  setLockEnabled(Boolean(await readSecureItem(platform, LOCK_SETTING_KEY)));
+const loadSavedSession = async platform => {
+  const session = await readSecureItem(platform, SESSION_KEY);
+  const isLockEnabled = await readSecureItem(platform, LOCK_SETTING_KEY);
+  setSession(session);
+  setLockEnabled(Boolean(isLockEnabled));
   lockApp();
+};
+
+export const restoreSession = async platform => {
+  try {
+    if (await hasInstallMarker(platform)) {
+      await loadSavedSession(platform);
+    } else {
+      await eraseDeviceData(platform);
+    }
+  } catch {
+    // Unreadable storage leads to Sign in. Nothing is erased, since the next launch may read it.
+    clearSession();
+  }
 };
 
 /** The setting outlives an expired session, and is erased with the user's other data. */
@@ -69,6 +81,12 @@ export const saveLockSetting = (platform, isEnabled) => {
   setLockEnabled(isEnabled);
   return writeSecureItem(platform, LOCK_SETTING_KEY, isEnabled);
 };
+
+// A session that cannot be removed has expired, or is ignored for lack of the install marker.
+const saveSession = (platform, session) =>
+  session
+    ? writeSecureItem(platform, SESSION_KEY, session)
+    : platform.secureStorage.removeItem(SESSION_KEY).catch(() => {});
 
 /** Saves each later change of the session. Returns the function that stops it. */
 export const subscribeToSessionChanges = platform =>
@@ -79,7 +97,7 @@ export const subscribeToSessionChanges = platform =>
       unlockApp();
     }
     if (session !== previousSession) {
-      writeSecureItem(platform, SESSION_KEY, session);
+      saveSession(platform, session);
     }
   });
 
@@ -87,12 +105,17 @@ const shouldPromptForPush = async ({ push }, user, isNewAccount) =>
   user.role === 'patient' &&
   (isNewAccount || (await push.getPermissionStatus()) === 'undetermined');
 
+const readDataOwner = async platform =>
+  (await hasInstallMarker(platform))
+    ? readSecureItem(platform, DATA_OWNER_KEY)
+    : null;
+
 /** Erases the device's data first, unless it belongs to `user`. */
 export const startSession = async (
   platform,
   { token, user, isNewAccount = false },
 ) => {
-  let dataOwner = await readSecureItem(platform, DATA_OWNER_KEY);
+  let dataOwner = await readDataOwner(platform).catch(() => null);
   const isFirstSignIn = dataOwner?.userId !== user.id;
   if (isFirstSignIn) {
     await eraseDeviceData(platform);

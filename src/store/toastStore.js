@@ -3,8 +3,10 @@ import { create } from 'zustand';
 /** `hostIds` lists the mounted ToastHosts. The last one is on top and shows the toast. */
 export const useToastStore = create(() => ({ toast: null, hostIds: [] }));
 
+let lastToastId = 0;
+
 /**
- * Shows `toast` in place of the current one.
+ * Shows `toast` in place of the current one, and returns its ID.
  *
  * @param {object} toast
  * @param {string} toast.message
@@ -12,9 +14,22 @@ export const useToastStore = create(() => ({ toast: null, hostIds: [] }));
  * @param {{ label: string, onPress: () => void }} [toast.action]
  * @param {number} [toast.durationMs] Without it, a toast with an `action` stays until dismissed.
  */
-export const enqueueToast = toast => useToastStore.setState({ toast });
+export const enqueueToast = toast => {
+  lastToastId += 1;
+  useToastStore.setState({ toast: { ...toast, id: lastToastId } });
+  return lastToastId;
+};
+
+export const getCurrentToast = () => useToastStore.getState().toast;
 
 export const dismissToast = () => useToastStore.setState({ toast: null });
+
+/** Does nothing once another toast has replaced the one with `toastId`. */
+export const dismissToastById = toastId => {
+  if (getCurrentToast()?.id === toastId) {
+    dismissToast();
+  }
+};
 
 /** Returns the function that unregisters `hostId`. */
 export const registerToastHost = hostId => {

@@ -1,16 +1,28 @@
 import { Component, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { discardPersistedQueries } from '../../api/queryPersistence';
 import { usePlatform } from '../../platform/PlatformContext';
+import { useIsOffline } from '../../store/connectionStore';
 import { Column, StateMessage } from '../ui';
 
-const RenderErrorMessage = ({ onRetry }) => {
+const RenderErrorMessage = ({ isRepeated, onRetry }) => {
   const { t } = useTranslation();
-  const { splash } = usePlatform();
+  const { splash, cacheStorage } = usePlatform();
+  const isOffline = useIsOffline();
 
   // The splash screen is still up when the first render fails.
   useEffect(() => {
     splash.hide();
   }, [splash]);
+
+  // Cached data that breaks a screen would do so at every launch, before a refetch can replace it.
+  // Offline, the cache stays, because it holds the only copy of the barcode.
+  const handleRetry = async () => {
+    if (isRepeated && !isOffline) {
+      await discardPersistedQueries(cacheStorage);
+    }
+    onRetry();
+  };
 
   return (
     <Column fill justify="center">
@@ -22,7 +34,7 @@ const RenderErrorMessage = ({ onRetry }) => {
         action={{
           label: t('actions.retry'),
           icon: 'refresh',
-          onPress: onRetry,
+          onPress: handleRetry,
         }}
       />
     </Column>
@@ -30,7 +42,7 @@ const RenderErrorMessage = ({ onRetry }) => {
 };
 
 class ErrorBoundary extends Component {
-  state = { hasError: false };
+  state = { hasError: false, hasRetried: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
@@ -38,7 +50,10 @@ class ErrorBoundary extends Component {
 
   render() {
     return this.state.hasError ? (
-      <RenderErrorMessage onRetry={() => this.setState({ hasError: false })} />
+      <RenderErrorMessage
+        isRepeated={this.state.hasRetried}
+        onRetry={() => this.setState({ hasError: false, hasRetried: true })}
+      />
     ) : (
       this.props.children
     );

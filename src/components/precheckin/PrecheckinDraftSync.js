@@ -24,14 +24,10 @@ const reportWriteFailure = () =>
 /** Loads the drafts from `storage` and saves each change. Returns the function that stops it. */
 const connectDraftStore = storage => {
   let isConnected = true;
-  // Writes run one at a time, so that an earlier draft never replaces a later one.
-  let lastWrite = Promise.resolve();
 
   const unsubscribe = usePrecheckinDraftStore.subscribe((state, previous) => {
     if (previous.drafts) {
-      lastWrite = lastWrite
-        .then(() => writeDrafts(storage, state.drafts))
-        .catch(reportWriteFailure);
+      writeDrafts(storage, state.drafts).catch(reportWriteFailure);
     }
   });
   storage.getItem(STORAGE_KEY).then(json => {

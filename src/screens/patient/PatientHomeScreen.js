@@ -25,11 +25,10 @@ const PatientHomeScreen = () => {
   return (
     <Screen
       header={<GreetingHeader now={now} />}
-      offlineNotice={
-        hasBarcode
-          ? { detail: t('barcodeWorksOffline') }
-          : { updatedAt: query.dataUpdatedAt }
-      }
+      offlineNotice={{
+        updatedAt: query.dataUpdatedAt,
+        detail: hasBarcode && t('barcodeWorksOffline'),
+      }}
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <RefreshErrorNotice query={query} />
