@@ -6,8 +6,9 @@ import { ApiError, convertAxiosError } from './errors';
 const REQUEST_TIMEOUT_MS = 15000;
 
 const httpClient = axios.create({
-  timeout: REQUEST_TIMEOUT_MS,
-  transitional: { clarifyTimeoutError: true },
+  // A body that is not JSON, such as a proxy's page, must fail instead of replacing cached data.
+  responseType: 'json',
+  transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
 });
 
 export const setApiUrl = apiUrl => {
@@ -21,25 +22,31 @@ export const setApiUrl = apiUrl => {
 export const sendRequest = async ({
   method = 'GET',
   token = getSession()?.token,
+  timeout = REQUEST_TIMEOUT_MS,
   headers,
   ...config
 }) => {
   if (method !== 'GET' && !useConnectionStore.getState().isDeviceOnline) {
     throw new ApiError('offline');
   }
+  const deadline = Date.now() + timeout;
   try {
     const response = await httpClient.request({
       ...config,
       method,
+      timeout,
       headers: { Authorization: token && `Bearer ${token}`, ...headers },
     });
     useConnectionStore.setState({ isServerReachable: true });
     return response.data;
   } catch (axiosError) {
-    const error = await convertAxiosError(axiosError);
-    useConnectionStore.setState({
-      isServerReachable: error.kind !== 'offline',
-    });
+    const error = await convertAxiosError(axiosError, deadline);
+    // A timeout does not show whether the server is reachable.
+    if (error.kind !== 'timeout') {
+      useConnectionStore.setState({
+        isServerReachable: error.kind !== 'offline',
+      });
+    }
     // A late 401 for an earlier session must not end the current one.
     if (error.status === 401 && token && token === getSession()?.token) {
       expireSession();

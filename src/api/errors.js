@@ -1,5 +1,12 @@
-import { AxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
 import i18next from '../i18n';
+
+/** A reverse proxy answers with these for an API that is down or slow. */
+const ERROR_KINDS_BY_PROXY_STATUS = {
+  502: 'offline',
+  503: 'offline',
+  504: 'timeout',
+};
 
 /**
  * A failed request. `message` is text for the user. `kind` is 'offline', 'timeout', 'server', or
@@ -22,13 +29,28 @@ const readErrorBody = async ({ data, config }) =>
     ? new Response(data).json().catch(() => null)
     : data;
 
-export const convertAxiosError = async ({ code, response }) => {
-  if (!response) {
-    return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline');
-  }
+const convertErrorResponse = async response => {
+  const { status } = response;
   const body = await readErrorBody(response);
   // A proxy's error page has no `message`.
-  return response.status < 500 && body?.message
-    ? new ApiError('rejected', { ...body, status: response.status })
+  if (!body?.message) {
+    return new ApiError(ERROR_KINDS_BY_PROXY_STATUS[status] ?? 'server');
+  }
+  return status < 500
+    ? new ApiError('rejected', { ...body, status })
     : new ApiError('server');
+};
+
+/** `deadline` is the timestamp at which the request was due to time out. */
+export const convertAxiosError = async (error, deadline) => {
+  if (error.response) {
+    return convertErrorResponse(error.response);
+  }
+  if (!isAxiosError(error)) {
+    return new ApiError('server');
+  }
+  // React Native on Android reports OkHttp's call timeout as an ordinary network error.
+  const isTimeout =
+    error.code === AxiosError.ETIMEDOUT || Date.now() >= deadline;
+  return new ApiError(isTimeout ? 'timeout' : 'offline');
 };

@@ -1,22 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
-import i18next from '../i18n';
+import { useState } from 'react';
 import { getSession } from '../store/sessionStore';
-import { dismissToast, enqueueToast } from '../store/toastStore';
 import { generateRandomHex } from '../utils/random';
 import { sendRequest } from './client';
-
-const reportFailure = (error, retry) => {
-  if (error.kind === 'offline') {
-    enqueueToast({ message: error.message, icon: 'cloud-off-outline' });
-  } else if (error.kind !== 'rejected') {
-    enqueueToast({
-      message: error.kind ? error.message : i18next.t('errors.crashTitle'),
-      icon: 'alert-circle-outline',
-      action: { label: i18next.t('actions.retry'), onPress: retry },
-    });
-  }
-};
+import useWriteFailureToast from './useWriteFailureToast';
 
 /**
  * A write to the API. Offline, timeout and server failures show a toast. A 4xx rejection is left
@@ -30,6 +17,7 @@ const reportFailure = (error, retry) => {
  * @param {(error: import('./errors').ApiError, variables: any) => void} [options.onRejection]
  *   Gets each 4xx rejection, also one whose `error` a later call has replaced.
  * @param {() => boolean} [options.isObsolete] When it returns true, a failure shows no toast.
+ * @param {typeof sendRequest} [options.resendRequest] Sends the repeat of an unresolved request.
  */
 const useApiMutation = ({
   buildRequest,
@@ -37,25 +25,33 @@ const useApiMutation = ({
   onSuccess,
   onRejection,
   isObsolete,
+  resendRequest = sendRequest,
 }) => {
   const queryClient = useQueryClient();
-  // The latest request that the server may have committed without the app getting the response.
-  const unresolvedAttemptRef = useRef(null);
+  const { showFailureToast, dismissFailureToast } = useWriteFailureToast();
+  // The keys of the requests that the server may have committed without the app getting a response.
+  const [unresolvedKeys] = useState(() => new Map());
 
-  const sendWithIdempotencyKey = variables => {
+  const sendWithIdempotencyKey = async variables => {
     const request = { method: 'POST', ...buildRequest(variables) };
     const fingerprint = JSON.stringify([request.url, request.data]);
-    if (unresolvedAttemptRef.current?.fingerprint !== fingerprint) {
-      unresolvedAttemptRef.current = {
-        fingerprint,
-        key: generateRandomHex(16),
-      };
+    const unresolvedKey = unresolvedKeys.get(fingerprint);
+    const key = unresolvedKey ?? generateRandomHex(16);
+    const sendAttempt = unresolvedKey ? resendRequest : sendRequest;
+    unresolvedKeys.set(fingerprint, key);
+    try {
+      const data = await sendAttempt({
+        ...request,
+        headers: { ...request.headers, 'Idempotency-Key': key },
+      });
+      unresolvedKeys.delete(fingerprint);
+      return data;
+    } catch (error) {
+      if (error.kind === 'rejected') {
+        unresolvedKeys.delete(fingerprint);
+      }
+      throw error;
     }
-    const { key } = unresolvedAttemptRef.current;
-    return sendRequest({
-      ...request,
-      headers: { ...request.headers, 'Idempotency-Key': key },
-    });
   };
 
   const { mutateAsync, ...mutation } = useMutation({
@@ -69,9 +65,6 @@ const useApiMutation = ({
       }
     },
     onSettled: (_data, error) => {
-      if (!error || error.kind === 'rejected') {
-        unresolvedAttemptRef.current = null;
-      }
       if (!error || error.status === 409) {
         invalidates.forEach(queryKey =>
           queryClient.invalidateQueries({ queryKey }),
@@ -83,17 +76,15 @@ const useApiMutation = ({
   /** `callbacks` are react-query's, and run only while the calling component is mounted. */
   const mutate = (variables, callbacks) => {
     const token = getSession()?.token;
-    if (unresolvedAttemptRef.current) {
-      dismissToast();
-    }
+    dismissFailureToast();
     mutateAsync(variables, callbacks).catch(error => {
       if (token === getSession()?.token && !isObsolete?.()) {
-        reportFailure(error, () => mutate(variables, callbacks));
+        showFailureToast(error, () => mutate(variables, callbacks));
       }
     });
   };
 
-  return { ...mutation, mutate };
+  return { ...mutation, mutate, dismissFailureToast };
 };
 
 export default useApiMutation;

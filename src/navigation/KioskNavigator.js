@@ -10,7 +10,10 @@ const SESSION_POLL_INTERVAL_MS = 30000;
 const KioskNavigator = () => {
   const { keepAwake } = usePlatform();
   // A kiosk has no socket, so polling detects its revocation and the loss or return of the server.
-  useSessionUserQuery({ refetchInterval: SESSION_POLL_INTERVAL_MS });
+  useSessionUserQuery({
+    refetchInterval: SESSION_POLL_INTERVAL_MS,
+    meta: { isSilent: true },
+  });
 
   useEffect(() => {
     keepAwake.activate();

@@ -1,4 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import useReadTimeoutToast from '../api/useReadTimeoutToast';
+import useServerRecovery from '../api/useServerRecovery';
 import { usePlatform } from '../platform/PlatformContext';
 import { useSessionStore } from '../store/sessionStore';
 import { useTheme } from '../theme';
@@ -32,6 +34,8 @@ const RootNavigator = () => {
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.screenBackground },
   };
+  useReadTimeoutToast();
+  useServerRecovery();
 
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => splash.hide()}>

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 export const useConnectionStore = create(() => ({
   isDeviceOnline: true,
-  // Whether the latest request that finished got a response.
+  // Whether the latest request that ended before its timeout got a response from the API.
   isServerReachable: true,
 }));
 

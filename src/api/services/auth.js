@@ -6,10 +6,33 @@ import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
 
-const useStartSessionMutation = (url, { isNewAccount } = {}) => {
+/**
+ * Repeats a `request` that sets credentials. The server replays only a signed-in user's requests,
+ * so it rejects the repeat of one that it committed. In that case the credentials already work.
+ */
+const resendOrSignIn = async request => {
+  try {
+    return await sendRequest(request);
+  } catch (error) {
+    if (error.status !== 422) {
+      throw error;
+    }
+    const { username, password } = request.data;
+    return sendRequest({
+      method: 'POST',
+      url: '/auth/signin',
+      data: { username, password },
+    }).catch(signInError => {
+      throw signInError.kind === 'rejected' ? error : signInError;
+    });
+  }
+};
+
+const useStartSessionMutation = (url, { isNewAccount, resendRequest } = {}) => {
   const platform = usePlatform();
   return useApiMutation({
     buildRequest: data => ({ url, data }),
+    resendRequest,
     onSuccess: ({ token, user }) =>
       startSession(platform, { token, user, isNewAccount }),
   });
@@ -24,11 +47,14 @@ export const revokeToken = token =>
 
 /** Variables: {@link import('../schema').SignUpRequest}. */
 export const useSignUpMutation = () =>
-  useStartSessionMutation('/auth/signup', { isNewAccount: true });
+  useStartSessionMutation('/auth/signup', {
+    isNewAccount: true,
+    resendRequest: resendOrSignIn,
+  });
 
 /** Variables: {@link import('../schema').RedeemAccessCodeRequest}. */
 export const useRedeemAccessCodeMutation = () =>
-  useStartSessionMutation('/auth/redeem');
+  useStartSessionMutation('/auth/redeem', { resendRequest: resendOrSignIn });
 
 /** Variables: {@link import('../schema').AccessCodeRequest}. */
 export const useMergeRecordMutation = () =>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 
@@ -26,6 +27,17 @@ const useFormSubmit = (
   { buildVariables = values => values, onSuccess } = {},
 ) => {
   const { haptics } = usePlatform();
+
+  // After an edit, Retry would send the earlier values, and its success would discard the edit.
+  const { dismissFailureToast } = mutation;
+  useEffect(() => {
+    const subscription = form.watch((_values, { type }) => {
+      if (type === 'change') {
+        dismissFailureToast?.();
+      }
+    });
+    return subscription.unsubscribe;
+  }, [form, dismissFailureToast]);
 
   const handleError = error => {
     haptics.trigger('error');

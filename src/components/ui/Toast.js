@@ -30,6 +30,7 @@ const Toast = ({ toast }) => {
   return (
     <Animated.View
       role="alert"
+      testID="toast"
       style={[
         styles.toast,
         action ? styles.interactive : styles.passive,

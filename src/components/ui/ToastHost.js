@@ -30,7 +30,8 @@ const ToastHost = () => {
     isTopHost &&
     toast && (
       <View style={[styles.host, { top: insets.top + spacing.sm }]}>
-        <Toast toast={toast} />
+        {/* The key makes a repeated message fade in and be announced again. */}
+        <Toast key={toast.id} toast={toast} />
       </View>
     )
   );
