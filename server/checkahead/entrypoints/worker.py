@@ -4,8 +4,9 @@ from celery.signals import setup_logging
 
 from checkahead.entrypoints.production import create_production_app
 from checkahead.logs import configure_logging
+from checkahead.push.factory import create_push_senders
 
-celery = create_production_app().extensions["celery"]
+celery = create_production_app(create_push_senders).extensions["celery"]
 
 
 @setup_logging.connect

@@ -1,9 +1,10 @@
 """The Socket.IO server: authentication, rooms, and the sockets that this process holds."""
 
 import logging
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from datetime import UTC, datetime
 from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_jwt_extended import decode_token
@@ -55,6 +56,7 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         logger=logging.getLogger("socketio"),
         engineio_logger=logging.getLogger("engineio"),
     )
+    app.wsgi_app = disable_websocket_compression(app.wsgi_app)  # type: ignore[assignment]
 
     def accept_socket(socket_id: str, _environ: object, auth: object) -> None:
         # Leaving the context returns the database connection to the pool.
@@ -65,6 +67,19 @@ def init_sockets(app: Flask, settings: Settings) -> None:
 
     socketio.server.on("connect", accept_socket)
     socketio.server.on("disconnect", unregister_socket)
+
+
+def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Android offers compression, and simple-websocket has no option to decline it.
+
+    Its buffers take 100 KB for each socket, while an event is under 100 bytes.
+    """
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
 
 
 def authenticate_socket(auth: object) -> Actor:

@@ -26,7 +26,10 @@ class SessionClient(httpx.Client):
 
 
 class RecordingSocket(socketio.Client):
-    """Like React Native, its websocket sends the API's own origin as the Origin header."""
+    """Like the Android app, it sends the API's own origin as Origin, and offers compression.
+
+    It cannot decompress, so it connects only while the server declines that offer.
+    """
 
     def __init__(self, api, token):
         super().__init__(reconnection=False)
@@ -36,6 +39,7 @@ class RecordingSocket(socketio.Client):
         self.on("*", lambda name, payload: self.received_events.append((name, payload["id"])))
         self.connect(
             api.url,
+            headers={"Sec-WebSocket-Extensions": "permessage-deflate"},
             auth={"token": token},
             transports=["websocket"],
             wait_timeout=REQUEST_TIMEOUT_SECONDS,
