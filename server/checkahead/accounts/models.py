@@ -53,6 +53,7 @@ class UserSession(Base):
     """Deleting the row revokes the session."""
 
     __tablename__ = "sessions"
+    __table_args__ = (Index(None, "role"),)
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Computed, DateTime, ForeignKey, Index, literal_column, text
-from sqlalchemy.dialects.postgresql import ARRAY, ExcludeConstraint
+from sqlalchemy.dialects.postgresql import ARRAY, TSTZRANGE, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from checkahead.database import Base, UuidPrimaryKey
@@ -29,12 +29,13 @@ BOOKED_STATUSES = (
 OPEN_STATUSES = (AppointmentStatus.REQUESTED, *BOOKED_STATUSES)
 
 HOLDS_SLOT = text("status NOT IN ('Requested', 'Cancelled', 'Declined')")
+VISIT_RANGE = literal_column("tstzrange(scheduled_at, ends_at)", TSTZRANGE)
 
 
 def build_overlap_constraint(column_name: str) -> ExcludeConstraint:
     return ExcludeConstraint(
         (column_name, "="),
-        (literal_column("tstzrange(scheduled_at, ends_at)"), "&&"),
+        (VISIT_RANGE, "&&"),
         where=HOLDS_SLOT,
         name=f"ex_appointments_{column_name}",
     )
@@ -49,7 +50,6 @@ class Appointment(Base):
         Index(None, "org_id", "sort_at", "id"),
         Index(None, "org_id", "status", "sort_at", "id"),
         Index(None, "org_id", "arrived_at"),
-        Index(None, "provider_id", "ends_at"),
         Index(None, "status", "scheduled_at"),
     )
 

@@ -6,10 +6,10 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CompoundSelect, and_, bindparam, select, union_all
+from sqlalchemy import CompoundSelect, and_, bindparam, func, select, union_all
 
 from checkahead.accounts.actor import Actor, Role
-from checkahead.appointments.models import HOLDS_SLOT, Appointment
+from checkahead.appointments.models import HOLDS_SLOT, VISIT_RANGE, Appointment
 from checkahead.database import db
 from checkahead.errors import InvalidInputError
 from checkahead.organisations.models import Location
@@ -28,10 +28,9 @@ UNKNOWN_LOCATION_MESSAGE = "Choose one of the clinic's locations."
 
 # Both conditions take an Interval's fields as parameters.
 TIME_OFF_OVERLAPS = and_(TimeOff.starts_at < bindparam("end"), TimeOff.ends_at > bindparam("start"))
+# Written like the exclusion constraints, so that PostgreSQL uses their indexes.
 VISIT_OVERLAPS = and_(
-    HOLDS_SLOT,
-    Appointment.scheduled_at < bindparam("end"),
-    Appointment.ends_at > bindparam("start"),
+    HOLDS_SLOT, VISIT_RANGE.overlaps(func.tstzrange(bindparam("start"), bindparam("end")))
 )
 
 SELECT_WEEKLY_HOURS = (

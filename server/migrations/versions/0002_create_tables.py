@@ -310,6 +310,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
+    op.create_index(op.f("ix_sessions_role"), "sessions", ["role"], unique=False)
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
         "time_off",
@@ -480,12 +481,6 @@ def upgrade() -> None:
         op.f("ix_appointments_patient_id_sort_at_id"),
         "appointments",
         ["patient_id", "sort_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_appointments_provider_id_ends_at"),
-        "appointments",
-        ["provider_id", "ends_at"],
         unique=False,
     )
     op.create_index(
@@ -798,7 +793,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_devices_session_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_appointments_status_scheduled_at"), table_name="appointments")
-    op.drop_index(op.f("ix_appointments_provider_id_ends_at"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_patient_id_sort_at_id"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_org_id_status_sort_at_id"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_org_id_sort_at_id"), table_name="appointments")
@@ -810,6 +804,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_time_off_provider_id_ends_at"), table_name="time_off")
     op.drop_table("time_off")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_role"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_table("questionnaire_versions")
     op.drop_index(op.f("ix_profile_changes_patient_id_changed_at"), table_name="profile_changes")
