@@ -1,19 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import ActionRejectionNotice from '../../components/frontDesk/ActionRejectionNotice';
 import useQuickActions from '../../components/frontDesk/useQuickActions';
 import StartKioskButton from '../../components/kiosk/StartKioskButton';
 import { Screen, TabHeader } from '../../components/layout';
+import BackToTodayButton from '../../components/today/BackToTodayButton';
 import DayFilterButton from '../../components/today/DayFilterButton';
 import DayVisitList from '../../components/today/DayVisitList';
 import useDayFilters from '../../components/today/useDayFilters';
 import useSelectedDay from '../../components/today/useSelectedDay';
-import { Button, Row } from '../../components/ui';
+import { Row } from '../../components/ui';
 import useClinicTime from '../../hooks/useClinicTime';
 import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { formatCalendarDate } from '../../utils/calendarDate';
 
 const TodayScreen = () => {
-  const { t } = useTranslation('frontDesk');
   const { formatRelativeDate } = useClinicTime();
   const datePattern = useIsNarrowLayout() ? 'shortDay' : 'longDay';
   const day = useSelectedDay();
@@ -34,14 +33,7 @@ const TodayScreen = () => {
                 {day.isToday ? (
                   <StartKioskButton />
                 ) : (
-                  <Button
-                    label={t('common:time.today')}
-                    aria-label={t('day.backToToday')}
-                    icon="calendar-today"
-                    variant="outline"
-                    size="pill"
-                    onPress={day.selectToday}
-                  />
+                  <BackToTodayButton onPress={day.selectToday} />
                 )}
               </Row>
             }
