@@ -40,9 +40,7 @@ it('disables a preferred time that has passed', async () => {
     buildStaffRequest({ preferredSlots: [-1, 24].map(getInstantInHours) }),
   ]);
 
-  expect(
-    await screen.findByRole('radio', { name: /, passed$/ }),
-  ).toBeDisabled();
+  expect(await screen.findByRole('radio', { name: /Passed$/ })).toBeDisabled();
 });
 
 it('points to Other time when every preferred time has passed', async () => {

@@ -10,9 +10,7 @@ const PreferredTimeButton = ({ slot, isSelected, isPast, onPress }) => {
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { haptics } = usePlatform();
-  const { formatRelativeDate, formatTime, formatVisitTime, getCalendarDate } =
-    useClinicTime();
-  const time = formatVisitTime(slot);
+  const { formatRelativeDate, formatTime, getCalendarDate } = useClinicTime();
   const textProps = {
     align: 'center',
     ...(isSelected && { color: 'textAccent' }),
@@ -22,7 +20,6 @@ const PreferredTimeButton = ({ slot, isSelected, isPast, onPress }) => {
   return (
     <Touchable
       role="radio"
-      aria-label={isPast ? t('request.passedTime', { time }) : time}
       aria-checked={isSelected}
       disabled={isPast}
       onPress={() => {

@@ -29,7 +29,6 @@ const StaffVisitContent = ({ appointment }) => {
       }
       secondary={
         <>
-          {' '}
           {precheckinAt && (
             <CurrentSubmission key={precheckinAt} appointmentId={id} />
           )}
