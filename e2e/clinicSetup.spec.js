@@ -121,7 +121,7 @@ test('a location that stops taking bookings is no longer offered to patients', a
   patient,
 }) => {
   const page = await openClinic(openDevice, clinic);
-  await pressButton(page, 'Locations');
+  await getListItem(page, 'Locations').click();
   await getListItem(page, clinic.location.name).click();
 
   await page.getByRole('switch', { name: 'Takes new bookings' }).click();
@@ -157,7 +157,7 @@ test('a revoked kiosk leaves the list, and its next scan ends at Sign in', async
   const code = await issueCode(clinic, patient);
   const kioskPage = await openKiosk(openDevice, clinic);
   const page = await openClinic(openDevice, clinic);
-  await pressButton(page, 'Kiosks');
+  await getListItem(page, 'Kiosks').click();
 
   await pressButton(page, `Revoke: ${clinic.location.name}`);
   await pressButton(page, 'Revoke kiosk');

@@ -1,6 +1,6 @@
 // The staff's Clinic tab and the screens under it.
 
-import { openTab, pickValue, pressButton } from './app';
+import { openTab, pickValue } from './app';
 
 /** Signs the clinic's staff in on a new phone, and opens the Clinic tab. */
 export const openClinic = async (openDevice, clinic) => {
@@ -15,7 +15,7 @@ export const getListItem = (page, title) =>
 
 export const openProvider = async (openDevice, clinic) => {
   const page = await openClinic(openDevice, clinic);
-  await pressButton(page, 'Providers');
+  await getListItem(page, 'Providers').click();
   await getListItem(page, clinic.provider.displayName).click();
   return page;
 };

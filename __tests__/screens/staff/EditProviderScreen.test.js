@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import EditProviderScreen from '../../../src/screens/staff/EditProviderScreen';
 import { LOCATION, ORGANISATION, PROVIDER } from '../../support/appointments';
+import { pressButton } from '../../support/buttons';
 import { renderScreen } from '../../support/renderScreen';
 import { STAFF_USER } from '../../support/users';
 
@@ -25,9 +26,6 @@ const renderEditor = ({ locations = [LOCATION], responses } = {}) =>
     },
     responses: { 'GET /org': { ...ORGANISATION, locations }, ...responses },
   });
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 const saveAndGetRequestBody = async sendRequest => {
   await pressButton('Save');

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import PatientRecordScreen from '../../../src/screens/staff/PatientRecordScreen';
+import { pressButton } from '../../support/buttons';
 import { PROFILE } from '../../support/profile';
 import { renderScreen } from '../../support/renderScreen';
 import { STAFF_USER } from '../../support/users';
@@ -26,9 +27,6 @@ const renderRecord = async fields => {
   await screen.findByRole('heading', { name: 'Ada Quinlan' });
   return rendered;
 };
-
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 it.each([
   [{ notificationsEnabled: true }, 'Notifications on'],

@@ -15,8 +15,6 @@ const ClinicLinks = () => {
   const renderLink = ({ route, key, icon }) => (
     <ListRow
       key={route}
-      aria-label={t(`${key}.title`)}
-      accessibilityHint={t(`${key}.hint`)}
       icon={icon}
       title={t(`${key}.title`)}
       subtitle={t(`${key}.hint`)}

@@ -1,13 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveLocationMutation } from '../../api/services/clinic';
-import { EditorScreen, FormSwitchRow } from '../../components/form';
+import ActiveSwitchCard from '../../components/clinic/ActiveSwitchCard';
+import { EditorScreen } from '../../components/form';
 import LocationFields from '../../components/locations/LocationFields';
 import {
   buildLocationFormValues,
   buildLocationRequest,
 } from '../../components/locations/locationForm';
-import { ListCard } from '../../components/ui';
 
 /** Edits the route's `location`, or adds one. */
 const EditLocationScreen = ({ route }) => {
@@ -25,16 +25,7 @@ const EditLocationScreen = ({ route }) => {
       successMessage={t('locations.saved')}
     >
       <LocationFields form={form} />
-      {location && (
-        <ListCard>
-          <FormSwitchRow
-            form={form}
-            name="active"
-            title={t('active')}
-            subtitle={t('activeHint')}
-          />
-        </ListCard>
-      )}
+      {location && <ActiveSwitchCard form={form} />}
     </EditorScreen>
   );
 };

@@ -1,14 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveProviderMutation } from '../../api/services/providers';
-import { EditorScreen, FormSwitchRow } from '../../components/form';
+import ActiveSwitchCard from '../../components/clinic/ActiveSwitchCard';
+import { EditorScreen } from '../../components/form';
 import ProviderFields from '../../components/providers/ProviderFields';
 import {
   buildProviderFormValues,
   buildProviderRequest,
 } from '../../components/providers/providerForm';
 import WeeklyHoursErrorNotice from '../../components/providers/WeeklyHoursErrorNotice';
-import { ListCard } from '../../components/ui';
 
 /** Edits the route's `provider`, or adds one. */
 const EditProviderScreen = ({ route }) => {
@@ -27,16 +27,7 @@ const EditProviderScreen = ({ route }) => {
       footerNote={<WeeklyHoursErrorNotice form={form} />}
     >
       <ProviderFields form={form} />
-      {provider && (
-        <ListCard>
-          <FormSwitchRow
-            form={form}
-            name="active"
-            title={t('active')}
-            subtitle={t('activeHint')}
-          />
-        </ListCard>
-      )}
+      {provider && <ActiveSwitchCard form={form} />}
     </EditorScreen>
   );
 };
