@@ -10,10 +10,11 @@ from checkahead.accounts.authentication import create_session
 from checkahead.accounts.models import User, UserSession
 from checkahead.accounts.queries import USER_DISPLAY_NAME
 from checkahead.accounts.schemas import KioskPage, KioskSessionResponse
-from checkahead.accounts.sessions import revoke_session
+from checkahead.accounts.sessions import delete_sessions, revoke_own_session
 from checkahead.database import db
 from checkahead.errors import InvalidInputError, NotFoundError
 from checkahead.organisations.models import Location, Organisation
+from checkahead.organisations.schemas import UNKNOWN_LOCATION_MESSAGE
 from checkahead.realtime.events import Event, publish_event
 from checkahead.web.pagination import PageQuery, Paginator
 
@@ -42,8 +43,8 @@ def start_kiosk(actor: Actor, location_id: UUID | None, now: datetime) -> KioskS
         select(Location).filter_by(id=location_id, org_id=actor.org_id, active=True)
     )
     if location_id and location is None:
-        raise InvalidInputError({"locationId": "Choose one of your clinic's locations."})
-    revoke_session(actor.session_id)
+        raise InvalidInputError({"locationId": UNKNOWN_LOCATION_MESSAGE})
+    revoke_own_session(actor)
     publish_event(Event.CLINIC_CHANGED, actor.org_id, org_id=actor.org_id)
     return KioskSessionResponse(
         token=create_session(actor.user_id, Role.KIOSK, now, location_id),
@@ -61,5 +62,5 @@ def revoke_kiosk(actor: Actor, kiosk_id: UUID, now: datetime) -> None:
     statement = SELECT_KIOSKS.where(UserSession.id == kiosk_id)
     if db.session.scalar(statement, {"org_id": actor.org_id, "now": now}) is None:
         raise NotFoundError("kiosk")
-    revoke_session(kiosk_id)
+    delete_sessions(UserSession.id == kiosk_id)
     publish_event(Event.CLINIC_CHANGED, actor.org_id, org_id=actor.org_id)

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import delete, select
 
 from checkahead.accounts.access_codes import consume_access_code
-from checkahead.accounts.actor import Actor
+from checkahead.accounts.actor import Actor, Role
 from checkahead.accounts.authentication import create_session
 from checkahead.accounts.credentials import (
     confirm_password,
@@ -72,12 +72,14 @@ def start_session(user: User, now: datetime) -> SessionResponse:
     return SessionResponse(token=create_session(user.id, user.role, now), user=get_user(user.id))
 
 
-def change_password(actor: Actor, body: ChangePasswordRequest) -> None:
+def change_password(actor: Actor, body: ChangePasswordRequest, now: datetime) -> None:
     user = lock_user(actor.user_id)
     credentials = confirm_password(user, body.current_password, field_name="currentPassword")
     credentials.password_hash = hash_password(body.new_password)
     db.session.execute(delete(AccessCode).filter_by(patient_id=user.id))
     revoke_user_sessions(user.id, except_session_id=actor.session_id)
+    if actor.role is Role.PATIENT:
+        record_patient_change(actor, user, AuditAction.CHANGED, AuditResource.ACCOUNT, now)
 
 
 def delete_account(actor: Actor, password: str, now: datetime) -> None:

@@ -55,3 +55,10 @@ def lock_user(user_id: UUID) -> User:
     if user is None:
         raise UnauthorizedError()
     return user
+
+
+def lock_session(actor: Actor) -> None:
+    """Make a revocation wait, or raise UnauthorizedError if one came after authentication."""
+    statement = select(UserSession.id).filter_by(id=actor.session_id).with_for_update()
+    if db.session.scalar(statement) is None:
+        raise UnauthorizedError()

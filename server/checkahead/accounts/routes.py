@@ -53,7 +53,7 @@ def sign_in(body: SignInRequest, now: datetime) -> SessionResponse:
 @blueprint.operation("POST", "/auth/signout", Access.ANY_SESSION)
 def sign_out(actor: Actor) -> None:
     """End this session, with its push registrations and sockets."""
-    sessions.revoke_session(actor.session_id)
+    sessions.revoke_own_session(actor)
 
 
 @blueprint.operation("GET", "/auth/me", Access.ANY_SESSION)
@@ -63,10 +63,10 @@ def get_session_user(actor: Actor) -> UserResponse:
 
 
 @blueprint.operation("POST", "/auth/password", Access.PATIENT_OR_STAFF)
-def change_password(actor: Actor, body: ChangePasswordRequest) -> None:
+def change_password(actor: Actor, body: ChangePasswordRequest, now: datetime) -> None:
     """Change the password, and end the user's other sessions and their push registrations."""
     with limits.limit_password_failures(actor.user_id):
-        operations.change_password(actor, body)
+        operations.change_password(actor, body, now)
 
 
 @blueprint.operation("POST", "/auth/delete-account", Access.PATIENT)

@@ -5,17 +5,19 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete
 
-from checkahead.accounts.actor import Role
+from checkahead.accounts.actor import Actor, Role
 from checkahead.accounts.models import UserSession
+from checkahead.accounts.queries import lock_session
 from checkahead.database import db
 from checkahead.push.models import Device
 from checkahead.realtime.events import disconnect_sessions
 
 
-def revoke_session(session_id: UUID) -> None:
-    """End one session, with its push registrations."""
-    db.session.execute(delete(Device).where(Device.session_id == session_id))
-    delete_sessions(UserSession.id == session_id)
+def revoke_own_session(actor: Actor) -> None:
+    """End the session of `actor`, with its push registrations."""
+    lock_session(actor)
+    db.session.execute(delete(Device).where(Device.session_id == actor.session_id))
+    delete_sessions(UserSession.id == actor.session_id)
 
 
 def revoke_user_sessions(user_id: UUID, *, except_session_id: UUID | None = None) -> None:
@@ -28,8 +30,9 @@ def revoke_user_sessions(user_id: UUID, *, except_session_id: UUID | None = None
     if except_session_id:
         is_revoked_device &= Device.session_id.is_distinct_from(except_session_id)
         is_revoked_session &= UserSession.id != except_session_id
-    db.session.execute(delete(Device).where(is_revoked_device))
+    # Sessions go first, which waits for a registration in progress and so includes its device.
     delete_sessions(is_revoked_session)
+    db.session.execute(delete(Device).where(is_revoked_device))
 
 
 def delete_expired_sessions(now: datetime) -> None:

@@ -12,12 +12,22 @@ from checkahead.audit.operations import record_audit_event
 from checkahead.database import db
 from checkahead.errors import NotFoundError
 from checkahead.messages.models import Message, MessageKind
-from checkahead.messages.queries import count_unread_messages, get_received_message
-from checkahead.messages.schemas import ComposeMessageRequest, MessageResponse, UnreadCountResponse
+from checkahead.messages.queries import (
+    count_unread_messages,
+    get_received_message,
+    list_sent_messages,
+)
+from checkahead.messages.schemas import (
+    ComposeMessageRequest,
+    MessagePage,
+    MessageResponse,
+    UnreadCountResponse,
+)
 from checkahead.patients.queries import lock_clinic_patient
 from checkahead.push.models import Device, PushDelivery
 from checkahead.push.tasks import enqueue_delivery_task
 from checkahead.realtime.events import Event, publish_event
+from checkahead.web.pagination import PageQuery
 
 # Each column is bound as one array, so the statement is the same for any number of messages.
 NEW_MESSAGES = (
@@ -131,3 +141,11 @@ def mark_message_read(actor: Actor, message_id: UUID, now: datetime) -> UnreadCo
         raise NotFoundError("message")
     publish_event(Event.MESSAGE_CHANGED, message_id, patient_id=actor.user_id, org_id=org_id)
     return UnreadCountResponse(unread_count=count_unread_messages(actor.user_id))
+
+
+def view_sent_messages(
+    actor: Actor, patient_id: UUID, page: PageQuery, now: datetime
+) -> MessagePage:
+    messages = list_sent_messages(actor, patient_id, page)
+    record_audit_event(actor, AuditAction.VIEWED, AuditResource.MESSAGE, now, patient_id=patient_id)
+    return messages

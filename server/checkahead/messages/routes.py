@@ -42,6 +42,8 @@ def create_message(actor: Actor, body: ComposeMessageRequest, now: datetime) -> 
 
 
 @blueprint.operation("GET", "/staff/patients/<uuid:patient_id>/messages", Access.STAFF)
-def list_patient_messages(actor: Actor, patient_id: UUID, query: PageQuery) -> MessagePage:
-    """List the messages that the clinic sent to a patient, newest first, with their read state."""
-    return queries.list_sent_messages(actor, patient_id, query)
+def list_patient_messages(
+    actor: Actor, patient_id: UUID, query: PageQuery, now: datetime
+) -> MessagePage:
+    """List the messages that the clinic sent to a patient, newest first. The view is audited."""
+    return operations.view_sent_messages(actor, patient_id, query, now)

@@ -9,6 +9,8 @@ from checkahead.web.contact_fields import PhoneNumber
 from checkahead.web.pagination import Page
 from checkahead.web.schemas import NULL_AS_EMPTY, ApiModel, Line, ResponseModel
 
+UNKNOWN_LOCATION_MESSAGE = "Choose one of the clinic's locations."
+
 RequiredLine = Annotated[Line, Field(min_length=1, max_length=100)]
 
 

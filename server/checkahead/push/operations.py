@@ -7,6 +7,7 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from checkahead.accounts.actor import Actor
+from checkahead.accounts.queries import lock_session
 from checkahead.config import get_settings
 from checkahead.database import db
 from checkahead.errors import InvalidInputError
@@ -21,6 +22,7 @@ PRINTABLE_ASCII_PATTERN = re.compile(r"[!-~]+")
 def register_device(actor: Actor, body: PushTokenRequest, now: datetime) -> None:
     """Replace the session's registration. A token that another user holds moves to `actor`."""
     token = normalize_push_token(body)
+    lock_session(actor)
     values = {
         "user_id": actor.user_id,
         "session_id": actor.session_id,

@@ -14,6 +14,7 @@ from checkahead.appointments.queries import add_row_lock
 from checkahead.database import db
 from checkahead.errors import InvalidInputError
 from checkahead.organisations.models import Location
+from checkahead.organisations.schemas import UNKNOWN_LOCATION_MESSAGE
 from checkahead.realtime.events import Event, publish_event
 from checkahead.scheduling.intervals import resolve_time_off
 from checkahead.scheduling.models import Provider, TimeOff, WeeklyHours
@@ -25,7 +26,6 @@ from checkahead.scheduling.queries import (
     load_time_off,
 )
 from checkahead.scheduling.schemas import CreatedTimeOff, ProviderRequest, TimeOffRequest
-from checkahead.scheduling.slots import UNKNOWN_LOCATION_MESSAGE
 from checkahead.web.pagination import PageQuery
 
 

@@ -13,6 +13,7 @@ from checkahead.appointments.models import HOLDS_SLOT, VISIT_RANGE, Appointment
 from checkahead.database import db
 from checkahead.errors import InvalidInputError
 from checkahead.organisations.models import Location
+from checkahead.organisations.schemas import UNKNOWN_LOCATION_MESSAGE
 from checkahead.scheduling.intervals import (
     Interval,
     WorkingHours,
@@ -24,7 +25,6 @@ from checkahead.scheduling.models import Provider, TimeOff, WeeklyHours
 from checkahead.scheduling.schemas import SlotQuery
 
 BOOKING_HORIZON = timedelta(days=90)
-UNKNOWN_LOCATION_MESSAGE = "Choose one of the clinic's locations."
 
 # Both conditions take an Interval's fields as parameters.
 TIME_OFF_OVERLAPS = and_(TimeOff.starts_at < bindparam("end"), TimeOff.ends_at > bindparam("start"))

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 from tests.support.accounts import (
     create_token_client,
@@ -7,6 +8,7 @@ from tests.support.accounts import (
     is_signed_in,
 )
 from tests.support.clients import create_client
+from tests.support.database import run_concurrently
 from tests.support.factories import LocationFactory
 
 
@@ -91,3 +93,9 @@ def test_kiosk_route_cannot_revoke_a_patient_session(staff_client, patient_clien
     response = staff_client.delete(f"/staff/kiosks/{get_session_id(patient_client)}")
 
     assert response.status_code == 404
+
+
+def test_one_staff_session_starts_only_one_kiosk(staff_client):
+    responses = run_concurrently([partial(staff_client.post, "/auth/kiosk")] * 8)
+
+    assert sorted(response.status_code for response in responses) == [200] + [401] * 7

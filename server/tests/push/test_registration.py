@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from sqlalchemy import select
@@ -11,6 +12,7 @@ from checkahead.push.models import Device
 from checkahead.push.operations import is_allowed_endpoint
 from tests.support.clients import create_client
 from tests.support.clock import NOW
+from tests.support.database import count_rows, run_concurrently
 from tests.support.factories import PatientFactory
 from tests.support.messaging import (
     APNS_TOKEN,
@@ -148,3 +150,14 @@ def test_config_returns_public_half_of_generated_key(app, patient_client, monkey
 
     assert len(public_key) == 87
     assert decode_public_key(public_key) == private_key.public_key()
+
+
+@pytest.mark.parametrize("_attempt", range(5))
+def test_registration_racing_sign_out_leaves_no_device(patient_client, _attempt):
+    register = partial(register_ios_device, patient_client)
+    sign_out = partial(patient_client.post, "/auth/signout")
+
+    responses = run_concurrently([register] * 4 + [sign_out])
+
+    assert {response.status_code for response in responses} <= {204, 401}
+    assert count_rows(Device) == 0
