@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, DateTime, ForeignKey, Index, literal_column, text
+from sqlalchemy import Computed, DateTime, ForeignKey, Index, Uuid, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSTZRANGE, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -71,6 +71,8 @@ class Appointment(Base):
     # The status that undoing Arrived or NoShow restores.
     previous_status: Mapped[AppointmentStatus | None]
     decline_reason: Mapped[str | None]
+    # The forms that every load of this booking's wizard has shown. Null before the first load.
+    presented_form_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     precheckin_at: Mapped[datetime | None]
     has_declined_consent: Mapped[bool] = mapped_column(default=False)
     has_flagged_answer: Mapped[bool] = mapped_column(default=False)

@@ -112,6 +112,7 @@ def discard_precheckin(appointment: Appointment, now: datetime) -> None:
         .values(voided_at=now)
     )
     revoke_checkin_token(appointment)
+    appointment.presented_form_ids = None
     appointment.precheckin_at = None
     appointment.has_declined_consent = False
     appointment.has_flagged_answer = False

@@ -14,8 +14,14 @@ from checkahead.appointments.transitions import AppointmentAction
 from checkahead.audit.models import AuditAction, AuditResource
 from checkahead.audit.operations import record_audit_event
 from checkahead.checkin.models import ConsentDecision, Decision, QuestionnaireAnswers, Submission
-from checkahead.checkin.queries import load_visit_forms
-from checkahead.checkin.schemas import DecisionRequest, PrecheckinRequest, Signer, SubmissionRecord
+from checkahead.checkin.queries import build_precheckin_forms, load_visit_forms
+from checkahead.checkin.schemas import (
+    DecisionRequest,
+    PrecheckinForms,
+    PrecheckinRequest,
+    Signer,
+    SubmissionRecord,
+)
 from checkahead.checkin.submission_queries import find_current_submission, find_submission
 from checkahead.checkin.validation import check_forms_are_current, validate_submission
 from checkahead.database import db
@@ -34,6 +40,18 @@ INSERT_ANSWERS = insert(QuestionnaireAnswers)
 INSERT_DECISION = insert(ConsentDecision)
 
 
+def present_precheckin_forms(actor: Actor, appointment_id: UUID, now: datetime) -> PrecheckinForms:
+    """Return the wizard's forms, and record them for `check_forms_are_current`."""
+    appointment = lock_appointment(actor, appointment_id, AppointmentAction.PRECHECKIN, now)
+    forms = load_visit_forms(appointment)
+    form_ids = set(forms.versions_by_id)
+    if appointment.presented_form_ids is not None:
+        form_ids.intersection_update(appointment.presented_form_ids)
+    appointment.presented_form_ids = sorted(form_ids)
+    db.session.flush()
+    return build_precheckin_forms(appointment, forms, now.astimezone(actor.timezone).date())
+
+
 def submit_precheckin(
     actor: Actor, appointment_id: UUID, body: PrecheckinRequest, now: datetime
 ) -> AppointmentResponse:
@@ -42,7 +60,7 @@ def submit_precheckin(
     action = AppointmentAction.PRECHECKIN
     appointment = lock_appointment(actor, appointment_id, action, now, body.expected_version)
     forms = load_visit_forms(appointment)
-    check_forms_are_current(body, forms, appointment.created_at)
+    check_forms_are_current(body, forms, appointment.presented_form_ids)
     profile = get_profile(appointment.patient_id)
     today = now.astimezone(actor.timezone).date()
     submission = validate_submission(body, forms, profile, today)

@@ -1,16 +1,13 @@
 """What the wizard presents for one visit: forms, carried-over answers and the profile."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import Uuid, and_, any_, bindparam, exists, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from checkahead.accounts.actor import Actor
 from checkahead.appointments.models import Appointment, AppointmentStatus
-from checkahead.appointments.queries import load_appointment
-from checkahead.appointments.transitions import AppointmentAction, check_action
 from checkahead.checkin.models import QuestionnaireAnswers, Submission
 from checkahead.checkin.schemas import (
     PrecheckinConsentForm,
@@ -55,11 +52,14 @@ class VisitForms:
     questionnaires: list[QuestionnaireResponse]
     consent_forms: list[ConsentFormResponse]
 
+    @property
+    def versions_by_id(self) -> dict[UUID, int]:
+        return {form.id: form.version for form in (*self.questionnaires, *self.consent_forms)}
 
-def get_precheckin_forms(actor: Actor, appointment_id: UUID, now: datetime) -> PrecheckinForms:
-    appointment = load_appointment(actor, appointment_id)
-    check_action(actor, appointment, AppointmentAction.PRECHECKIN, now)
-    forms = load_visit_forms(appointment)
+
+def build_precheckin_forms(
+    appointment: Appointment, forms: VisitForms, today: date
+) -> PrecheckinForms:
     latest_answers = load_latest_answers(appointment.patient_id)
     profile = get_profile(appointment.patient_id)
     return PrecheckinForms(
@@ -68,7 +68,7 @@ def get_precheckin_forms(actor: Actor, appointment_id: UUID, now: datetime) -> P
             for questionnaire in forms.questionnaires
         ],
         consent_forms=[PrecheckinConsentForm.model_validate(form) for form in forms.consent_forms],
-        requires_guardian=is_minor(profile.dob, now.astimezone(actor.timezone).date()),
+        requires_guardian=is_minor(profile.dob, today),
     )
 
 

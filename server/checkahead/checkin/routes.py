@@ -3,7 +3,7 @@ from uuid import UUID
 
 from checkahead.accounts.actor import Access, Actor
 from checkahead.appointments.schemas import AppointmentResponse
-from checkahead.checkin import operations, queries, scan, submission_queries
+from checkahead.checkin import operations, scan, submission_queries
 from checkahead.checkin.schemas import (
     PrecheckinForms,
     PrecheckinRequest,
@@ -21,7 +21,7 @@ blueprint = ApiBlueprint("checkin")
 @blueprint.operation("GET", "/appointments/<uuid:appointment_id>/precheckin", Access.PATIENT)
 def get_precheckin_forms(actor: Actor, appointment_id: UUID, now: datetime) -> PrecheckinForms:
     """Return the forms of a visit that is ready for pre check-in."""
-    return queries.get_precheckin_forms(actor, appointment_id, now)
+    return operations.present_precheckin_forms(actor, appointment_id, now)
 
 
 @blueprint.operation("POST", "/appointments/<uuid:appointment_id>/precheckin", Access.PATIENT)

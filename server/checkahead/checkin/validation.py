@@ -1,7 +1,7 @@
 """The checks of a pre check-in request against the visit's current forms."""
 
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date
 from uuid import UUID
 
 from checkahead.checkin.queries import VisitForms
@@ -9,9 +9,7 @@ from checkahead.checkin.schemas import PrecheckinRequest, Signer
 from checkahead.checkin.signature import check_signature_path, resolve_signer
 from checkahead.errors import ConflictError, InvalidInputError
 from checkahead.forms.answers import validate_answers
-from checkahead.forms.models import Audience
 from checkahead.forms.questions import Answer
-from checkahead.forms.schemas import FormSummary, QuestionnaireResponse
 from checkahead.patients.schemas import ProfileResponse
 
 
@@ -22,29 +20,21 @@ class ValidatedSubmission:
 
 
 def check_forms_are_current(
-    body: PrecheckinRequest, forms: VisitForms, visit_created_at: datetime
+    body: PrecheckinRequest, forms: VisitForms, presented_form_ids: list[UUID] | None
 ) -> None:
     """Raise ConflictError when `body` was filled in from another set of forms than `forms`.
 
-    A form that `body` omits makes it stale only if the form can have joined the set after the
-    patient opened the wizard. Otherwise it is unanswered, which `validate_submission` reports.
+    A form that `body` omits makes it stale only if the wizard was once loaded without that form.
+    Otherwise it is unanswered, which `validate_submission` reports.
     """
-    current_forms: list[FormSummary] = [*forms.questionnaires, *forms.consent_forms]
-    current_versions = {(form.id, form.version) for form in current_forms}
+    current_versions = forms.versions_by_id
     sent_versions = {(item.questionnaire_id, item.version) for item in body.questionnaires}
     sent_versions |= {(item.form_id, item.form_version) for item in body.consents}
-    omitted_forms = [form for form in current_forms if (form.id, form.version) not in sent_versions]
-    has_new_form = any(can_be_new(form, visit_created_at) for form in omitted_forms)
-    if has_new_form or not sent_versions <= current_versions:
+    omitted_ids = current_versions.keys() - {form_id for form_id, _version in sent_versions}
+    has_new_form = presented_form_ids is not None and not omitted_ids.issubset(presented_form_ids)
+    if has_new_form or not sent_versions.issubset(current_versions.items()):
         message = "The clinic has updated its forms. Please review the changes and sign again."
         raise ConflictError("forms_changed", message)
-
-
-def can_be_new(form: FormSummary, visit_created_at: datetime) -> bool:
-    # A change of provider, or to the patient's other visits, can put a visit in an audience.
-    if isinstance(form, QuestionnaireResponse) and form.audience is not Audience.ALL_VISITS:
-        return True
-    return form.updated_at > visit_created_at
 
 
 def validate_submission(

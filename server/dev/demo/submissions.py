@@ -4,7 +4,7 @@ from uuid import UUID
 
 from checkahead.accounts.actor import Actor
 from checkahead.checkin.models import Decision
-from checkahead.checkin.queries import get_precheckin_forms
+from checkahead.checkin.operations import present_precheckin_forms
 from checkahead.checkin.schemas import (
     AnswersRequest,
     DecisionRequest,
@@ -52,7 +52,7 @@ def build_signature(patient: Actor, parent_name: str | None) -> SignatureRequest
 def build_precheckin_request(
     patient: Actor, appointment_id: UUID, responses: Responses, now: datetime
 ) -> PrecheckinRequest:
-    forms = get_precheckin_forms(patient, appointment_id, now)
+    forms = present_precheckin_forms(patient, appointment_id, now)
     answers = build_answers(responses)
     declined_title = responses.declined_form_title
     return PrecheckinRequest(
