@@ -10,11 +10,10 @@ from checkahead.database import init_database
 from checkahead.push.sender import PushSenders
 from checkahead.push.tasks import init_celery
 from checkahead.realtime.sockets import init_sockets
+from checkahead.web.bodies import MAX_JSON_BYTES
 from checkahead.web.error_handlers import register_error_handlers
 from checkahead.web.middleware import RequestMiddleware
 from checkahead.web.rate_limits import init_rate_limits
-
-MAX_JSON_BYTES = 1024 * 1024
 
 
 def create_app(settings: Settings, push_senders: PushSenders) -> Flask:

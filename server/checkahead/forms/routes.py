@@ -2,8 +2,6 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from flask import request
-
 from checkahead.accounts.actor import Access, Actor
 from checkahead.forms import operations, queries
 from checkahead.forms.fhir_import import converter
@@ -18,6 +16,7 @@ from checkahead.forms.schemas import (
     QuestionnaireResponse,
 )
 from checkahead.threadpool import run_in_thread_pool
+from checkahead.web.bodies import read_json_body
 from checkahead.web.routing import ApiBlueprint
 
 blueprint = ApiBlueprint("forms")
@@ -84,5 +83,5 @@ def update_questionnaire(
 )
 def import_questionnaire() -> ImportPreview:
     """Preview a FHIR R4 Questionnaire, or a Bundle that holds one, as questions. Saves nothing."""
-    content = request.get_data()
+    content = read_json_body()
     return run_in_thread_pool(lambda: converter.import_questionnaire(content))

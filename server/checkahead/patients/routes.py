@@ -15,8 +15,8 @@ from checkahead.patients.schemas import (
     ProfileRequest,
     ProfileResponse,
 )
+from checkahead.web.bodies import read_uploaded_file
 from checkahead.web.routing import ApiBlueprint
-from checkahead.web.uploads import read_uploaded_file
 
 INSURANCE_CARD_RULE = "/profile/insurance-card/<any(front, back):side>"
 

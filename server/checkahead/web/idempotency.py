@@ -11,6 +11,7 @@ from checkahead.accounts.actor import Actor
 from checkahead.database import db
 from checkahead.digests import compute_keyed_digest
 from checkahead.errors import InvalidInputError
+from checkahead.web.bodies import read_json_body
 from checkahead.web.models import IdempotencyRecord
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
@@ -47,7 +48,7 @@ def run_idempotently(
 
 def compute_request_digest(actor: Actor) -> bytes:
     # The role keeps a kiosk from replaying a response to the staff member who started it.
-    return compute_keyed_digest(f"{actor.role} {request.path} ".encode() + request.get_data())
+    return compute_keyed_digest(f"{actor.role} {request.path} ".encode() + read_json_body())
 
 
 def replay_response(actor: Actor, key: str, digest: bytes) -> Response:

@@ -17,6 +17,7 @@ from flask import Blueprint, Response, request
 from checkahead.accounts.actor import Access, Actor
 from checkahead.accounts.authentication import authenticate_request
 from checkahead.database import commit_transaction
+from checkahead.web.bodies import read_json_body
 from checkahead.web.idempotency import IDEMPOTENCY_HEADER, run_idempotently
 from checkahead.web.validation import translate_validation_errors
 
@@ -67,7 +68,7 @@ class RouteView:
             if query_schema := self.type_hints.get("query"):
                 arguments["query"] = query_schema.model_validate(request.args.to_dict())
             if body_schema := self.type_hints.get("body"):
-                arguments["body"] = body_schema.model_validate_json(request.get_data() or b"{}")
+                arguments["body"] = body_schema.model_validate_json(read_json_body() or b"{}")
         return arguments
 
     def run_handler(self, arguments: dict[str, Any]) -> Response:

@@ -404,6 +404,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("presented_form_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
         sa.Column("precheckin_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("has_declined_consent", sa.Boolean(), nullable=False),
         sa.Column("has_flagged_answer", sa.Boolean(), nullable=False),

@@ -80,6 +80,14 @@ def test_invalid_title_is_reported_on_its_field(staff_client, list_path, body, t
     assert (response.status_code, list(response.json["fields"])) == (422, ["title"])
 
 
+def test_consent_text_past_its_limit_is_refused(staff_client):
+    body = {"title": "Consent to treatment", "body": "x" * 50_001}
+
+    response = staff_client.post("/staff/consent-forms", json=body)
+
+    assert response.json["fields"] == {"body": "Use at most 50,000 characters."}
+
+
 @pytest.mark.usefixtures("form_path")
 def test_list_omits_the_full_text(staff_client, list_path):
     [summary] = staff_client.get(list_path).json["items"]

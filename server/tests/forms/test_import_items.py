@@ -128,6 +128,16 @@ def test_skipped_item_is_listed_with_its_reason(elements, cause):
     assert cause in {notice.link_id: notice.reason for notice in preview.skipped_items}["a"]
 
 
+@pytest.mark.parametrize(
+    "text",
+    ["What was the total score of the memory test?", "Enter your total score", "Pain score"],
+)
+def test_score_that_the_patient_is_asked_for_is_imported(text):
+    preview = import_items(build_item("a", "integer", text=text), build_item("last"))
+
+    assert list_link_ids(preview.questions) == ["a", "last"]
+
+
 @pytest.mark.parametrize("elements", [{"extension": [HIDDEN]}, {"readOnly": True}])
 def test_hidden_or_read_only_group_skips_every_item_inside(elements):
     group = build_item("group", "group", item=[build_item("child")], **elements)

@@ -1,7 +1,7 @@
 import pytest
 
 from checkahead.patients.models import CardImage
-from checkahead.web.uploads import MAX_UPLOAD_BYTES
+from checkahead.web.bodies import MAX_UPLOAD_BYTES
 from tests.support.accounts import get_field_errors
 from tests.support.database import count_rows
 from tests.support.factories import AppointmentFactory

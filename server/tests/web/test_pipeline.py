@@ -1,10 +1,11 @@
+import json
 from unittest.mock import patch
 
 import jwt
 import pytest
 from sqlalchemy.exc import OperationalError
 
-from checkahead.app import MAX_JSON_BYTES
+from checkahead.web.bodies import MAX_JSON_BYTES
 from tests.support.accounts import get_field_errors, get_session_id
 
 PROFILE_BODY = {"firstName": "Adaline", "lastName": "Quinlan"}
@@ -56,6 +57,20 @@ def test_oversized_body_gets_413_that_names_the_limit(patient_client):
 
     assert (response.status_code, response.json["code"]) == (413, "too_large")
     assert "1 MiB" in response.json["message"]
+
+
+@pytest.mark.parametrize(
+    ("byte_count", "expected_status"), [(MAX_JSON_BYTES, 200), (MAX_JSON_BYTES + 1, 413)]
+)
+def test_chunked_body_has_the_same_limit(patient_client, byte_count, expected_status):
+    response = patient_client.put(
+        "/profile",
+        data=json.dumps(PROFILE_BODY).ljust(byte_count),
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == expected_status
 
 
 @pytest.mark.parametrize(

@@ -40,6 +40,8 @@ TYPE_WARNINGS = {
     "choice": MISSING_OPTIONS_WARNING,
     "open-choice": MISSING_OPTIONS_WARNING,
 }
+# A question, or text that addresses the patient, asks for a score that they got elsewhere.
+PATIENT_PROMPT_PATTERN = re.compile(r"\?|\byour?\b", re.IGNORECASE)
 CALCULATION_EXTENSIONS = ("sdc-questionnaire-calculatedExpression", "cqf-calculatedValue")
 ANSWER_LIMIT_EXTENSIONS = (
     "minValue",
@@ -69,7 +71,7 @@ def find_skip_reason(item: FhirItem) -> str | None:
     if item.read_only and item.type != "display":
         return "It is read-only, so patients don't fill it in."
     if is_total_score(item):
-        return "It is a total score, calculated from other answers, so patients don't fill it in."
+        return "It looks like a total score, so patients skip it. To ask it, add a number question."
     if item.type not in QUESTION_TYPES:
         default_reason = f"Its type of answer ({item.type or 'none given'}) is not supported."
         return UNSUPPORTED_TYPE_REASONS.get(item.type, default_reason)
@@ -97,7 +99,8 @@ def is_total_score(item: FhirItem) -> bool:
     """Published scales, such as US Core's PHQ-9, do not mark their total as calculated."""
     names = " ".join([item.text, *(coding.display for coding in item.code)])
     words = re.findall(r"\w+", names.lower())
-    return item.type in ("integer", "decimal") and "total" in words and "score" in words
+    is_total = item.type in ("integer", "decimal") and "total" in words and "score" in words
+    return is_total and not PATIENT_PROMPT_PATTERN.search(item.text)
 
 
 def build_question(item: FhirItem, options: list[FhirCoding]) -> Question:
