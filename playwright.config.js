@@ -30,7 +30,7 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `poetry -C server run python -m dev --database-suffix ${DATABASE_SUFFIX} --reset --no-seed`,
+      command: `poetry -C server run python -m dev --database-suffix ${DATABASE_SUFFIX} --reset`,
       url: `${API_URL}/ready`,
       env: serverEnvironment,
     },

@@ -1,6 +1,9 @@
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
+import { unlockApp } from '../src/store/lockStore';
+import { dismissToast } from '../src/store/toastStore';
 import { createBrowserDevice } from './browser/device';
 import PreviewShell from './panel/PreviewShell';
 
@@ -12,12 +15,24 @@ const isDevicePage =
   window.innerWidth < MIN_SHELL_WIDTH;
 const root = createRoot(document.getElementById('root'));
 
+const mountApp = () => root.render(<App platform={window.device.platform} />);
+
+/** Starts the app again on a reset phone with `deviceState`, several times faster than a reload. */
+const remountApp = deviceState => {
+  const { store } = window.device;
+  flushSync(() => root.render(null));
+  dismissToast();
+  unlockApp();
+  store.setState({ ...store.getInitialState(), ...deviceState });
+  mountApp();
+};
+
 if (isDevicePage) {
   // Hides the unselected tabs' screens, as on a phone.
   enableScreens();
   // The side panel and the end-to-end tests operate the phone through this global.
-  window.device = createBrowserDevice();
-  root.render(<App platform={window.device.platform} />);
+  window.device = { ...createBrowserDevice(), remountApp };
+  mountApp();
 } else {
   root.render(<PreviewShell />);
 }

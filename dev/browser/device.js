@@ -1,6 +1,7 @@
 import { createFakeDevice } from '../fakes/device';
 import { decodeImage, serveBarcodeImage } from './camera';
 import { downloadFile, pickDocument, pickPhoto } from './files';
+import { installFontScale } from './fontScale';
 import { installNetworkSwitch } from './networkSwitch';
 import { startPushPolling } from './pushPolling';
 
@@ -14,6 +15,7 @@ export const createBrowserDevice = () => {
     apiUrl: apiPort ? `http://127.0.0.1:${apiPort}` : `${location.origin}/api`,
     storage: sessionStorage,
   });
+  installFontScale(device.store);
   installNetworkSwitch(device.store);
   startPushPolling(device);
   serveBarcodeImage();

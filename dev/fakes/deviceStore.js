@@ -8,6 +8,7 @@ import {
 /** The state that a restart of the app leaves unchanged. */
 const PERSISTENT_STATE = {
   isOnline: true,
+  fontScale: 1,
   secureItems: {},
   cacheItems: {},
   pushPermission: 'undetermined',

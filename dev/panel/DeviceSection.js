@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import LabelledSelect from './LabelledSelect';
 
+const FONT_SCALES = [1, 1.3, 2];
 const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'];
 
 const SETTINGS = [
@@ -54,6 +55,12 @@ const DeviceSection = ({ device: { store }, restartApp, children }) => {
         />
       </label>
       {children}
+      <LabelledSelect
+        label="Text scale"
+        options={FONT_SCALES}
+        value={state.fontScale}
+        onChange={value => store.setState({ fontScale: Number(value) })}
+      />
       {SETTINGS.map(({ key, ...setting }) => (
         <LabelledSelect
           key={key}

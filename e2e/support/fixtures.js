@@ -1,21 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startStubApi } from '../../dev/stubApi';
 import { signIn } from './app';
+import { collectConsoleProblems } from './console';
 import { createClinic, createPatient } from './records';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-// Chromium itself logs each failed request, also when the app handles the failure.
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket )/;
-
-const collectConsoleProblems = (page, problems) => {
-  page.on('pageerror', error => problems.push(error.stack));
-  page.on('console', message => {
-    const isProblem = ['warning', 'error'].includes(message.type());
-    if (isProblem && !NETWORK_LOG_PATTERN.test(message.text())) {
-      problems.push(message.text());
-    }
-  });
-};
 
 const storeInitialDeviceState = state => {
   sessionStorage.device ??= JSON.stringify({ state, version: 0 });

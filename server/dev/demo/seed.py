@@ -34,6 +34,7 @@ def seed_main_clinic(now: datetime) -> None:
     schedule.plan_demo_patient_visits(timeline, clinic)
     schedule.plan_todays_visits(timeline, clinic)
     schedule.plan_other_days(timeline, clinic)
+    schedule.plan_time_off(timeline, clinic)
     messages.plan_messages(timeline, clinic)
     timeline.run_events()
 
