@@ -10,6 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./MockModal'));
 jest.mock('../../src/hooks/useReducedMotion', () => () => true);
 
 configure({ asyncUtilTimeout: 10000 });

@@ -1,5 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useReducedMotion from '../../hooks/useReducedMotion';
@@ -15,6 +17,11 @@ import ModalWrapper from './ModalWrapper';
 import Row from './Row';
 import ThemedText from './ThemedText';
 import ToastHost from './ToastHost';
+
+// The library calls `onModalHide` before iOS has dismissed the modal, and that dismissal would also
+// remove a picker or sheet that `onHidden` presents. Only iOS has `onDismiss`.
+const getHiddenEventProps = onHidden =>
+  Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
 /**
  * `children` scroll, and `footer` stays in view. iOS cannot present a modal while another one is
@@ -34,6 +41,14 @@ const BottomSheet = ({
   const isMotionReduced = useReducedMotion();
   // The library reads a duration of 0 as its default of one second.
   const duration = isMotionReduced ? 1 : durations.medium;
+  const navigation = useContext(NavigationContext);
+
+  // A modal would stay above the screen that a notification opens.
+  useEffect(
+    () =>
+      isOpen ? navigation?.addListener('blur', () => onClose()) : undefined,
+    [isOpen, navigation, onClose],
+  );
 
   return (
     <Modal
@@ -41,7 +56,7 @@ const BottomSheet = ({
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...getHiddenEventProps(onHidden)}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
