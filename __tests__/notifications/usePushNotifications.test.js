@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/errors';
 import usePushNotifications from '../../src/notifications/usePushNotifications';
+import { unlockApp, useLockStore } from '../../src/store/lockStore';
 import { setPendingTap } from '../../src/store/notificationTapStore';
 import { buildAppointment } from '../support/appointments';
 import { buildInbox, buildMessage } from '../support/messages';
@@ -116,3 +117,36 @@ it.each([
     expect(markRead).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+describe('a tap while the app is locked', () => {
+  const tapWhileLocked = async () => {
+    useLockStore.setState({ isLocked: true });
+    setPendingTap({
+      messageId: 'message-1',
+      appointmentId: null,
+      action: null,
+    });
+    const markRead = jest.fn(() => ({ unreadCount: 0 }));
+    const { onNavigate } = await renderSession({
+      'GET /messages/message-1': buildMessage(),
+      'POST /messages/message-1/read': markRead,
+    });
+    await advanceTime(1000);
+    return { markRead, onNavigate };
+  };
+
+  it('leaves the message unread', async () => {
+    const { markRead } = await tapWhileLocked();
+
+    expect(markRead).not.toHaveBeenCalled();
+  });
+
+  it('opens the message after the unlock', async () => {
+    const { onNavigate } = await tapWhileLocked();
+
+    await act(unlockApp);
+    await advanceTime(10);
+
+    expect(onNavigate.mock.lastCall[0].payload.name).toBe('Message');
+  });
+});

@@ -1,3 +1,5 @@
+import { CommonActions, StackActions } from '@react-navigation/native';
+
 const ROUTES_BY_ACTION = {
   precheckin: { name: 'Precheckin', requiredAction: 'precheckin' },
   barcode: { name: 'Barcode', requiredAction: 'showBarcode' },
@@ -23,3 +25,9 @@ export const getTapDestination = (tap, appointment) => {
     params: action === 'directions' ? { location } : { appointmentId },
   };
 };
+
+/** `navigate` reuses a screen of the same name, with its state, so another visit is pushed. */
+export const buildTapAction = ({ name, params }, currentRoute) =>
+  params.appointmentId === currentRoute.params?.appointmentId
+    ? CommonActions.navigate(name, params)
+    : StackActions.push(name, params);

@@ -3,19 +3,21 @@ import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useMarkMessageReadMutation } from '../api/services/messages';
 import { fetchTapSubject } from '../api/services/notificationTaps';
+import { useLockStore } from '../store/lockStore';
 import {
   setPendingTap,
   useNotificationTapStore,
 } from '../store/notificationTapStore';
-import { getTapDestination } from './tapDestination';
+import { buildTapAction, getTapDestination } from './tapDestination';
 
-/** Opens the screen of the notification that the patient tapped. */
+/** Opens the screen of the notification that the patient tapped, once the app is unlocked. */
 const useNotificationTap = () => {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const markReadMutation = useMarkMessageReadMutation();
   const tap = useNotificationTapStore(state => state.tap);
   const isCacheRestoring = useIsRestoring();
+  const isLocked = useLockStore(state => state.isLocked);
 
   const openTap = useEffectEvent(({ message, messageError, appointment }) => {
     // The session has expired, so the tap stays pending until the next sign-in.
@@ -27,16 +29,21 @@ const useNotificationTap = () => {
     if (messageError?.status === 404) {
       return;
     }
-    const { name, params } = getTapDestination(tap, appointment);
-    navigation.navigate(name, params);
+    const destination = getTapDestination(tap, appointment);
+    navigation.dispatch(({ routes, index }) =>
+      buildTapAction(destination, routes[index]),
+    );
     // A push holds no staff-written text, so that stays unread until a screen shows it.
-    if (params.messageId || (message && message.kind !== 'general')) {
+    if (
+      destination.params.messageId ||
+      (message && message.kind !== 'general')
+    ) {
       markReadMutation.mutate(tap.messageId);
     }
   });
 
   useEffect(() => {
-    if (!tap || isCacheRestoring) {
+    if (!tap || isCacheRestoring || isLocked) {
       return undefined;
     }
     let isCurrent = true;
@@ -46,7 +53,7 @@ const useNotificationTap = () => {
     return () => {
       isCurrent = false;
     };
-  }, [tap, isCacheRestoring, queryClient]);
+  }, [tap, isCacheRestoring, isLocked, queryClient]);
 };
 
 export default useNotificationTap;
