@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { sendRequest } from '../client';
+import { findUnchangedPage, getNextInboxPageParam } from '../inboxPages';
 import { PERSISTED_QUERY_OPTIONS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
@@ -7,11 +8,21 @@ import usePagedQuery, { findCachedItem } from '../usePagedQuery';
 
 const INBOX_KEY = [...queryKeys.messages, 'inbox'];
 
+const loadInboxPage = ({ client, pageParam }) => {
+  const cachedPages = client.getQueryData(INBOX_KEY)?.pages;
+  const unchangedPage = pageParam && findUnchangedPage(cachedPages, pageParam);
+  return (
+    unchangedPage ??
+    sendRequest({ url: '/messages', params: { cursor: pageParam?.cursor } })
+  );
+};
+
 /** The patient's messages, newest first. Data: {@link import('../schema').InboxPage}. */
 export const useMessagesQuery = () =>
   usePagedQuery({
     queryKey: INBOX_KEY,
-    url: '/messages',
+    queryFn: loadInboxPage,
+    getNextPageParam: getNextInboxPageParam,
     ...PERSISTED_QUERY_OPTIONS,
   });
 
