@@ -4,7 +4,19 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, bindparam, or_, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    literal,
+    or_,
+    select,
+    true,
+)
 
 from checkahead.accounts.actor import Actor, Role
 from checkahead.appointments.models import (
@@ -28,7 +40,7 @@ from checkahead.database import db
 from checkahead.errors import NotFoundError
 from checkahead.organisations.models import Location
 from checkahead.scheduling.models import Provider
-from checkahead.web.pagination import Paginator, RowValues
+from checkahead.web.pagination import Paginator, RowValues, SortColumn
 
 SELECT_APPOINTMENTS = (
     select(
@@ -72,7 +84,10 @@ BELONGS_TO_PATIENT = Appointment.patient_id == bindparam("patient_id")
 BELONGS_TO_ORGANISATION = Appointment.org_id == bindparam("org_id")
 LATEST_CLOSED_START = bindparam("now", type_=Appointment.sort_at.type) - GRACE_PERIOD
 IS_BEFORE_CLOSE = Appointment.sort_at > LATEST_CLOSED_START
-IS_REQUESTED = Appointment.status == AppointmentStatus.REQUESTED
+# With the status as a parameter, PostgreSQL would plan the statement again on every call.
+IS_REQUESTED = Appointment.status == literal(
+    AppointmentStatus.REQUESTED.value, literal_execute=True
+)
 IS_UPCOMING = or_(
     IS_REQUESTED,
     and_(Appointment.status.in_((*BOOKED_STATUSES, AppointmentStatus.ARRIVED)), IS_BEFORE_CLOSE),
@@ -88,12 +103,14 @@ SELECT_ONE_FOR_ORGANISATION = SELECT_WITH_TOKEN.where(HAS_ID, BELONGS_TO_ORGANIS
 
 
 def build_appointment_paginator(
-    statement: Select[*tuple[Any, ...]], scope: AppointmentScope | None = None
+    statement: Select[*tuple[Any, ...]],
+    scope: AppointmentScope | None = None,
+    sort_at: SortColumn = Appointment.sort_at,
 ) -> Paginator:
     """Order past visits latest first, and any other list earliest first."""
     return Paginator(
         statement.where(SCOPE_CONDITIONS[scope]),
-        Appointment.sort_at,
+        sort_at,
         Appointment.id,
         descending=scope is AppointmentScope.PAST,
     )

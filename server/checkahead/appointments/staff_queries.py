@@ -54,7 +54,7 @@ SELECT_STAFF_APPOINTMENTS = (
 )
 SELECT_ONE = SELECT_STAFF_APPOINTMENTS.where(HAS_ID)
 # A list selects its page's keys first. In one statement, PostgreSQL joins every match, then limits.
-SELECT_KEYS = select(Appointment.sort_at, Appointment.id).where(BELONGS_TO_ORGANISATION)
+SELECT_IDS = select(Appointment.id).where(BELONGS_TO_ORGANISATION)
 SELECT_BY_IDS = SELECT_STAFF_APPOINTMENTS.where(HAS_ANY_ID)
 COUNT_REQUESTS = select(func.count()).where(BELONGS_TO_ORGANISATION, IS_REQUESTED)
 EARLIEST_REQUESTED_SLOT = (
@@ -67,6 +67,9 @@ EARLIEST_REQUESTED_SLOT = (
 UPCOMING_LOWER_BOUND = Appointment.sort_at >= func.least(
     LATEST_CLOSED_START, EARLIEST_REQUESTED_SLOT
 )
+# No index provides this order. With the indexed order, PostgreSQL may walk the organisation's whole
+# history to reach one day.
+UNINDEXED_SORT_AT = (Appointment.sort_at + timedelta(0)).label("sort_at")
 
 # A condition applies when `build_filter_parameters` returns its key.
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
@@ -112,7 +115,9 @@ def get_paginator(parameter_names: frozenset[str], scope: AppointmentScope | Non
     conditions = list_filter_conditions(parameter_names)
     if scope is AppointmentScope.UPCOMING:
         conditions.append(UPCOMING_LOWER_BOUND)
-    return build_appointment_paginator(SELECT_KEYS.where(*conditions), scope)
+    sort_at = UNINDEXED_SORT_AT if "day_start" in parameter_names else Appointment.sort_at
+    statement = SELECT_IDS.add_columns(sort_at).where(*conditions)
+    return build_appointment_paginator(statement, scope, sort_at)
 
 
 def list_staff_appointments(
