@@ -6,7 +6,7 @@ from functools import partial
 from checkahead.patients.operations import update_profile
 from checkahead.patients.schemas import ProfileRequest
 from checkahead.scheduling.operations import create_time_off
-from checkahead.scheduling.schemas import TimeOffBody
+from checkahead.scheduling.schemas import TimeOffRequest
 from dev.demo.clinics import Clinic
 from dev.demo.submissions import Responses
 from dev.demo.timeline import Timeline
@@ -108,7 +108,7 @@ def plan_other_days(timeline: Timeline, clinic: Clinic) -> None:
 def plan_time_off(timeline: Timeline, clinic: Clinic) -> None:
     """One visit is still booked in this time, for staff to move or cancel."""
     day = timeline.get_instant(9, "12:00").astimezone(timeline.timezone).date()
-    body = TimeOffBody(start_date=day, end_date=day, note="Cardiology conference")
+    body = TimeOffRequest(start_date=day, end_date=day, note="Cardiology conference")
     provider_id = clinic.booking_ids["Marchetti"]["provider_id"]
     timeline.add_event(timeline.now, partial(create_time_off, clinic.staff, provider_id, body))
 
