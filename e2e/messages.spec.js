@@ -19,7 +19,12 @@ import {
   waitForRegistration,
 } from './support/notifications';
 import { completeWizard } from './support/precheckin';
-import { bookVisit, createConsentForm, createPatient } from './support/records';
+import {
+  bookVisit,
+  createConsentForm,
+  createPatient,
+  requestVisit,
+} from './support/records';
 
 const expectUnreadCount = async (page, count) => {
   await expect(
@@ -146,6 +151,29 @@ test('a message that was sent while offline appears on reconnection', async ({
   await setDeviceState(page, { isOnline: true });
 
   await expect(getText(page, message.title)).toBeVisible();
+});
+
+test('a patient who denied push finds a cancellation with its time and a phone number', async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  const { id, preferredSlots } = await requestVisit(clinic, patient);
+  await clinic.staff.api.post(`/staff/appointments/${id}/confirm`, {
+    scheduledAt: preferredSlots[0],
+  });
+  const [confirmation] = (await patient.api.get('/messages')).items;
+  await patient.api.post(`/messages/${confirmation.id}/read`);
+  const page = await openDevice({
+    account: patient,
+    deviceState: { pushPermission: 'denied' },
+  });
+  await openTab(page, 'Activity');
+
+  await clinic.staff.api.post(`/appointments/${id}/cancel`);
+
+  await expect(getText(page, '1 unread')).toBeVisible();
+  await expect(getText(page, /9:00 AM.*\(202\) 555-0100/)).toBeVisible();
 });
 
 test('a revoked session returns to Sign in without a tap', async ({

@@ -36,8 +36,8 @@ const expectBarcode = async (page, visit) => {
     .toBe(visit.checkinToken.token);
 };
 
-/** Such as "Jan 9, 1:05 PM". */
-const formatUpdateTime = timestamp =>
+/** Matches a time such as "Jan 9, 1:05 PM", with any kind of space. */
+const buildTimePattern = timestamp =>
   new Date(timestamp)
     .toLocaleString('en-US', {
       timeZone: 'America/New_York',
@@ -46,7 +46,7 @@ const formatUpdateTime = timestamp =>
       hour: 'numeric',
       minute: '2-digit',
     })
-    .replace(/\s/g, ' ');
+    .replace(/\s/g, '\\s');
 
 test('after a cold start offline, the cached screens open and a save is blocked', async ({
   openDevice,
@@ -105,7 +105,7 @@ test('a day later, each cached screen shows the time of its last update', async 
   await setDeviceState(page, { isOnline: false });
   // The minute can have changed since the last response.
   const expectedTimes = [Date.now(), Date.now() - MINUTE_MS].map(
-    formatUpdateTime,
+    buildTimePattern,
   );
 
   await restartAppAt(page, Date.now() + DAY_MS);

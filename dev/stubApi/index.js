@@ -31,6 +31,13 @@ const writeResponse = (response, { status, body }) => {
   response.end(isPage ? body : JSON.stringify(body));
 };
 
+// With a response body, Vite's proxy would log an error for each of the app's connection attempts.
+const refuseWebSocket = socket => {
+  socket.on('error', () => socket.destroy());
+  socket.write('HTTP/1.1 404 Not Found\r\nContent-Length: 0\r\n\r\n');
+  socket.destroySoon();
+};
+
 /**
  * Starts an HTTP server that answers a patient's main calls from in-memory records. `port`
  * defaults to a free one.
@@ -90,6 +97,8 @@ const startStubApi = async ({ port = 0 } = {}) => {
     );
     scheduleResponse(response, result);
   });
+
+  server.on('upgrade', (_request, socket) => refuseWebSocket(socket));
 
   const listenOn = portNumber =>
     once(server.listen(portNumber, HOST), 'listening');

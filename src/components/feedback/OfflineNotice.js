@@ -4,6 +4,8 @@ import { useIsOffline } from '../../store/connectionStore';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { Icon, Row, ThemedText } from '../ui';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Shown only while offline. `updatedAt` is the timestamp of the screen's data. */
 const OfflineNotice = ({ updatedAt, detail }) => {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ const OfflineNotice = ({ updatedAt, detail }) => {
     updatedAt &&
     t('offline.lastUpdated', {
       day: formatInstant(updatedAt, 'monthAndDay'),
-      time: formatTime(updatedAt),
+      time: formatTime(updatedAt).replaceAll(' ', NO_BREAK_SPACE),
     });
 
   return (
