@@ -9,7 +9,6 @@ import PatientPreview from '../../components/formLibrary/PatientPreview';
 import { Screen, StackHeader } from '../../components/layout';
 import { Chip, SectionTitle } from '../../components/ui';
 import useClinicTime from '../../hooks/useClinicTime';
-import { formatFormDetail } from '../../utils/forms';
 
 const FormDetailScreen = ({ route }) => {
   const { t } = useTranslation('forms');
@@ -31,16 +30,19 @@ const FormDetailScreen = ({ route }) => {
             <FormHero
               icon={FORM_ICONS[formType]}
               title={form.title}
-              detail={formatFormDetail(form)}
+              detail={t('versionAndDate', {
+                version: form.version,
+                date: formatInstant(form.updatedAt, 'date'),
+              })}
               chips={
                 <>
                   <AudienceChip form={form} tone="surface" />
-                  <Chip
-                    tone="surface"
-                    label={t('updatedOn', {
-                      date: formatInstant(form.updatedAt, 'date'),
-                    })}
-                  />
+                  {formType === 'questionnaire' && (
+                    <Chip
+                      tone="surface"
+                      label={t('questionCount', { count: form.questionCount })}
+                    />
+                  )}
                 </>
               }
             />

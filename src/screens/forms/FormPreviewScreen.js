@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useFormQuery } from '../../api/services/forms';
 import PatientPreview from '../../components/formLibrary/PatientPreview';
 import { Screen, StackHeader } from '../../components/layout';
 import { Notice, ThemedText } from '../../components/ui';
 
 const FormPreviewScreen = ({ route }) => {
   const { t } = useTranslation('forms');
-  const { formType, form } = route.params;
+  const { formType, form: initialForm } = route.params;
+  // After a version conflict, the screen can open before the newer version has loaded.
+  const form = useFormQuery(formType, initialForm.id).data ?? initialForm;
   const title = form.title.trim() || t('untitled');
 
   return (
