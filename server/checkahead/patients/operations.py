@@ -2,13 +2,14 @@ from datetime import date, datetime
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import delete
+from sqlalchemy import delete, exists, select
 
 from checkahead.accounts.actor import Actor, Role
 from checkahead.accounts.models import User
 from checkahead.accounts.queries import lock_user
 from checkahead.accounts.schemas import PersonNames
 from checkahead.accounts.search_names import build_search_name
+from checkahead.appointments.models import Appointment
 from checkahead.audit.models import AuditAction, AuditResource
 from checkahead.audit.operations import record_audit_event
 from checkahead.database import db
@@ -92,29 +93,41 @@ def update_patient_record(
     return get_patient_record(actor, patient_id)
 
 
-def apply_own_changes(user: User, values: dict[str, object], now: datetime) -> list[str]:
-    """Call `apply_changes`, and record for staff which fields the patient changed."""
-    field_names = apply_changes(user, values, now)
+def apply_own_changes(user: User, values: dict[str, object], now: datetime) -> dict[str, object]:
+    """Call `apply_changes`, and record for staff which fields the patient changed.
+
+    Until the patient's first arrival, a value for an empty field is a first entry and not a change.
+    """
+    previous_values = apply_changes(user, values, now)
+    is_returning = has_attended_visit(user.id)
+    field_names = [name for name, value in previous_values.items() if value or is_returning]
     if field_names:
         db.session.add(ProfileChange(patient_id=user.id, field_names=field_names, changed_at=now))
         db.session.flush()
-    return field_names
+    return previous_values
 
 
-def apply_changes(user: User, values: dict[str, object], now: datetime) -> list[str]:
-    """Store `values` on `user` and its profile. Return the changed fields' camelCase names."""
+def has_attended_visit(patient_id: UUID) -> bool:
+    has_arrival = exists().where(
+        Appointment.patient_id == patient_id, Appointment.arrived_at.is_not(None)
+    )
+    return db.session.execute(select(has_arrival)).scalar_one()
+
+
+def apply_changes(user: User, values: dict[str, object], now: datetime) -> dict[str, object]:
+    """Store `values` on `user` and its profile. Return the replaced values by camelCase name."""
     profile = db.session.get_one(Profile, user.id)
-    changed_field_names = []
+    previous_values = {}
     for field_name, value in values.items():
         row = user if field_name in USER_FIELD_NAMES else profile
         if getattr(row, field_name) != value:
+            previous_values[to_camel(field_name)] = getattr(row, field_name)
             setattr(row, field_name, value)
-            changed_field_names.append(to_camel(field_name))
-    if changed_field_names:
+    if previous_values:
         user.search_name = build_search_name(user.first_name, user.middle_name, user.last_name)
         profile.updated_at = now
         db.session.flush()
-    return changed_field_names
+    return previous_values
 
 
 def record_patient_change(

@@ -1,9 +1,11 @@
 import pytest
 from sqlalchemy import select
 
+from checkahead.appointments.models import AppointmentStatus
 from checkahead.database import db
 from checkahead.patients.models import ProfileChange
 from tests.support.accounts import create_token_client, get_field_errors, post_sign_up
+from tests.support.clock import parse_clinic_time
 from tests.support.database import count_rows
 from tests.support.factories import OrganisationFactory
 
@@ -86,7 +88,24 @@ def test_patient_cannot_change_their_birth_date(patient_client):
     assert put_profile(patient_client, dob="1990-01-01").json["dob"] == "1956-03-14"
 
 
+def test_first_entry_of_a_new_patient_is_not_a_change(patient_client):
+    put_profile(patient_client, phone="2025550143", memberId="HM-1")
+
+    assert count_rows(ProfileChange) == 0
+
+
+def test_first_entry_after_an_attended_visit_is_a_change(patient_client, create_visit):
+    arrived_at = parse_clinic_time("2027-01-04 09:55")
+    create_visit("2027-01-04 10:00", status=AppointmentStatus.ARRIVED, arrived_at=arrived_at)
+
+    put_profile(patient_client, memberId="HM-1")
+
+    assert db.session.scalars(select(ProfileChange.field_names)).all() == [["memberId"]]
+
+
 def test_save_records_the_changed_field_names(patient_client):
+    put_profile(patient_client, memberId="HM-0")
+
     put_profile(patient_client, lastName="Quill", city="", memberId="HM-1")
 
     assert db.session.scalars(select(ProfileChange.field_names)).all() == [["lastName", "memberId"]]
