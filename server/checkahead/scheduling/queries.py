@@ -1,11 +1,11 @@
 """Providers, their time off, and the visits that time off affects."""
 
 from collections import defaultdict
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import and_, bindparam, exists, or_, select
 
 from checkahead.accounts.actor import Actor
 from checkahead.appointments.models import BOOKED_STATUSES, Appointment
@@ -28,11 +28,19 @@ from checkahead.scheduling.schemas import (
 from checkahead.scheduling.slots import VISIT_OVERLAPS
 from checkahead.web.pagination import PageQuery, Paginator, RowValues
 
+# Staff may still have patients to call after the time off that cancelled their visits has ended.
+CALL_LIST_RETENTION = timedelta(days=7)
+
 SELECT_PROVIDERS = select(Provider.__table__).where(Provider.org_id == bindparam("org_id"))
 PROVIDER_PAGINATOR = Paginator(SELECT_PROVIDERS, Provider.display_name, Provider.id)
+HAS_RECENT_CALL_LIST = and_(
+    TimeOff.ends_at + CALL_LIST_RETENTION > bindparam("now"),
+    exists().where(Appointment.cancelled_by_time_off_id == TimeOff.id),
+)
 TIME_OFF_PAGINATOR = Paginator(
     select(TimeOff.__table__).where(
-        TimeOff.provider_id == bindparam("provider_id"), TimeOff.ends_at > bindparam("now")
+        TimeOff.provider_id == bindparam("provider_id"),
+        or_(TimeOff.ends_at > bindparam("now"), HAS_RECENT_CALL_LIST),
     ),
     TimeOff.starts_at,
     TimeOff.id,

@@ -70,7 +70,7 @@ def list_overlapping_visits(
 
 @blueprint.operation("GET", f"{PROVIDER_PATH}/time-off", Access.STAFF)
 def list_time_off(actor: Actor, provider_id: UUID, query: PageQuery, now: datetime) -> TimeOffPage:
-    """List a provider's current and future time off, earliest first."""
+    """List a provider's time off until it ends, or for 7 more days if it cancelled visits."""
     return queries.list_time_off(actor, provider_id, query, now)
 
 

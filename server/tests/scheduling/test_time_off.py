@@ -3,6 +3,7 @@ import pytest
 from checkahead.appointments.models import AppointmentStatus as Status
 from tests.support.appointments import find_token, format_instant, list_item_ids, list_messages
 from tests.support.clients import create_client
+from tests.support.clock import parse_clinic_time
 from tests.support.factories import PatientFactory, ProviderFactory
 from tests.support.messaging import register_ios_device
 
@@ -146,3 +147,19 @@ def test_time_off_is_hidden_from_other_organisations(post_time_off, other_staff_
     assert post_time_off(client=other_staff_client).status_code == 404
     assert other_staff_client.get(f"{url}/visits").status_code == 404
     assert other_staff_client.delete(url).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("cancel_visits", "current_time", "expected_count"),
+    [(True, "2027-01-25 23:59", 1), (True, "2027-01-26 00:00", 0), (False, "2027-01-19 00:00", 0)],
+)
+def test_ended_time_off_stays_listed_for_a_week_if_it_cancelled_visits(
+    post_time_off, create_visit, staff, provider, clock, cancel_visits, current_time, expected_count
+):
+    create_visit("2027-01-18 10:00")
+    post_time_off(cancelVisits=cancel_visits)
+    clock.move_to(parse_clinic_time(current_time))
+
+    response = create_client(staff).get(f"/staff/providers/{provider.id}/time-off")
+
+    assert len(list_item_ids(response)) == expected_count

@@ -5,7 +5,7 @@ import usePagedQuery, { useAllPages } from '../usePagedQuery';
 const LIST_KEY = [...queryKeys.clinic, 'timeOff'];
 const VISITS_KEY = [...queryKeys.appointments, 'timeOff'];
 
-/** Data: {@link import('../schema').TimeOffPage}, without time off that has ended. */
+/** Data: {@link import('../schema').TimeOffPage}. */
 export const useTimeOffListQuery = providerId =>
   usePagedQuery({
     queryKey: [...LIST_KEY, providerId],

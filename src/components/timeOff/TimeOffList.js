@@ -6,7 +6,7 @@ import { formatTimeOffDates, formatTimeOffHours } from '../../utils/timeOff';
 import { PagedSection } from '../layout';
 import { Chip, IconTile, SummaryCard } from '../ui';
 
-/** The current and future time off of `provider`. */
+/** The time off of `provider` that has not ended, or that has a recent call list. */
 const TimeOffList = ({ provider }) => {
   const { t } = useTranslation('clinic', { keyPrefix: 'timeOff' });
   const navigation = useNavigation();
