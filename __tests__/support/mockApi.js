@@ -17,3 +17,5 @@ export const mockApi = responses =>
       }
       return typeof response === 'function' ? response(request) : response;
     });
+
+export const buildPage = items => ({ items, nextCursor: null });

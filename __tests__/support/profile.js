@@ -16,3 +16,12 @@ export const PROFILE = {
   cardBackId: null,
   updatedAt: '2027-01-04T15:00:00Z',
 };
+
+/** The same patient as staff get them. */
+export const PATIENT_RECORD = {
+  ...PROFILE,
+  id: 'patient-1',
+  hasAccount: true,
+  username: 'ada.quinlan',
+  notificationsEnabled: true,
+};

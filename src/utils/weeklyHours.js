@@ -38,6 +38,15 @@ export const replaceDayIntervals = (weeklyHours, weekdays, intervals) =>
       : listDayIntervals(weeklyHours, weekday),
   );
 
+/** Takes each weekday from `editedHours` if it differs from `initialHours`, else from `savedHours`. */
+export const mergeWeeklyHours = (editedHours, initialHours, savedHours) =>
+  WEEKDAYS.flatMap(weekday => {
+    const serializeDay = hours =>
+      JSON.stringify(listDayIntervals(hours, weekday));
+    const isEdited = serializeDay(editedHours) !== serializeDay(initialHours);
+    return listDayIntervals(isEdited ? editedHours : savedHours, weekday);
+  });
+
 /** Returns the intervals of the nearest earlier working day, or office hours at `locationId`. */
 export const suggestDayIntervals = (weeklyHours, weekday, locationId) => {
   const earlierInterval = weeklyHours.findLast(

@@ -1,29 +1,16 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import EditProviderScreen from '../../../src/screens/staff/EditProviderScreen';
-import { LOCATION, ORGANISATION, PROVIDER } from '../../support/appointments';
+import { LOCATION, ORGANISATION } from '../../support/appointments';
 import { pressButton } from '../../support/buttons';
+import { MONDAY_HOURS, STAFF_PROVIDER } from '../../support/providers';
 import { renderScreen } from '../../support/renderScreen';
 import { STAFF_USER } from '../../support/users';
-
-const MONDAY_HOURS = {
-  locationId: LOCATION.id,
-  weekday: 0,
-  startTime: '09:00',
-  endTime: '17:00',
-};
 
 const renderEditor = ({ locations = [LOCATION], responses } = {}) =>
   renderScreen(EditProviderScreen, {
     user: STAFF_USER,
-    params: {
-      provider: {
-        ...PROVIDER,
-        visitMinutes: 30,
-        active: true,
-        weeklyHours: [MONDAY_HOURS],
-      },
-    },
+    params: { provider: STAFF_PROVIDER },
     responses: { 'GET /org': { ...ORGANISATION, locations }, ...responses },
   });
 
@@ -67,6 +54,27 @@ it("removes a day's hours", async () => {
 
   expect(await saveAndGetRequestBody(sendRequest)).toMatchObject({
     weeklyHours: [],
+  });
+});
+
+it('keeps what a colleague changed after the form opened', async () => {
+  const tuesdayHours = { ...MONDAY_HOURS, weekday: 1 };
+  const { sendRequest } = await renderEditor({
+    responses: {
+      'GET /staff/providers/provider-1': {
+        ...STAFF_PROVIDER,
+        visitMinutes: 20,
+        weeklyHours: [MONDAY_HOURS, tuesdayHours],
+      },
+    },
+  });
+
+  await pressButton(/^Monday/);
+  await pressButton('Remove these hours');
+
+  expect(await saveAndGetRequestBody(sendRequest)).toMatchObject({
+    visitMinutes: 20,
+    weeklyHours: [tuesdayHours],
   });
 });
 

@@ -23,6 +23,7 @@ export const useProviderQuery = providerId =>
   useQuery({
     queryKey: getDetailKey(providerId),
     queryFn: () => sendRequest({ url: `${ROOT_URL}/${providerId}` }),
+    enabled: Boolean(providerId),
   });
 
 /** Variables: {@link import('../schema').ProviderRequest}. Without `providerId` it adds one. */

@@ -1,4 +1,5 @@
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates';
+import { pickChangedValues } from '../../utils/formChanges';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 
 /** The form is empty without a `location`. */
@@ -12,7 +13,11 @@ export const buildLocationFormValues = location => ({
   active: location?.active ?? true,
 });
 
-export const buildLocationRequest = ({ coordinates, ...values }) => ({
-  ...values,
-  ...parseCoordinates(coordinates).coordinates,
-});
+/** Applies the user's edits to `savedLocation`, which a colleague may have changed meanwhile. */
+export const buildLocationRequest = (values, initialValues, savedLocation) => {
+  const { coordinates, ...fields } = {
+    ...buildLocationFormValues(savedLocation),
+    ...pickChangedValues(values, initialValues),
+  };
+  return { ...fields, ...parseCoordinates(coordinates).coordinates };
+};

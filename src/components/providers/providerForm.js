@@ -1,4 +1,6 @@
+import { pickChangedValues } from '../../utils/formChanges';
 import { parseNumberInput } from '../../utils/numberInput';
+import { mergeWeeklyHours } from '../../utils/weeklyHours';
 
 const DEFAULT_VISIT_MINUTES = 30;
 
@@ -15,7 +17,20 @@ export const buildProviderFormValues = provider => ({
   weeklyHours: provider?.weeklyHours ?? [],
 });
 
-export const buildProviderRequest = values => ({
-  ...values,
-  visitMinutes: parseMinutes(values.visitMinutes),
-});
+/** Applies the user's edits to `savedProvider`, which a colleague may have changed meanwhile. */
+export const buildProviderRequest = (values, initialValues, savedProvider) => {
+  const savedValues = buildProviderFormValues(savedProvider);
+  const fields = {
+    ...savedValues,
+    ...pickChangedValues(values, initialValues),
+  };
+  return {
+    ...fields,
+    visitMinutes: parseMinutes(fields.visitMinutes),
+    weeklyHours: mergeWeeklyHours(
+      values.weeklyHours,
+      initialValues.weeklyHours,
+      savedValues.weeklyHours,
+    ),
+  };
+};

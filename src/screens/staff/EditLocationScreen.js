@@ -1,6 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSaveLocationMutation } from '../../api/services/clinic';
+import {
+  useLocationsQuery,
+  useSaveLocationMutation,
+} from '../../api/services/clinic';
 import ActiveSwitchCard from '../../components/clinic/ActiveSwitchCard';
 import { EditorScreen } from '../../components/form';
 import LocationFields from '../../components/locations/LocationFields';
@@ -13,7 +16,11 @@ import {
 const EditLocationScreen = ({ route }) => {
   const { t } = useTranslation('clinic');
   const location = route.params?.location;
-  const form = useForm({ defaultValues: buildLocationFormValues(location) });
+  const savedLocation =
+    useLocationsQuery().data?.items.find(({ id }) => id === location?.id) ??
+    location;
+  const defaultValues = buildLocationFormValues(location);
+  const form = useForm({ defaultValues });
   const mutation = useSaveLocationMutation(location?.id);
 
   return (
@@ -21,7 +28,9 @@ const EditLocationScreen = ({ route }) => {
       title={t(location ? 'locations.edit' : 'locations.new')}
       form={form}
       mutation={mutation}
-      buildVariables={buildLocationRequest}
+      buildVariables={values =>
+        buildLocationRequest(values, defaultValues, savedLocation)
+      }
       successMessage={t('locations.saved')}
     >
       <LocationFields form={form} />

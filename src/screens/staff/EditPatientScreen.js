@@ -7,6 +7,7 @@ import { EditorScreen } from '../../components/form';
 import ProfileFields from '../../components/profile/ProfileFields';
 import useProfileForm from '../../components/profile/useProfileForm';
 import { normalizeBirthDate } from '../../utils/dateInput';
+import { pickChangedValues } from '../../utils/formChanges';
 
 /** Opens above the patient's page, which has loaded the record. */
 const EditPatientScreen = ({ route }) => {
@@ -16,12 +17,21 @@ const EditPatientScreen = ({ route }) => {
   const form = useProfileForm(patient, { isStaffEntry: true });
   const mutation = useCorrectPatientMutation(patientId);
 
+  // The API leaves omitted fields unchanged, which keeps an edit that the patient made meanwhile.
+  const buildVariables = ({ firstName, lastName, dob, ...optionalValues }) =>
+    normalizeBirthDate({
+      firstName,
+      lastName,
+      dob,
+      ...pickChangedValues(optionalValues, form.formState.defaultValues),
+    });
+
   return (
     <EditorScreen
       title={t('edit.title')}
       form={form}
       mutation={mutation}
-      buildVariables={normalizeBirthDate}
+      buildVariables={buildVariables}
       successMessage={t('edit.success')}
     >
       <ProfileFields form={form} isStaffEntry />

@@ -1,6 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSaveProviderMutation } from '../../api/services/providers';
+import {
+  useProviderQuery,
+  useSaveProviderMutation,
+} from '../../api/services/providers';
 import ActiveSwitchCard from '../../components/clinic/ActiveSwitchCard';
 import { EditorScreen } from '../../components/form';
 import ProviderFields from '../../components/providers/ProviderFields';
@@ -14,7 +17,9 @@ import WeeklyHoursErrorNotice from '../../components/providers/WeeklyHoursErrorN
 const EditProviderScreen = ({ route }) => {
   const { t } = useTranslation('clinic');
   const provider = route.params?.provider;
-  const form = useForm({ defaultValues: buildProviderFormValues(provider) });
+  const savedProvider = useProviderQuery(provider?.id).data ?? provider;
+  const defaultValues = buildProviderFormValues(provider);
+  const form = useForm({ defaultValues });
   const mutation = useSaveProviderMutation(provider?.id);
 
   return (
@@ -22,7 +27,9 @@ const EditProviderScreen = ({ route }) => {
       title={t(provider ? 'providers.edit' : 'providers.new')}
       form={form}
       mutation={mutation}
-      buildVariables={buildProviderRequest}
+      buildVariables={values =>
+        buildProviderRequest(values, defaultValues, savedProvider)
+      }
       successMessage={t('providers.saved')}
       footerNote={<WeeklyHoursErrorNotice form={form} />}
     >
