@@ -204,7 +204,9 @@ test('Send reminder messages the patient at once', async ({
 
   await pressButton(page, 'Send reminder');
 
-  await expect(getText(page, 'Reminder sent to Ada Quinlan')).toBeVisible();
+  await expect(
+    getText(page, 'Reminder sent, but Ada Quinlan gets no notifications'),
+  ).toBeVisible();
   const { items: messages } = await patient.api.get('/messages');
   expect(messages[0].kind).toBe('reminder');
 });

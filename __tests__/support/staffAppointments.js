@@ -18,6 +18,8 @@ export const buildStaffAppointment = fields =>
     hasFlaggedAnswer: false,
     arrivedOnOtherDay: false,
     arrivedAtOtherLocation: false,
+    hasAccount: true,
+    notificationsEnabled: true,
     insurance: {
       insurancePayer: '',
       memberId: '',

@@ -9,6 +9,7 @@ import QuestionnaireImportScreen from '../screens/forms/QuestionnaireImportScree
 import SubmissionScreen from '../screens/precheckin/SubmissionScreen';
 import AddTimeOffScreen from '../screens/staff/AddTimeOffScreen';
 import BookVisitScreen from '../screens/staff/BookVisitScreen';
+import ChoosePatientScreen from '../screens/staff/ChoosePatientScreen';
 import ComposeScreen from '../screens/staff/ComposeScreen';
 import EditLocationScreen from '../screens/staff/EditLocationScreen';
 import EditPatientScreen from '../screens/staff/EditPatientScreen';
@@ -41,6 +42,7 @@ const StaffNavigator = () => {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="StaffVisit" component={StaffVisitScreen} />
       <Stack.Screen name="VisitTime" component={VisitTimeScreen} />
+      <Stack.Screen name="ChoosePatient" component={ChoosePatientScreen} />
       <Stack.Screen name="BookVisit" component={BookVisitScreen} />
       <Stack.Screen name="Submission" component={SubmissionScreen} />
       <Stack.Screen name="Compose" component={ComposeScreen} />

@@ -32,6 +32,10 @@ export const isValidCalendarDate = text => {
 export const formatCalendarDate = (calendarDate, patternName = 'date') =>
   formatWithPattern(parseAsUtc(calendarDate), patternName);
 
+/** Returns "Born Mar 14, 1956". */
+export const formatBirthDate = birthDate =>
+  i18next.t('profile:born', { date: formatCalendarDate(birthDate) });
+
 export const formatWallClockTime = wallClockTime =>
   formatWithPattern(parseAsUtc('2000-01-01', wallClockTime), 'time');
 

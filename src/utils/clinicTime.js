@@ -36,16 +36,20 @@ export const createClinicTime = (timeZone, deviceTimeZone) => {
   const formatTime = instant =>
     `${formatInstant(instant, 'time')} ${getZoneLabel(instant)}`.trim();
 
-  /** Returns "Today", "Tomorrow", "Yesterday" or the date, with its year if that is not this one. */
-  const formatRelativeDate = (calendarDate, patternName = 'shortDay') => {
-    const today = getCalendarDate();
-    const relativeKey =
-      RELATIVE_DAY_KEYS[countDaysBetween(today, calendarDate)];
-    if (relativeKey) {
-      return i18next.t(relativeKey);
-    }
-    const isThisYear = calendarDate.slice(0, 4) === today.slice(0, 4);
+  /** Uses `patternName` for a date in this year, and a pattern with the year for any other. */
+  const formatDate = (calendarDate, patternName) => {
+    const isThisYear =
+      calendarDate.slice(0, 4) === getCalendarDate().slice(0, 4);
     return formatCalendarDate(calendarDate, isThisYear ? patternName : 'date');
+  };
+
+  /** Returns "Today", "Tomorrow", "Yesterday" or the result of formatDate. */
+  const formatRelativeDate = (calendarDate, patternName = 'shortDay') => {
+    const relativeKey =
+      RELATIVE_DAY_KEYS[countDaysBetween(getCalendarDate(), calendarDate)];
+    return relativeKey
+      ? i18next.t(relativeKey)
+      : formatDate(calendarDate, patternName);
   };
 
   /** Returns "Today at 10:30 AM" or "Mon, Jan 11 at 10:30 AM". */
@@ -66,6 +70,7 @@ export const createClinicTime = (timeZone, deviceTimeZone) => {
   return {
     formatInstant,
     formatTime,
+    formatDate,
     formatRelativeDate,
     formatVisitTime,
     getCalendarDate,

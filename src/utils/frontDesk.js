@@ -20,6 +20,14 @@ export const countMinutesSince = (instant, now) =>
 export const isMissingForms = ({ status, precheckinAt }) =>
   !precheckinAt && STATUSES_THAT_NEED_FORMS.includes(status);
 
+/** Returns 'atDesk', 'notOpen' or 'open' for a visit's detail that satisfies isMissingForms. */
+export const getMissingFormsState = ({ status, hasAccount }) => {
+  if (status === 'Arrived' || !hasAccount) {
+    return 'atDesk';
+  }
+  return status === 'Confirmed' ? 'notOpen' : 'open';
+};
+
 /** Lists the names of a visit's flags. Missing forms count only when the visit `isToday`. */
 export const listFlags = (appointment, isToday) => {
   const flags = {
@@ -61,6 +69,14 @@ export const buildDayItems = (appointments, now) =>
       ? [{ type: 'title', id: section }, ...visitItems]
       : [];
   });
+
+/** Returns the allowed action that a visit's card offers in the day's list, or undefined. */
+export const findDayAction = (appointment, isToday, now) => {
+  const isMissed = getDaySection(appointment, now) === 'missed';
+  return appointment.allowedActions.find(action =>
+    isMissed ? action === 'noShow' : isToday && action === 'arrive',
+  );
+};
 
 /** Returns the allowed action that moves the visit forward, or undefined. */
 export const findMainAction = ({ allowedActions }, isToday) =>

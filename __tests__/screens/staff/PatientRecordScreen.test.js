@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import PatientRecordScreen from '../../../src/screens/staff/PatientRecordScreen';
 import { pressButton } from '../../support/buttons';
-import { PROFILE } from '../../support/profile';
+import { PATIENT_RECORD } from '../../support/profile';
 import { renderScreen } from '../../support/renderScreen';
 import { STAFF_USER } from '../../support/users';
 
@@ -11,11 +11,7 @@ const renderRecord = async fields => {
     params: { patientId: 'patient-1' },
     responses: {
       'GET /staff/patients/patient-1': {
-        ...PROFILE,
-        id: 'patient-1',
-        hasAccount: true,
-        username: 'ada.quinlan',
-        notificationsEnabled: true,
+        ...PATIENT_RECORD,
         ...fields,
       },
       'POST /staff/patients/patient-1/access-code': {
@@ -27,6 +23,8 @@ const renderRecord = async fields => {
   await screen.findByRole('heading', { name: 'Ada Quinlan' });
   return rendered;
 };
+
+afterEach(() => jest.useRealTimers());
 
 it.each([
   [{ notificationsEnabled: true }, 'Notifications on'],
@@ -74,4 +72,14 @@ it("shows a new access code with its expiry in the clinic's zone", async () => {
 
   expect(await screen.findByText('ABCD 2345')).toBeOnTheScreen();
   expect(screen.getByText(/Mar 4, 2099 at 10:00 AM/)).toBeOnTheScreen();
+});
+
+it('keeps a new access code in view after a double tap', async () => {
+  jest.useFakeTimers();
+  await renderRecord();
+  await pressButton('Access code');
+
+  await pressButton('Create code');
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeDisabled();
 });

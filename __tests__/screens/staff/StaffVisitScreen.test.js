@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import StaffVisitScreen from '../../../src/screens/staff/StaffVisitScreen';
+import { buildPage } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import {
   buildStaffAppointment,
@@ -66,8 +67,60 @@ it('names each changed part of the profile once', async () => {
   );
 
   expect(
-    await screen.findByText('Jan 9, 2020: phone, address, member ID'),
+    await screen.findByText('Phone, address and insurance, on Jan 9, 2020'),
   ).toBeOnTheScreen();
+});
+
+describe('a patient without the app', () => {
+  const visit = buildStaffAppointment({
+    hasAccount: false,
+    notificationsEnabled: false,
+  });
+
+  it('is offered a call before the visit is cancelled', async () => {
+    await renderVisit({
+      ...visit,
+      patient: { ...visit.patient, phone: '2025550143' },
+    });
+
+    await userEvent.press(await findButton('Cancel visit'));
+
+    expect(await findButton('Call (202) 555-0143')).toBeOnTheScreen();
+  });
+
+  it('has their forms taken at the desk', async () => {
+    await renderVisit(visit);
+
+    expect(
+      await screen.findByText(/need to be taken at the desk/),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('lists a submission that a reschedule made void', async () => {
+  const submission = {
+    id: 'submission-1',
+    submittedAt: '2020-01-08T15:00:00Z',
+    voidedAt: '2020-01-09T15:00:00Z',
+  };
+
+  await renderVisit(buildStaffRequest({ rescheduleCount: 1 }), {
+    [`GET ${VISIT_URL}/submissions`]: buildPage([submission]),
+  });
+
+  expect(await screen.findByText('Void since Jan 9, 2020')).toBeOnTheScreen();
+});
+
+it('shows when the patient checked in', async () => {
+  await renderVisit(
+    buildStaffAppointment({
+      status: 'Arrived',
+      precheckinAt: '2020-01-08T15:00:00Z',
+      arrivedAt: '2020-01-09T15:00:00Z',
+    }),
+  );
+
+  expect(await screen.findByText('Jan 9, 2020 at 10:00 AM')).toBeOnTheScreen();
 });
 
 it('shows why a request was declined', async () => {

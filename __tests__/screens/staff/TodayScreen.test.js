@@ -1,6 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import TodayScreen from '../../../src/screens/staff/TodayScreen';
+import { ORGANISATION } from '../../support/appointments';
+import { pressButton } from '../../support/buttons';
+import { buildPage } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 import { buildStaffAppointment } from '../../support/staffAppointments';
 import { advanceTime } from '../../support/timers';
@@ -10,11 +13,11 @@ const buildInstant = time => `2027-01-11T${time}:00-05:00`;
 
 const VISIT = buildStaffAppointment({ scheduledAt: buildInstant('10:30') });
 
-const renderToday = (time, listResponse) => {
+const renderToday = (time, listResponse, responses) => {
   jest.useFakeTimers({ now: Date.parse(buildInstant(time)) });
   return renderScreen(TodayScreen, {
     user: STAFF_USER,
-    responses: { 'GET /staff/appointments': listResponse },
+    responses: { 'GET /staff/appointments': listResponse, ...responses },
   });
 };
 
@@ -34,20 +37,44 @@ it.each([
       arrivedAt: buildInstant('09:20'),
     };
 
-    await renderToday(time, { items: [visit], nextCursor: null });
+    await renderToday(time, buildPage([visit]));
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   },
 );
 
 it('says how late a patient is', async () => {
-  await renderToday('10:42', { items: [VISIT], nextCursor: null });
+  await renderToday('10:42', buildPage([VISIT]));
 
   expect(await screen.findByText('12 min late')).toBeOnTheScreen();
 });
 
+it('marks a visit that closed without an arrival as a no-show, with Undo', async () => {
+  const visit = { ...VISIT, allowedActions: ['arrive', 'noShow'] };
+  await renderToday('12:31', buildPage([visit]), {
+    'POST /staff/appointments/appointment-1/no-show': {
+      ...visit,
+      status: 'NoShow',
+    },
+  });
+
+  await pressButton('Mark no-show: Ada Quinlan');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+it('points a clinic without bookable hours to its set-up', async () => {
+  await renderToday('10:00', buildPage([]), {
+    'GET /org': { ...ORGANISATION, providers: [] },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Open Clinic' }),
+  ).toBeOnTheScreen();
+});
+
 it("advances to the next day at the clinic's midnight", async () => {
-  await renderToday('23:59', { items: [], nextCursor: null });
+  await renderToday('23:59', buildPage([]));
 
   await advanceTime(60000);
 
@@ -55,10 +82,7 @@ it("advances to the next day at the clinic's midnight", async () => {
 });
 
 it('opens the scanner from Scan', async () => {
-  const { onNavigate } = await renderToday('10:00', {
-    items: [],
-    nextCursor: null,
-  });
+  const { onNavigate } = await renderToday('10:00', buildPage([]));
 
   await userEvent.press(screen.getByRole('button', { name: 'Scan' }));
 

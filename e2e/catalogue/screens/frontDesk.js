@@ -84,7 +84,11 @@ export const frontDeskScreens = [
     route: 'Submission',
     steps: [...openSubmittedVisit, tapButton(/Pre check-in submitted/)],
   },
-  { name: 'desk-book-patient', route: 'BookVisit', steps: [tapButton('Book')] },
+  {
+    name: 'desk-book-patient',
+    route: 'ChoosePatient',
+    steps: [tapButton('Book')],
+  },
   {
     name: 'desk-book-time',
     route: 'BookVisit',

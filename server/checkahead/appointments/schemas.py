@@ -173,6 +173,8 @@ class AppointmentInsurance(ResponseModel):
 
 
 class StaffAppointmentDetail(StaffAppointmentResponse):
+    has_account: bool
+    notifications_enabled: bool
     insurance: AppointmentInsurance
     changed_profile_fields: list[str]
     profile_changed_at: datetime | None

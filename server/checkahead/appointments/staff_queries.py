@@ -34,6 +34,7 @@ from checkahead.appointments.schemas import (
 )
 from checkahead.database import db
 from checkahead.patients.models import Profile, ProfileChange
+from checkahead.patients.queries import get_patient_record
 from checkahead.web.pagination import Paginator, RowValues
 
 DAY_LIST_STATUSES = (*BOOKED_STATUSES, AppointmentStatus.ARRIVED, AppointmentStatus.NO_SHOW)
@@ -74,7 +75,11 @@ UNINDEXED_SORT_AT = (Appointment.sort_at + timedelta(0)).label("sort_at")
 # A condition applies when `build_filter_parameters` returns its key.
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "statuses": Appointment.status.in_(bindparam("statuses")),
-    "location_id": Appointment.location_id == bindparam("location_id"),
+    # A kiosk sends a patient who came to the wrong location to that location's desk.
+    "location_id": or_(
+        Appointment.location_id == bindparam("location_id"),
+        Appointment.arrival_location_id == bindparam("location_id"),
+    ),
     "provider_id": Appointment.provider_id == bindparam("provider_id"),
     "patient_id": BELONGS_TO_PATIENT,
     "day_start": or_(
@@ -170,12 +175,15 @@ def get_appointment_detail(
     actor: Actor, appointment_id: UUID, now: datetime
 ) -> StaffAppointmentDetail:
     visit = get_staff_appointment_response(actor, appointment_id, now)
+    patient = get_patient_record(actor, visit.patient_id)
     changes = list_profile_changes(visit)
     field_names = [name for change in changes for name in change.field_names]
     return StaffAppointmentDetail.model_validate(
         {
             **dict(visit),
-            "insurance": db.session.get_one(Profile, visit.patient_id),
+            "has_account": patient.has_account,
+            "notifications_enabled": patient.notifications_enabled,
+            "insurance": patient,
             "changed_profile_fields": list(dict.fromkeys(field_names)),
             "profile_changed_at": changes[-1].changed_at if changes else None,
         }

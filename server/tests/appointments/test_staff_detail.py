@@ -42,6 +42,12 @@ def test_detail_has_the_current_insurance(staff_client, create_visit, organisati
     }
 
 
+def test_detail_says_whether_messages_reach_the_patient(staff_client, create_visit):
+    detail = staff_client.get(f"/staff/appointments/{create_visit().id}").json
+
+    assert (detail["hasAccount"], detail["notificationsEnabled"]) == (True, False)
+
+
 @pytest.mark.usefixtures("previous_visit")
 @pytest.mark.parametrize("status", [Status.REQUESTED, Status.CONFIRMED])
 def test_detail_lists_profile_changes_since_the_previous_visit(staff_client, create_visit, status):

@@ -82,6 +82,17 @@ def test_scan_at_another_location_is_flagged(
     assert (item["arrivedOnOtherDay"], item["arrivedAtOtherLocation"]) == (False, True)
 
 
+def test_location_filter_includes_arrivals_at_that_location(
+    staff_client, create_visit, organisation
+):
+    kiosk_location = LocationFactory(org_id=organisation.id)
+    visit = create_visit(status=Status.ARRIVED, arrival_location_id=kiosk_location.id)
+
+    response = staff_client.get(f"/staff/appointments?locationId={kiosk_location.id}")
+
+    assert list_item_ids(response) == [str(visit.id)]
+
+
 def test_item_has_the_patient_and_flags(staff_client, create_visit, organisation):
     patient = PatientFactory(org_id=organisation.id, profile__phone="2025550143")
     create_visit(patient=patient, has_declined_consent=True)

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { formatCalendarDate } from '../../utils/calendarDate';
+import { formatBirthDate } from '../../utils/calendarDate';
 import { formatShortName } from '../../utils/names';
 import { Avatar, Column, Row, ThemedText } from '../ui';
 import DetailLine from './DetailLine';
@@ -12,7 +11,6 @@ const PatientSummary = ({
   trailing,
   children,
 }) => {
-  const { t } = useTranslation('frontDesk');
   const name = formatShortName(patient);
 
   return (
@@ -20,9 +18,7 @@ const PatientSummary = ({
       <Avatar name={name} tone={avatarTone} />
       <Column fill>
         <ThemedText variant="heading">{name}</ThemedText>
-        <DetailLine
-          parts={[t('born', { date: formatCalendarDate(patient.dob) }), detail]}
-        />
+        <DetailLine parts={[formatBirthDate(patient.dob), detail]} />
         {children}
       </Column>
       {trailing}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
 import useIsWideLayout from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme';
 import { getStartTime } from '../../utils/appointments';
-import { formatCalendarDate } from '../../utils/calendarDate';
+import { formatBirthDate } from '../../utils/calendarDate';
 import { formatShortName } from '../../utils/names';
 import DateTile from '../appointments/DateTile';
 import { Card, Column, Row, ThemedText, Touchable } from '../ui';
@@ -14,7 +13,6 @@ import TimeTile from './TimeTile';
 import VisitChips from './VisitChips';
 
 const useCardText = (appointment, variant) => {
-  const { t } = useTranslation('frontDesk');
   const { formatVisitTime } = useClinicTime();
   const isWideLayout = useIsWideLayout();
   const { patient, provider, location } = appointment;
@@ -22,7 +20,7 @@ const useCardText = (appointment, variant) => {
   const scheduleLine = [provider.displayName, location.name];
 
   if (variant === 'day') {
-    const birthDate = t('born', { date: formatCalendarDate(patient.dob) });
+    const birthDate = formatBirthDate(patient.dob);
     return {
       title: patientName,
       lines: isWideLayout

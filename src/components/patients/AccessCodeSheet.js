@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIssueAccessCodeMutation } from '../../api/services/patients';
+import SingleTapButton from '../precheckin/SingleTapButton';
 import {
   BottomSheet,
   Button,
@@ -23,7 +24,7 @@ const AccessCodeSheet = ({ patient, isOpen, onClose }) => {
       onHidden={mutation.reset}
       footer={
         mutation.isSuccess ? (
-          <Button label={t('common:actions.done')} onPress={onClose} />
+          <SingleTapButton label={t('common:actions.done')} onPress={onClose} />
         ) : (
           <Button
             label={t('accessCode.issue')}

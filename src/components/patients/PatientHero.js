@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
 import useDisclosure from '../../hooks/useDisclosure';
 import useExternalLinks from '../../hooks/useExternalLinks';
-import { calculateAge, formatCalendarDate } from '../../utils/calendarDate';
+import { calculateAge, formatBirthDate } from '../../utils/calendarDate';
 import PersonHeading from '../profile/PersonHeading';
 import { Card, EqualColumns, ShortcutTile } from '../ui';
 import AccessCodeSheet from './AccessCodeSheet';
@@ -16,16 +16,16 @@ const PatientHero = ({ patient }) => {
   const { callPhone } = useExternalLinks();
   const accessCodeSheet = useDisclosure();
   const { id: patientId, dob, phone, username } = patient;
+  const age = t('frontDesk:age', {
+    count: calculateAge(dob, getCalendarDate()),
+  });
 
   return (
     <Card variant="hero">
       <PersonHeading
         person={patient}
         details={[
-          t('record.bornWithAge', {
-            date: formatCalendarDate(dob),
-            age: calculateAge(dob, getCalendarDate()),
-          }),
+          `${formatBirthDate(dob)} · ${age}`,
           username && t('record.username', { username }),
         ]}
       />

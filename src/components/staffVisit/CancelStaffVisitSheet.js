@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStaffActionMutation } from '../../api/services/staffAppointments';
 import { formatShortName } from '../../utils/names';
 import useSuccessFeedback from '../frontDesk/useSuccessFeedback';
+import VisitDeliveryNotice from '../frontDesk/VisitDeliveryNotice';
 import { ConfirmSheet } from '../ui';
 
 const CancelStaffVisitSheet = ({ appointment, isOpen, onClose }) => {
@@ -19,7 +20,10 @@ const CancelStaffVisitSheet = ({ appointment, isOpen, onClose }) => {
       title={t('cancel.title')}
       message={
         appointment &&
-        t('cancel.message', { name: formatShortName(appointment.patient) })
+        t('cancel.message', {
+          context: appointment.notificationsEnabled ? undefined : 'noPush',
+          name: formatShortName(appointment.patient),
+        })
       }
       confirmLabel={t('actions.cancel')}
       cancelLabel={t('cancel.dismiss')}
@@ -31,7 +35,9 @@ const CancelStaffVisitSheet = ({ appointment, isOpen, onClose }) => {
         )
       }
       onClose={onClose}
-    />
+    >
+      {appointment && <VisitDeliveryNotice appointment={appointment} />}
+    </ConfirmSheet>
   );
 };
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isMissingForms } from '../../utils/frontDesk';
+import { getMissingFormsState, isMissingForms } from '../../utils/frontDesk';
 import { TwoColumns } from '../layout';
 import InsuranceSection from '../submission/InsuranceSection';
 import { Notice } from '../ui';
@@ -14,7 +14,7 @@ import VoidSubmissionsCard from './VoidSubmissionsCard';
 /** @param {{ appointment: import('../../api/schema').StaffAppointmentDetail }} props */
 const StaffVisitContent = ({ appointment }) => {
   const { t } = useTranslation('frontDesk', { keyPrefix: 'visit' });
-  const { id, status, precheckinAt, insurance, rescheduleCount } = appointment;
+  const { id, precheckinAt, insurance, rescheduleCount } = appointment;
 
   return (
     <TwoColumns
@@ -36,7 +36,7 @@ const StaffVisitContent = ({ appointment }) => {
             <Notice
               icon="clipboard-text-clock-outline"
               title={t('noSubmissionTitle')}
-              message={t(`noSubmission.${status}`)}
+              message={t(`noSubmission.${getMissingFormsState(appointment)}`)}
             />
           )}
           <InsuranceSection insurance={insurance} />

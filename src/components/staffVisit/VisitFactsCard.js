@@ -52,6 +52,7 @@ const VisitFactsCard = ({ appointment }) => {
           icon="phone-outline"
           overline={t('visit.patientPhone')}
           title={formatPhoneNumber(patient.phone)}
+          subtitle={!appointment.hasAccount && t('visit.noApp')}
           onPress={() => callPhone(patient.phone)}
         />
       )}

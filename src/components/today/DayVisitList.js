@@ -5,12 +5,12 @@ import {
 } from '../../api/services/staffAppointments';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import { buildDayItems } from '../../utils/frontDesk';
-import useBookVisitAction from '../frontDesk/useBookVisitAction';
 import { PagedList } from '../layout';
 import { Notice, SectionTitle } from '../ui';
 import DayCounts from './DayCounts';
 import DayToolbar from './DayToolbar';
 import DayVisitCard from './DayVisitCard';
+import useEmptyDayMessage from './useEmptyDayMessage';
 
 const getItemType = item => item.type;
 
@@ -18,7 +18,7 @@ const getItemType = item => item.type;
 const DayVisitList = ({ day, filters, quickActions }) => {
   const { t } = useTranslation('frontDesk');
   const now = useCurrentTime();
-  const bookAction = useBookVisitAction();
+  const emptyMessage = useEmptyDayMessage(filters);
   const params = { date: day.date, ...filters.params };
   const query = useDayAppointmentsQuery(params);
   const summaryQuery = useAppointmentSummaryQuery(params);
@@ -57,24 +57,7 @@ const DayVisitList = ({ day, filters, quickActions }) => {
           <DayCounts summary={summaryQuery.data} />
         </>
       }
-      emptyMessage={
-        isFiltered
-          ? {
-              icon: 'filter-variant',
-              title: t('filter.emptyTitle'),
-              message: t('filter.emptyMessage'),
-              action: {
-                label: t('filter.clear'),
-                onPress: filters.clearFilters,
-              },
-            }
-          : {
-              icon: 'calendar-blank-outline',
-              title: t('day.emptyTitle'),
-              message: t('day.emptyMessage'),
-              action: bookAction,
-            }
-      }
+      emptyMessage={emptyMessage}
     />
   );
 };

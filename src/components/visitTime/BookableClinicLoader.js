@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useOrganisationQuery } from '../../api/services/organisation';
 import { listBookableLocations } from '../../utils/schedule';
 import { QueryContent } from '../feedback';
+import useClinicSetupMessage from '../frontDesk/useClinicSetupMessage';
 import { Screen, StackHeader } from '../layout';
 import { StateMessage } from '../ui';
 
@@ -11,8 +10,7 @@ import { StateMessage } from '../ui';
  * hours. Until then it shows a screen with the loading, error or empty state.
  */
 const BookableClinicLoader = ({ title, query, children }) => {
-  const { t } = useTranslation('frontDesk', { keyPrefix: 'time' });
-  const navigation = useNavigation();
+  const setupMessage = useClinicSetupMessage();
   const organisationQuery = useOrganisationQuery();
   const organisation = organisationQuery.data;
 
@@ -26,17 +24,7 @@ const BookableClinicLoader = ({ title, query, children }) => {
   return (
     <Screen width="form" header={<StackHeader title={title} />}>
       <QueryContent query={query.data ? organisationQuery : query}>
-        {() => (
-          <StateMessage
-            icon="calendar-clock"
-            title={t('unavailableTitle')}
-            message={t('unavailableMessage')}
-            action={{
-              label: t('openClinic'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Clinic' }),
-            }}
-          />
-        )}
+        {() => <StateMessage {...setupMessage} />}
       </QueryContent>
     </Screen>
   );

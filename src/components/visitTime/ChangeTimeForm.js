@@ -6,10 +6,12 @@ import useExpectedVersion from '../../hooks/useExpectedVersion';
 import { getStartTime } from '../../utils/appointments';
 import { useFormSubmit } from '../form';
 import ChangedVisitNotice from '../frontDesk/ChangedVisitNotice';
+import DetailLine from '../frontDesk/DetailLine';
 import PatientSummary from '../frontDesk/PatientSummary';
 import useSuccessFeedback from '../frontDesk/useSuccessFeedback';
+import VisitDeliveryNotice from '../frontDesk/VisitDeliveryNotice';
 import { Screen, StackHeader } from '../layout';
-import { Card, ThemedText } from '../ui';
+import { Card, Column, ThemedText } from '../ui';
 import useVisitTimeForm from './useVisitTimeForm';
 import VisitTimeForm from './VisitTimeForm';
 
@@ -29,7 +31,14 @@ const ChangeTimeForm = ({ title, organisation, appointment, action }) => {
     }),
     onSuccess: () => navigation.goBack(),
   });
-  const { patient, scheduledAt, preferredSlots, allowedActions } = appointment;
+  const {
+    patient,
+    provider,
+    location,
+    scheduledAt,
+    preferredSlots,
+    allowedActions,
+  } = appointment;
 
   if (
     !allowedActions.includes(action) &&
@@ -57,17 +66,22 @@ const ChangeTimeForm = ({ title, organisation, appointment, action }) => {
         initialDate: getCalendarDate(getStartTime(appointment)),
       }}
       summary={
-        <Card variant="hero">
-          <PatientSummary patient={patient} avatarTone="surface">
-            <ThemedText variant="small" weight="semibold">
-              {scheduledAt
-                ? t('booked', { time: formatVisitTime(scheduledAt) })
-                : t('preferred', {
-                    times: preferredSlots.map(formatVisitTime).join('; '),
-                  })}
-            </ThemedText>
-          </PatientSummary>
-        </Card>
+        <>
+          <Card variant="hero">
+            <PatientSummary patient={patient} avatarTone="surface" />
+            <Column>
+              <ThemedText variant="small" weight="semibold">
+                {scheduledAt
+                  ? t('booked', { time: formatVisitTime(scheduledAt) })
+                  : t('preferred', {
+                      times: preferredSlots.map(formatVisitTime).join('\n'),
+                    })}
+              </ThemedText>
+              <DetailLine parts={[provider.displayName, location.name]} />
+            </Column>
+          </Card>
+          <VisitDeliveryNotice appointment={appointment} />
+        </>
       }
     />
   );

@@ -6,8 +6,10 @@ import PatientSummary from '../frontDesk/PatientSummary';
 import useSuccessFeedback from '../frontDesk/useSuccessFeedback';
 import ReasonField from '../scheduling/ReasonField';
 import { Card } from '../ui';
-import useVisitTimeForm from '../visitTime/useVisitTimeForm';
-import VisitTimeForm from '../visitTime/VisitTimeForm';
+import useVisitTimeForm from './useVisitTimeForm';
+import VisitTimeForm from './VisitTimeForm';
+
+const BOOKING_ROUTE_NAMES = ['ChoosePatient', 'BookVisit'];
 
 const BookVisitForm = ({ title, organisation, patient }) => {
   const { t } = useTranslation('frontDesk');
@@ -16,11 +18,10 @@ const BookVisitForm = ({ title, organisation, patient }) => {
   const { form, timeFields } = useVisitTimeForm(organisation);
   const mutation = useBookVisitMutation();
 
-  // The patient search is a BookVisit route too, and Back must not return to it.
   const replaceWithVisit = appointmentId => {
     const routes = navigation
       .getState()
-      .routes.filter(({ name }) => name !== 'BookVisit')
+      .routes.filter(({ name }) => !BOOKING_ROUTE_NAMES.includes(name))
       .concat({ name: 'StaffVisit', params: { appointmentId } });
     navigation.reset({ index: routes.length - 1, routes });
   };

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Screen, StackHeader } from '../layout';
-import PatientSearchList from '../patients/PatientSearchList';
-import { Button, Row, ThemedText } from '../ui';
+import { Screen, StackHeader } from '../../components/layout';
+import PatientSearchList from '../../components/patients/PatientSearchList';
+import { Button, Row, ThemedText } from '../../components/ui';
 
-const FindPatientStep = () => {
+/** The first step of booking for a caller. */
+const ChoosePatientScreen = ({ navigation }) => {
   const { t } = useTranslation('frontDesk');
-  const navigation = useNavigation();
   const registerAction = {
     icon: 'account-plus-outline',
     onPress: () =>
@@ -39,11 +38,11 @@ const FindPatientStep = () => {
           label: t('patients:search.register'),
         }}
         onSelect={patient =>
-          navigation.push('BookVisit', { patientId: patient.id })
+          navigation.navigate('BookVisit', { patientId: patient.id })
         }
       />
     </Screen>
   );
 };
 
-export default FindPatientStep;
+export default ChoosePatientScreen;

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { View, useWindowDimensions } from 'react-native';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
+import { sizes } from '../../theme';
+import { formatShortName } from '../../utils/names';
+import { Button, ShortcutTile } from '../ui';
+
+const TILE_WIDTH = 72;
+
+/** A tile that fits beside a visit on a phone, and a Button in a narrow or a wide window. */
+const DayActionButton = ({ patient, tone, ...actionProps }) => {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isNarrowLayout = useIsNarrowLayout();
+  const isWideLayout = useIsWideLayout();
+  const buttonProps = {
+    ...actionProps,
+    'aria-label': t('field.labelWithValue', {
+      label: actionProps.label,
+      value: formatShortName(patient),
+    }),
+  };
+
+  if (isNarrowLayout || isWideLayout) {
+    return <Button variant="tonal" size="compact" {...buttonProps} />;
+  }
+  return (
+    <View
+      style={{ width: TILE_WIDTH * fontScale, minHeight: sizes.dateTileHeight }}
+    >
+      <ShortcutTile tone={tone} {...buttonProps} />
+    </View>
+  );
+};
+
+export default DayActionButton;
