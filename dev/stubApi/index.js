@@ -64,7 +64,7 @@ const startStubApi = async ({ port = 0 } = {}) => {
     return { ...result, delayMs: fault.delayMs };
   };
 
-  const handleRequest = async request => {
+  const buildResponse = async request => {
     const url = new URL(request.url, `http://${HOST}`);
     const body = JSON.parse((await readText(request)) || '{}');
     if (request.method === 'POST' && url.pathname === FAULTS_PATH) {
@@ -92,7 +92,7 @@ const startStubApi = async ({ port = 0 } = {}) => {
   };
 
   const server = http.createServer(async (request, response) => {
-    const result = await handleRequest(request).catch(({ message }) =>
+    const result = await buildResponse(request).catch(({ message }) =>
       buildErrorResponse({ status: 400, code: 'bad_request', message }),
     );
     scheduleResponse(response, result);

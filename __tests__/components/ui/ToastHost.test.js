@@ -6,7 +6,7 @@ import { advanceTime } from '../../support/timers';
 
 const MESSAGE = "You're offline";
 
-const showToast = fields =>
+const openToast = fields =>
   act(() => enqueueToast({ message: MESSAGE, ...fields }));
 
 beforeEach(async () => {
@@ -17,7 +17,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 it('closes a toast without an action by itself', async () => {
-  await showToast();
+  await openToast();
   expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
 
   await advanceTime(5000);
@@ -26,7 +26,7 @@ it('closes a toast without an action by itself', async () => {
 });
 
 it('keeps a toast with an action open', async () => {
-  await showToast({ action: { label: 'Retry', onPress: jest.fn() } });
+  await openToast({ action: { label: 'Retry', onPress: jest.fn() } });
 
   await advanceTime(60000);
 
@@ -38,7 +38,7 @@ it.each([
   ['Dismiss', 0],
 ])('closes on %s, with %i calls of the action', async (name, callCount) => {
   const onPress = jest.fn();
-  await showToast({ action: { label: 'Retry', onPress } });
+  await openToast({ action: { label: 'Retry', onPress } });
 
   await fireEvent.press(screen.getByRole('button', { name }));
 
@@ -47,10 +47,10 @@ it.each([
 });
 
 it('announces a repeated message again', async () => {
-  await showToast();
+  await openToast();
   AccessibilityInfo.announceForAccessibility.mockClear();
 
-  await showToast();
+  await openToast();
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     MESSAGE,
