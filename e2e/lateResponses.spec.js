@@ -1,7 +1,13 @@
 // The server commits a write, but the app times out before the response arrives.
 
-import { submitSignUp } from './support/account';
-import { fillFields, getButton, pressButton } from './support/app';
+import { openAccountRow, submitSignUp } from './support/account';
+import {
+  expectDeviceState,
+  fillFields,
+  getButton,
+  getText,
+  pressButton,
+} from './support/app';
 import {
   getSlotButton,
   getVisitRow,
@@ -50,4 +56,21 @@ test('Retry of a sign-up opens the account that the first request created', asyn
   await pressRetryToast(page, TIMEOUT_TEXT);
 
   await expect(getButton(page, 'Allow notifications')).toBeVisible();
+});
+
+test("an account deletion without a response erases the phone's data", async ({
+  openDevice,
+  patient,
+}) => {
+  const page = await openDevice({ account: patient });
+  await openAccountRow(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await fillFields(page, { Password: patient.password });
+  await withholdNextResponse(page, '/auth/delete-account');
+
+  await pressButton(page, 'Delete permanently');
+
+  await expect(getText(page, 'Your account was deleted')).toBeVisible();
+  await expectDeviceState(page, 'secureItems').toEqual({});
+  await expectDeviceState(page, 'cacheItems').toEqual({ isInstalled: 'true' });
 });

@@ -1,6 +1,10 @@
 import axios from 'axios';
 import { useConnectionStore } from '../store/connectionStore';
-import { expireSession, getSession } from '../store/sessionStore';
+import {
+  expireSession,
+  getSession,
+  markAccountDeleted,
+} from '../store/sessionStore';
 import { ApiError, convertAxiosError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15000;
@@ -14,6 +18,9 @@ const httpClient = axios.create({
 export const setApiUrl = apiUrl => {
   httpClient.defaults.baseURL = apiUrl;
 };
+
+const handleSessionEnd = ({ code }) =>
+  code === 'account_deleted' ? markAccountDeleted() : expireSession();
 
 /**
  * Sends an axios request `config` with `token`, which defaults to the session's. Resolves to the
@@ -49,7 +56,7 @@ export const sendRequest = async ({
     }
     // A late 401 for an earlier session must not end the current one.
     if (error.status === 401 && token && token === getSession()?.token) {
-      expireSession();
+      handleSessionEnd(error);
     }
     throw error;
   }

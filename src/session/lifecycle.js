@@ -88,16 +88,24 @@ const saveSession = (platform, session) =>
     ? writeSecureItem(platform, SESSION_KEY, session)
     : platform.secureStorage.removeItem(SESSION_KEY).catch(() => {});
 
+const eraseDeletedAccount = async platform => {
+  await eraseDeviceData(platform);
+  enqueueToast({ message: i18next.t('account:delete.success') });
+};
+
 /** Saves each later change of the session. Returns the function that stops it. */
 export const subscribeToSessionChanges = platform =>
-  useSessionStore.subscribe(({ session }, { session: previousSession }) => {
-    if (session?.token !== previousSession?.token) {
+  useSessionStore.subscribe(({ session, isAccountDeleted }, previousState) => {
+    if (session?.token !== previousState.session?.token) {
       // A Retry action must not send one user's request with another user's token.
       dismissToast();
       unlockApp();
     }
-    if (session !== previousSession) {
+    if (session !== previousState.session) {
       saveSession(platform, session);
+    }
+    if (isAccountDeleted && !previousState.isAccountDeleted) {
+      eraseDeletedAccount(platform);
     }
   });
 

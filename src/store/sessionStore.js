@@ -10,17 +10,22 @@ import { create } from 'zustand';
 
 /**
  * `session` is a Session, or null while signed out. `expiredUser` is the user whose session the
- * server ended, until the next sign-in.
+ * server ended, and `isAccountDeleted` is set after a deletion, both until the next sign-in.
  */
 export const useSessionStore = create(() => ({
   session: null,
   expiredUser: null,
+  isAccountDeleted: false,
 }));
 
 export const getSession = () => useSessionStore.getState().session;
 
 export const setSession = session =>
-  useSessionStore.setState({ session, expiredUser: null });
+  useSessionStore.setState({
+    session,
+    expiredUser: null,
+    isAccountDeleted: false,
+  });
 
 export const clearSession = () => setSession(null);
 
@@ -29,6 +34,9 @@ export const expireSession = () =>
     session: null,
     expiredUser: session.user,
   }));
+
+export const markAccountDeleted = () =>
+  useSessionStore.setState({ session: null, isAccountDeleted: true });
 
 export const updateSessionUser = changes =>
   useSessionStore.setState(({ session }) => ({

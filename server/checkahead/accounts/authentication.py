@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from flask_jwt_extended import create_access_token, get_jwt_identity, verify_jwt_in_request
+from flask_jwt_extended import create_access_token, get_jwt, get_jwt_identity, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import bindparam, select, update
@@ -19,6 +19,8 @@ STAFF_SESSION_LIFETIME = timedelta(hours=12)
 IDLE_TIMEOUT = timedelta(days=30)
 # Bounds how often a read-only request writes to its session row.
 ACTIVITY_UPDATE_INTERVAL = timedelta(minutes=10)
+# Identifies the patient once the session's row is deleted.
+PATIENT_ID_CLAIM = "patient_id"
 
 SELECT_ACTIVE_SESSION = (
     select(
@@ -50,7 +52,8 @@ def create_session(
     )
     db.session.add(session)
     db.session.flush()
-    token: str = create_access_token(identity=str(session.id))
+    claims = {PATIENT_ID_CLAIM: str(user_id)} if role is Role.PATIENT else {}
+    token: str = create_access_token(identity=str(session.id), additional_claims=claims)
     return token
 
 
@@ -59,10 +62,21 @@ def authenticate_request(access: Access, now: datetime) -> Actor:
         verify_jwt_in_request()
     except (JWTExtendedException, PyJWTError):
         raise UnauthorizedError() from None
-    actor = load_actor(UUID(get_jwt_identity()), now)
+    try:
+        actor = load_actor(UUID(get_jwt_identity()), now)
+    except UnauthorizedError:
+        if patient_id := get_jwt().get(PATIENT_ID_CLAIM):
+            check_account_exists(UUID(patient_id))
+        raise
     if actor.role not in access.value:
         raise ForbiddenError()
     return actor
+
+
+def check_account_exists(patient_id: UUID) -> None:
+    """Raise the 401 on which the app erases the patient's data from the phone."""
+    if db.session.scalar(select(User.auth_id).filter_by(id=patient_id)) is None:
+        raise UnauthorizedError("account_deleted", "Your account was deleted.")
 
 
 def load_actor(session_id: UUID, now: datetime) -> Actor:

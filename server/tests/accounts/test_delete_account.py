@@ -56,3 +56,25 @@ def test_wrong_password_deletes_nothing(patient_client):
 
     assert list(get_field_errors(response)) == ["password"]
     assert is_signed_in(patient_client)
+
+
+def test_another_device_learns_of_the_deletion(patient, patient_client):
+    other_client = create_client(patient)
+
+    delete_account(patient_client)
+
+    response = other_client.get("/auth/me")
+    assert (response.status_code, response.json["code"]) == (401, "account_deleted")
+
+
+def test_repeated_deletion_without_a_clinic_reports_the_first():
+    client = create_client(PatientFactory())
+    delete_account(client)
+
+    assert delete_account(client).json["code"] == "account_deleted"
+
+
+def test_revoked_session_does_not_report_a_deletion(patient_client):
+    patient_client.post("/auth/signout")
+
+    assert patient_client.get("/auth/me").json["code"] == "unauthorized"

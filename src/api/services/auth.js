@@ -1,7 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/PlatformContext';
 import { endSession, startSession } from '../../session/lifecycle';
-import { updateSessionUser } from '../../store/sessionStore';
+import {
+  markAccountDeleted,
+  updateSessionUser,
+} from '../../store/sessionStore';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
@@ -69,13 +72,11 @@ export const useChangePasswordMutation = () =>
   useApiMutation({ buildRequest: data => ({ url: '/auth/password', data }) });
 
 /** Variables: {@link import('../schema').DeleteAccountRequest}. */
-export const useDeleteAccountMutation = ({ onDeleted }) => {
-  const platform = usePlatform();
-  return useApiMutation({
+export const useDeleteAccountMutation = () =>
+  useApiMutation({
     buildRequest: data => ({ url: '/auth/delete-account', data }),
-    onSuccess: () => endSession(platform).then(onDeleted),
+    onSuccess: markAccountDeleted,
   });
-};
 
 /** Returns a function that signs out at once, also when the server cannot be reached. */
 export const useSignOut = () => {

@@ -1,16 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccountMutation } from '../../api/services/auth';
-import { enqueueToast } from '../../store/toastStore';
 import { FormErrorNotice, FormTextField, useFormSubmit } from '../form';
 import { BottomSheet, Button, ThemedText } from '../ui';
 
 const DeleteAccountSheet = ({ isOpen, onClose }) => {
   const { t } = useTranslation('account');
   const form = useForm({ defaultValues: { password: '' } });
-  const mutation = useDeleteAccountMutation({
-    onDeleted: () => enqueueToast({ message: t('delete.success') }),
-  });
+  const mutation = useDeleteAccountMutation();
   const submitForm = useFormSubmit(form, mutation);
 
   return (
