@@ -11,6 +11,7 @@ jest.mock('@react-native-community/push-notification-ios', () => ({
   addEventListener: jest.fn(),
   checkPermissions: jest.fn(),
   getDeliveredNotifications: jest.fn(),
+  removeAllDeliveredNotifications: jest.fn(),
   removeDeliveredNotifications: jest.fn(),
   removeEventListener: jest.fn(),
   requestPermissions: jest.fn(),
@@ -204,6 +205,16 @@ it('drops the APNs registration on unregister', async () => {
   await push.unregister();
 
   expect(PushNotificationIOS.abandonPermissions).toHaveBeenCalled();
+});
+
+it('removes the delivered notifications on unregister', async () => {
+  PushNotificationIOS.removeAllDeliveredNotifications.mockClear();
+
+  await push.unregister();
+
+  expect(
+    PushNotificationIOS.removeAllDeliveredNotifications,
+  ).toHaveBeenCalled();
 });
 
 it('sets the icon badge', () => {

@@ -97,7 +97,10 @@ export const createPushService = () => {
       return pendingRegistration;
     },
 
-    unregister: async () => PushNotificationIOS.abandonPermissions(),
+    unregister: async () => {
+      PushNotificationIOS.abandonPermissions();
+      PushNotificationIOS.removeAllDeliveredNotifications();
+    },
 
     onMessage: listener => {
       messageListeners.add(listener);
