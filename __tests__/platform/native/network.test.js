@@ -1,38 +1,42 @@
 import NetInfo from '@react-native-community/netinfo';
-import { createNetwork } from '../../../src/platform/native/network';
+import { network } from '../../../src/platform/native/network';
 
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
 }));
 
-const network = createNetwork('https://api.example.org');
-const [configuration] = NetInfo.configure.mock.lastCall;
+/** Returns the values that a subscriber gets while the library emits `states`. */
+const listEmittedValues = states => {
+  const values = [];
+  NetInfo.addEventListener.mockImplementation(emitState =>
+    states.forEach(emitState),
+  );
+  network.subscribe(isOnline => values.push(isOnline));
+  return values;
+};
 
-it("probes the API's health route", () => {
-  expect(configuration.reachabilityUrl).toBe('https://api.example.org/health');
-});
+it("turns off the library's probe", () => {
+  const [configuration] = NetInfo.configure.mock.lastCall;
 
-it.each([
-  [200, true],
-  [502, false],
-])('treats probe status %d as reachable=%s', async (status, expected) => {
-  expect(await configuration.reachabilityTest({ status })).toBe(expected);
+  expect(configuration.reachabilityShouldRun()).toBe(false);
 });
 
 it.each([
   [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: null }, true],
+  [{ isConnected: true, isInternetReachable: false }, true],
   [{ isConnected: null, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
   [{ isConnected: false, isInternetReachable: null }, false],
 ])('reports %j as online=%s', (state, expected) => {
-  const listener = jest.fn();
-  NetInfo.addEventListener.mockImplementation(emitState => emitState(state));
+  expect(listEmittedValues([state])).toEqual([expected]);
+});
 
-  network.subscribe(listener);
+it('emits only changes', () => {
+  const states = [true, true, false, false, true].map(isConnected => ({
+    isConnected,
+  }));
 
-  expect(listener).toHaveBeenCalledWith(expected);
+  expect(listEmittedValues(states)).toEqual([true, false, true]);
 });
 
 it("returns the library's unsubscribe function", () => {

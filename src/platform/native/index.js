@@ -10,7 +10,7 @@ import { documentPicker } from './documentPicker';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { links } from './links';
-import { createNetwork } from './network';
+import { network } from './network';
 import { photoPicker } from './photoPicker';
 import { createPushService } from './push/pushService';
 import { codeScanner } from './scanner/codeScanner';
@@ -34,7 +34,7 @@ export const createNativePlatform = () => ({
   haptics,
   keepAwake,
   links,
-  network: createNetwork(apiUrl),
+  network,
   photoPicker,
   push: createPushService(),
   secureStorage,

@@ -1,18 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** @returns {import('../contracts').Observable<boolean>} */
-export const createNetwork = apiUrl => {
-  // Replaces the library's default probe, which contacts Google.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.status === 200,
-  });
+// `isInternetReachable` is not used. On Android it is the result of the system's probe of Google,
+// which a clinic's network can block while the API is reachable. useServerRecovery probes the API.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  return {
-    // Each field is null until it is known, which counts as online.
-    subscribe: listener =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
-  };
+/** @type {import('../contracts').Observable<boolean>} */
+export const network = {
+  subscribe: listener => {
+    let wasOnline = null;
+    // The library also emits for a change of signal strength. `isConnected` is null until known.
+    return NetInfo.addEventListener(({ isConnected }) => {
+      const isOnline = isConnected !== false;
+      if (isOnline !== wasOnline) {
+        wasOnline = isOnline;
+        listener(isOnline);
+      }
+    });
+  },
 };
