@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import KioskScanScreen from '../../../src/screens/kiosk/KioskScanScreen';
@@ -158,6 +159,21 @@ describe('camera', () => {
     );
 
     expect(device.store.getState().openedLinks).toEqual(['app-settings:']);
+  });
+
+  it('waits for a tap before it asks again after a refusal on Android', async () => {
+    const { device } = await renderKiosk({
+      deviceState: { permissionAnswer: 'denied' },
+    });
+
+    device.store.setState({ cameraPermission: 'undetermined' });
+    focusManager.onFocus();
+    await advanceTime(10);
+    await advanceTime(10);
+
+    expect(
+      screen.getByRole('button', { name: 'Allow camera' }),
+    ).toBeOnTheScreen();
   });
 
   it('says so when the device has no camera', async () => {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import useAppState from '../../hooks/useAppState';
 import usePermission from '../../hooks/usePermission';
 import useTimeout from '../../hooks/useTimeout';
@@ -15,9 +15,12 @@ const useCamera = () => {
   const isInForeground = useAppState() === 'active';
   const restart = () => setHasFailed(false);
 
+  // Android reports 'undetermined' again after a first refusal, which must not repeat the prompt.
+  const hasPromptedRef = useRef(false);
   const showPrompt = useEffectEvent(() => requestPermission());
   useEffect(() => {
-    if (status === 'undetermined') {
+    if (status === 'undetermined' && !hasPromptedRef.current) {
+      hasPromptedRef.current = true;
       showPrompt();
     }
   }, [status]);
