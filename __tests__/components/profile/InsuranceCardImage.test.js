@@ -1,5 +1,5 @@
 import { dehydrate, useQueryClient } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import { createPersistOptions } from '../../../src/api/queryPersistence';
 import InsuranceCardImage from '../../../src/components/profile/InsuranceCardImage';
@@ -34,4 +34,14 @@ it('says so when the photo cannot be loaded', async () => {
   await renderImage(new ApiError('offline'));
 
   expect(await screen.findByText("Couldn't load")).toBeOnTheScreen();
+});
+
+it('does not download a photo again when every query is invalidated', async () => {
+  const downloadPhoto = jest.fn(() => 'photo');
+  const queryClient = await renderImage(downloadPhoto);
+  await screen.findByLabelText('Insurance card photo');
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(downloadPhoto).toHaveBeenCalledTimes(1);
 });

@@ -71,7 +71,5 @@ export const useCardImageQuery = imageId =>
         responseType: 'blob',
       }).then(readDataUri),
     // An image never changes, so only a failed load is repeated.
-    staleTime: Infinity,
-    refetchOnReconnect: true,
-    refetchOnWindowFocus: true,
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
   });
