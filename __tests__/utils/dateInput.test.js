@@ -1,4 +1,8 @@
-import { normalizeDateInput, updateDateInput } from '../../src/utils/dateInput';
+import {
+  isDatePartComplete,
+  normalizeDateInput,
+  updateDateInput,
+} from '../../src/utils/dateInput';
 
 it.each(['3/1/1956', '03.01.1956', '1956-03-01', ' 1956/3/1 '])(
   'reads the pasted date %p',
@@ -15,4 +19,16 @@ it('keeps only the digits of a part', () => {
 
 it('is empty once its last part is cleared', () => {
   expect(updateDateInput('-3-', 'month', '')).toBe('');
+});
+
+it.each([
+  ['month', '1', false],
+  ['month', '3', true],
+  ['month', '12', true],
+  ['month', '1/', true],
+  ['day', '/', false],
+  ['day', '3', false],
+  ['day', '4', true],
+])('the %s %p is complete: %s', (partName, text, expected) => {
+  expect(isDatePartComplete(partName, text)).toBe(expected);
 });

@@ -3,7 +3,8 @@
 const ISO_DATE_PATTERN = /^(\d{4})\D(\d{1,2})\D(\d{1,2})$/;
 const MONTH_FIRST_DATE_PATTERN = /^(\d{1,2})\D(\d{1,2})\D(\d{4})$/;
 
-export const DATE_PART_LENGTHS = { month: 2, day: 2, year: 4 };
+const DATE_PART_LENGTHS = { month: 2, day: 2, year: 4 };
+const MAX_LEADING_DIGITS = { month: 1, day: 3 };
 
 export const splitDateInput = value => {
   const [year = '', month = '', day = ''] = value.split('-');
@@ -20,6 +21,12 @@ export const updateDateInput = (value, partName, text) => {
   const { year, month, day } = { ...splitDateInput(value), [partName]: digits };
   return year || month || day ? `${year}-${month}-${day}` : '';
 };
+
+/** Whether no digit can follow `text` in the 'month' or 'day' part, as with month '3' or '12'. */
+export const isDatePartComplete = (partName, text) =>
+  text.length === 1
+    ? Number(text) > MAX_LEADING_DIGITS[partName]
+    : text.length === DATE_PART_LENGTHS[partName];
 
 /** Pads the month and day, so that '1956-3-1' becomes the calendar date '1956-03-01'. */
 export const normalizeDateInput = value =>

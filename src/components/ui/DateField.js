@@ -8,7 +8,7 @@ import {
   isValidCalendarDate,
 } from '../../utils/calendarDate';
 import {
-  DATE_PART_LENGTHS,
+  isDatePartComplete,
   normalizeDateInput,
   splitDateInput,
   updateDateInput,
@@ -68,7 +68,7 @@ const DateField = ({
 
   const handlePartChange = ({ name, nextName }, text) => {
     onChange(updateDateInput(value, name, text));
-    if (nextName && text.length === DATE_PART_LENGTHS[name]) {
+    if (nextName && isDatePartComplete(name, text)) {
       focusPart(nextName);
     }
   };
