@@ -209,3 +209,22 @@ test("the next user of a phone gets none of the previous user's pushes or visits
   await expectUnreadCount(page, 1);
   await expect(getButton(page, 'Show barcode')).toBeHidden();
 });
+
+test('a press on the selected tab returns to the newest message', async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  for (let index = 1; index <= 12; index += 1) {
+    await sendMessage(clinic, patient, { title: `Message ${index}` });
+  }
+  const page = await openDevice({ account: patient });
+  await openTab(page, 'Activity');
+  await getText(page, 'Message 12').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(getText(page, 'Message 1')).toBeInViewport();
+
+  await openTab(page, 'Activity');
+
+  await expect(getText(page, 'Message 12')).toBeInViewport();
+});

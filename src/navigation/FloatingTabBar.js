@@ -36,6 +36,8 @@ const FloatingTabBar = ({ state, descriptors, navigation }) => {
 
   const selectRoute = route => {
     haptics.trigger('selection');
+    // On this event, the list of the selected tab scrolls to its top.
+    navigation.emit({ type: 'tabPress', target: route.key });
     navigation.navigate(route.name);
   };
 

@@ -1,5 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import LoadErrorMessage from '../feedback/LoadErrorMessage';
@@ -33,6 +34,7 @@ const NextPageStatus = ({ query }) =>
  * example to add section titles. Other props go to FlashList.
  */
 const PagedList = ({
+  ref,
   query,
   items = query.data?.items,
   header,
@@ -42,6 +44,9 @@ const PagedList = ({
   const isFocused = useIsFocused();
   const insets = useContentInsets();
   const refreshControl = useRefreshControl(query.refetch);
+  const ownRef = useRef(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
 
   const loadNextPage = async () => {
     if (query.isRefetching) {
@@ -52,6 +57,7 @@ const PagedList = ({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getItemId}
       ItemSeparatorComponent={ItemSeparator}
