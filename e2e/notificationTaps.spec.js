@@ -1,7 +1,9 @@
 import {
   getButton,
+  getSheet,
   getText,
   openTab,
+  pressButton,
   setDeviceState,
   signIn,
 } from './support/app';
@@ -16,7 +18,7 @@ import {
   waitForNotification,
 } from './support/notifications';
 import { getBarcode } from './support/precheckin';
-import { bookVisit, createPatient } from './support/records';
+import { bookVisit, createPatient, requestVisit } from './support/records';
 
 const MESSAGE_BODY = 'Do not eat before your blood test.';
 
@@ -152,4 +154,23 @@ test('a tap opens nothing for another patient who signs in', async ({
 
   await openTab(page, 'Activity');
   await expect(getText(page, 'No messages yet')).toBeVisible();
+});
+
+test("a tap for another visit closes the open visit's Cancel sheet", async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  await bookVisit(clinic, patient);
+  const request = await requestVisit(clinic, patient);
+  const page = await openRegisteredDevice(openDevice, patient);
+  await pressButton(page, /^Next Visit/);
+  await pressButton(page, 'Cancel');
+  await expect(getSheet(page)).toBeVisible();
+  await sendMessage(clinic, patient, { appointmentId: request.id });
+
+  await tapNotification(page);
+
+  await expect(getText(page, 'Your preferred times')).toBeVisible();
+  await expect(getSheet(page)).toBeHidden();
 });

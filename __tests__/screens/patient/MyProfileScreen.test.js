@@ -3,8 +3,10 @@ import MyProfileScreen from '../../../src/screens/patient/MyProfileScreen';
 import { PROFILE } from '../../support/profile';
 import { renderScreen } from '../../support/renderScreen';
 
-const renderProfile = () =>
-  renderScreen(MyProfileScreen, { responses: { 'GET /profile': PROFILE } });
+const renderProfile = responses =>
+  renderScreen(MyProfileScreen, {
+    responses: { 'GET /profile': PROFILE, ...responses },
+  });
 
 const pressFirstButton = async name =>
   userEvent.press((await screen.findAllByRole('button', { name }))[0]);
@@ -23,6 +25,22 @@ it('restores the saved values after a confirmed Discard', async () => {
   await pressFirstButton('Discard');
 
   expect(await screen.findByDisplayValue(PROFILE.city)).toBeOnTheScreen();
+});
+
+it('keeps what is typed while a save is pending', async () => {
+  let resolveSave;
+  await renderProfile({
+    'PUT /profile': new Promise(resolve => (resolveSave = resolve)),
+  });
+  await userEvent.paste(await screen.findByLabelText('City'), 'Oakland');
+  await pressFirstButton('Save');
+  await userEvent.paste(screen.getByLabelText('Member ID'), 'ZX-900');
+
+  resolveSave({ ...PROFILE, city: 'Oakland' });
+  await screen.findByText('Profile saved');
+
+  expect(screen.getByLabelText('Member ID')).toHaveDisplayValue('ZX-900');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
 
 it('shows the progress of a card upload', async () => {

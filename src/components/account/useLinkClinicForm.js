@@ -1,20 +1,17 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLinkOrganisationMutation } from '../../api/services/organisation';
-import { usePlatform } from '../../platform/PlatformContext';
-import { enqueueToast } from '../../store/toastStore';
+import useSuccessToast from '../../hooks/useSuccessToast';
 import { useFormSubmit } from '../form';
 
 /** The invite code form. `codeFieldProps` go to a CodeField. */
 const useLinkClinicForm = ({ onSuccess } = {}) => {
   const { t } = useTranslation('account');
-  const { haptics } = usePlatform();
+  const showSuccessToast = useSuccessToast();
   const form = useForm({ defaultValues: { inviteCode: '' } });
   const mutation = useLinkOrganisationMutation({
-    onLinked: ({ name }) => {
-      haptics.trigger('success');
-      enqueueToast({ message: t('link.success', { clinic: name }) });
-    },
+    onLinked: ({ name }) =>
+      showSuccessToast(t('link.success', { clinic: name })),
   });
   const submitForm = useFormSubmit(form, mutation, { onSuccess });
 

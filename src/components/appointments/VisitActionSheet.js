@@ -7,8 +7,7 @@ import {
 } from '../../api/services/appointments';
 import useClinicTime from '../../hooks/useClinicTime';
 import useExternalLinks from '../../hooks/useExternalLinks';
-import { usePlatform } from '../../platform/PlatformContext';
-import { enqueueToast } from '../../store/toastStore';
+import useSuccessToast from '../../hooks/useSuccessToast';
 import { getStartTime, isPastCutoff } from '../../utils/appointments';
 import { ConfirmSheet, ListRow, Notice } from '../ui';
 import DateTile from './DateTile';
@@ -20,7 +19,7 @@ import DateTile from './DateTile';
 const VisitActionSheet = ({ actionName, initialAppointment, onHidden }) => {
   const { t } = useTranslation('appointments');
   const navigation = useNavigation();
-  const { haptics } = usePlatform();
+  const showSuccessToast = useSuccessToast();
   const { callPhone } = useExternalLinks();
   const { formatVisitTime } = useClinicTime();
   const [isOpen, setIsOpen] = useState(true);
@@ -60,9 +59,7 @@ const VisitActionSheet = ({ actionName, initialAppointment, onHidden }) => {
     const key = scheduledAt ? 'cancelVisit' : 'cancelRequest';
     const onSuccess = () => {
       closeSheet();
-      haptics.trigger('success');
-      enqueueToast({
-        message: t(`${key}.success`),
+      showSuccessToast(t(`${key}.success`), {
         icon: 'calendar-remove-outline',
       });
     };

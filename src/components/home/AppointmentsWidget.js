@@ -12,9 +12,7 @@ const AppointmentsWidget = ({ query, nextVisit }) => {
   const navigation = useNavigation();
   const { callPhone } = useExternalLinks();
   const clinicLocations = useOrganisationQuery().data?.locations ?? [];
-  const locations = nextVisit
-    ? [nextVisit.location]
-    : clinicLocations.filter(location => location.active);
+  const locations = nextVisit ? [nextVisit.location] : clinicLocations;
 
   return (
     <Card>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUploadCardMutation } from '../../api/services/profile';
 import useExternalLinks from '../../hooks/useExternalLinks';
+import useSuccessToast from '../../hooks/useSuccessToast';
 import { usePlatform } from '../../platform/PlatformContext';
 import { runSystemDialog } from '../../store/lockStore';
 import { enqueueToast } from '../../store/toastStore';
@@ -8,7 +9,8 @@ import { enqueueToast } from '../../store/toastStore';
 /** `uploadPhoto(source)` opens the 'camera' or the 'library', and uploads the photo as `side`. */
 const useCardPhotoUpload = side => {
   const { t } = useTranslation('profile');
-  const { photoPicker, haptics } = usePlatform();
+  const { photoPicker } = usePlatform();
+  const showSuccessToast = useSuccessToast();
   const { openSettings } = useExternalLinks();
   const uploadMutation = useUploadCardMutation(side);
 
@@ -26,16 +28,13 @@ const useCardPhotoUpload = side => {
         : { message: t(`card.failed.${source}`), icon: 'alert-circle-outline' },
     );
 
-  const reportSuccess = () => {
-    haptics.trigger('success');
-    enqueueToast({ message: t(`card.${side}.saved`) });
-  };
-
   const uploadPhoto = async source => {
     try {
       const photo = await runSystemDialog(() => photoPicker.pickPhoto(source));
       if (photo) {
-        uploadMutation.mutate(photo.file, { onSuccess: reportSuccess });
+        uploadMutation.mutate(photo.file, {
+          onSuccess: () => showSuccessToast(t(`card.${side}.saved`)),
+        });
       }
     } catch (error) {
       reportPickerError(error, source);

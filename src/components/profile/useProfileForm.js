@@ -30,6 +30,17 @@ export const resetProfileForm = (form, profile) =>
     keepFieldsRef: true,
   });
 
+/** Shows `savedProfile` in `form`, except in the fields that now differ from `sentValues`. */
+export const applySavedProfile = (form, savedProfile, sentValues) => {
+  const laterEdits = Object.entries(form.getValues()).filter(
+    ([name, value]) => value !== sentValues[name],
+  );
+  resetProfileForm(form, savedProfile);
+  laterEdits.forEach(([name, value]) =>
+    form.setValue(name, value, { shouldDirty: true }),
+  );
+};
+
 /**
  * The form of ProfileFields. It is empty without a `profile`, and a refetched `profile` changes
  * only the fields that the user has not edited. `isStaffEntry` adds the field `dob`.

@@ -9,17 +9,18 @@ import {
   useFormSubmit,
 } from '../../components/form';
 import { Card } from '../../components/ui';
-import { enqueueToast } from '../../store/toastStore';
+import useSuccessToast from '../../hooks/useSuccessToast';
 
 const EMPTY_VALUES = { currentPassword: '', newPassword: '' };
 
 const ChangePasswordScreen = ({ navigation }) => {
   const { t } = useTranslation('account', { keyPrefix: 'password' });
+  const showSuccessToast = useSuccessToast();
   const form = useForm({ defaultValues: EMPTY_VALUES });
   const mutation = useChangePasswordMutation();
   const submitForm = useFormSubmit(form, mutation, {
     onSuccess: () => {
-      enqueueToast({ message: t('success') });
+      showSuccessToast(t('success'));
       navigation.goBack();
     },
   });

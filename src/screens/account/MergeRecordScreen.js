@@ -4,17 +4,18 @@ import { useMergeRecordMutation } from '../../api/services/auth';
 import AccessCodeSection from '../../components/auth/AccessCodeSection';
 import IntroCard from '../../components/auth/IntroCard';
 import { FormScreen, useFormSubmit } from '../../components/form';
-import { enqueueToast } from '../../store/toastStore';
+import useSuccessToast from '../../hooks/useSuccessToast';
 import { normalizeBirthDate } from '../../utils/dateInput';
 
 const MergeRecordScreen = ({ navigation }) => {
   const { t } = useTranslation('account', { keyPrefix: 'merge' });
+  const showSuccessToast = useSuccessToast();
   const form = useForm({ defaultValues: { code: '', dob: '' } });
   const mutation = useMergeRecordMutation();
   const submitForm = useFormSubmit(form, mutation, {
     buildVariables: normalizeBirthDate,
     onSuccess: user => {
-      enqueueToast({ message: t('success', { clinic: user.orgName }) });
+      showSuccessToast(t('success', { clinic: user.orgName }));
       navigation.popTo('Tabs', { screen: 'Home' });
     },
   });

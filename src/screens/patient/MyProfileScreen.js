@@ -12,26 +12,25 @@ import ProfileFields from '../../components/profile/ProfileFields';
 import ProfileSaveBar from '../../components/profile/ProfileSaveBar';
 import ProfileSummaryCard from '../../components/profile/ProfileSummaryCard';
 import useProfileForm, {
+  applySavedProfile,
   resetProfileForm,
 } from '../../components/profile/useProfileForm';
 import { FieldMessage } from '../../components/ui';
 import useDisclosure from '../../hooks/useDisclosure';
-import { usePlatform } from '../../platform/PlatformContext';
-import { enqueueToast } from '../../store/toastStore';
+import useSuccessToast from '../../hooks/useSuccessToast';
 
 const MyProfileScreen = () => {
   const { t } = useTranslation('profile');
-  const { haptics } = usePlatform();
+  const showSuccessToast = useSuccessToast();
   const query = useProfileQuery();
   const form = useProfileForm(query.data);
   const saveMutation = useSaveProfileMutation();
   const discardSheet = useDisclosure();
 
   const submitForm = useFormSubmit(form, saveMutation, {
-    onSuccess: savedProfile => {
-      resetProfileForm(form, savedProfile);
-      haptics.trigger('success');
-      enqueueToast({ message: t('saved') });
+    onSuccess: (savedProfile, sentValues) => {
+      applySavedProfile(form, savedProfile, sentValues);
+      showSuccessToast(t('saved'));
     },
   });
 

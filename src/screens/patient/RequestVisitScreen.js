@@ -16,9 +16,7 @@ const RequestVisitScreen = ({ route }) => {
   const appointmentQuery = useAppointmentQuery(appointmentId);
   const organisation = organisationQuery.data;
   const isAppointmentMissing = Boolean(appointmentId) && !appointmentQuery.data;
-  const callAction = useCallClinicAction(
-    organisation?.locations.find(location => location.active),
-  );
+  const callAction = useCallClinicAction(organisation?.locations[0]);
   const header = (
     <StackHeader
       title={t(appointmentId ? 'request.rescheduleTitle' : 'request.title')}
