@@ -13,6 +13,7 @@ from checkahead.digests import compute_keyed_digest
 from checkahead.errors import InvalidInputError
 from checkahead.web.bodies import read_json_body
 from checkahead.web.models import IdempotencyRecord
+from checkahead.web.schemas import ApiModel
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
 MAX_KEY_LENGTH = 255
@@ -27,14 +28,18 @@ STORE_RESPONSE = update(IdempotencyRecord).where(
 
 
 def run_idempotently(
-    actor: Actor, key: str, now: datetime, run_handler: Callable[[], Response]
+    actor: Actor,
+    key: str,
+    body: ApiModel | None,
+    now: datetime,
+    run_handler: Callable[[], Response],
 ) -> Response:
     """Call `run_handler` unless `key` is stored. The key shares the handler's transaction."""
     if len(key) > MAX_KEY_LENGTH or not key.isprintable():
         message = f"Use at most {MAX_KEY_LENGTH} printable characters."
         raise InvalidInputError({IDEMPOTENCY_HEADER: message})
 
-    digest = compute_request_digest(actor)
+    digest = compute_request_digest(actor, body)
     connection = db.session.connection()
     claim = {"user_id": actor.user_id, "key": key, "request_digest": digest, "created_at": now}
     if connection.scalar(CLAIM_KEY, claim) is None:
@@ -46,9 +51,11 @@ def run_idempotently(
     return response
 
 
-def compute_request_digest(actor: Actor) -> bytes:
+def compute_request_digest(actor: Actor, body: ApiModel | None) -> bytes:
+    # A client can serialize the same body with another key order when it retries.
+    content = body.model_dump_json(exclude_unset=True).encode() if body else read_json_body()
     # The role keeps a kiosk from replaying a response to the staff member who started it.
-    return compute_keyed_digest(f"{actor.role} {request.path} ".encode() + read_json_body())
+    return compute_keyed_digest(f"{actor.role} {request.path} ".encode() + content)
 
 
 def replay_response(actor: Actor, key: str, digest: bytes) -> Response:

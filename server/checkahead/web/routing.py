@@ -52,7 +52,8 @@ class RouteView:
         arguments = path_arguments | self.build_arguments(actor, now)
         key = request.headers.get(IDEMPOTENCY_HEADER) if self.accepts_idempotency_key else None
         if actor and key:
-            response = run_idempotently(actor, key, now, lambda: self.run_handler(arguments))
+            body = arguments.get("body")
+            response = run_idempotently(actor, key, body, now, lambda: self.run_handler(arguments))
         else:
             response = self.run_handler(arguments)
         commit_transaction()

@@ -34,6 +34,17 @@ def test_repeated_key_with_another_body_is_422(staff_client):
     assert list(get_field_errors(response)) == ["Idempotency-Key"]
 
 
+def test_key_order_and_spacing_do_not_make_another_body(staff_client):
+    first = register_patient(staff_client)
+    content = '{"lastName":"Quill","firstName":"Ada","dob":"1956-03-01"}'
+
+    second = staff_client.post(
+        "/staff/patients", data=content, headers={"Idempotency-Key": "key-1"}
+    )
+
+    assert second.json == first.json
+
+
 def test_keys_belong_to_one_user(staff_client, other_staff_client):
     first, second = register_patient(staff_client), register_patient(other_staff_client)
 
