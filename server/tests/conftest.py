@@ -2,11 +2,10 @@ from functools import partial
 
 import pytest
 import time_machine
-from sqlalchemy import text
 
 from checkahead.accounts.actor import Role
 from checkahead.app import create_app
-from checkahead.database import Base, db
+from checkahead.database import db
 from checkahead.migrations import upgrade_database
 from checkahead.web.rate_limits import limiter
 from dev.databases import drop_database, recreate_database
@@ -15,14 +14,21 @@ from dev.settings import load_dev_settings
 from tests.support.appointments import insert_visit
 from tests.support.clients import IsolatedClient, create_client
 from tests.support.clock import NOW
+from tests.support.database import delete_all_rows
 from tests.support.factories import (
     LocationFactory,
     OrganisationFactory,
     PatientFactory,
-    ProviderFactory,
     StaffFactory,
-    WeeklyHoursFactory,
+    create_weekday_provider,
+    generate_fast_hash,
 )
+
+
+def pytest_addoption(parser):
+    parser.addoption(
+        "--cases-per-route", type=int, default=5, help="cases that Schemathesis generates"
+    )
 
 
 @pytest.fixture(scope="session")
@@ -56,19 +62,19 @@ def reset_rate_limits(app):
     limiter.reset()
 
 
-def delete_all_rows():
-    deletions = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
-    db.session.execute(text("ALTER TABLE audit_events DISABLE TRIGGER append_only"))
-    db.session.execute(text(";".join(deletions)))
-    db.session.execute(text("ALTER TABLE audit_events ENABLE TRIGGER append_only"))
-    db.session.commit()
-
-
 @pytest.fixture(autouse=True)
 def push_sender():
     """Records every push. Tests set `push_sender.result` to make the push service fail."""
     fake_push_sender.reset()
     return fake_push_sender
+
+
+@pytest.fixture
+def fast_password_hashes(monkeypatch):
+    """For tests that check hundreds of passwords."""
+    module = "checkahead.accounts.credentials"
+    monkeypatch.setattr(f"{module}.generate_password_hash", generate_fast_hash)
+    monkeypatch.setattr(f"{module}.DUMMY_PASSWORD_HASH", generate_fast_hash(""))
 
 
 @pytest.fixture
@@ -82,12 +88,8 @@ def location(organisation):
 
 
 @pytest.fixture
-def provider(organisation, location):
-    """Works at `location` from Monday to Friday, 09:00 to 17:00, with 30-minute visits."""
-    provider = ProviderFactory(org_id=organisation.id)
-    for weekday in range(5):
-        WeeklyHoursFactory(provider_id=provider.id, location_id=location.id, weekday=weekday)
-    return provider
+def provider(location):
+    return create_weekday_provider(location)
 
 
 @pytest.fixture

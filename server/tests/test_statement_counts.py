@@ -9,6 +9,7 @@ from checkahead.database import db
 from checkahead.scheduling.models import TimeOff
 from checkahead.web.openapi import list_routes
 from checkahead.web.pagination import Page
+from tests.support.appointments import insert_submission
 from tests.support.clients import create_client
 from tests.support.clock import NOW
 from tests.support.database import capture_statements
@@ -20,7 +21,6 @@ from tests.support.factories import (
     WeeklyHoursFactory,
 )
 from tests.support.messaging import post_message
-from tests.support.photos import add_card_submission
 from tests.support.precheckin import build_question, publish_consent_form, publish_questionnaire
 
 LIST_PATHS = [
@@ -85,7 +85,7 @@ def extend_lists(organisation, patient, provider, visit, create_visit):
         create_visit(f"{visit_date} 09:00", provider=other_provider, location=location)
         create_visit(f"{visit_date} 09:00", patient=PatientFactory(org_id=organisation.id))
         insert_time_off(provider)
-        add_card_submission(visit, voided_at=NOW)
+        insert_submission(visit, voided_at=NOW)
 
         staff = StaffFactory(org_id=organisation.id)
         staff_client = create_client(staff)

@@ -10,6 +10,7 @@ from checkahead.database import db
 from checkahead.push.models import Device
 from checkahead.web.models import IdempotencyRecord
 from tests.support.accounts import (
+    NEW_PASSWORD,
     add_device,
     get_field_errors,
     get_username,
@@ -20,7 +21,6 @@ from tests.support.accounts import (
 from tests.support.database import count_rows, run_concurrently
 from tests.support.factories import OrganisationFactory, PatientFactory
 
-NEW_PASSWORD = "battery staple 7"
 INVALID_CODE_ERRORS = {"code": INVALID_ACCESS_CODE_MESSAGE}
 
 

@@ -4,6 +4,7 @@ from checkahead.accounts.models import AccessCode
 from checkahead.database import db
 from checkahead.push.models import Device
 from tests.support.accounts import (
+    NEW_PASSWORD,
     add_device,
     get_field_errors,
     get_username,
@@ -14,8 +15,6 @@ from tests.support.accounts import (
 from tests.support.clients import create_client
 from tests.support.database import count_rows
 from tests.support.factories import PASSWORD
-
-NEW_PASSWORD = "battery staple 7"
 
 
 def change_password(client, **overrides):

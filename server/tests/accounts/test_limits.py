@@ -3,25 +3,16 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
-from werkzeug.security import generate_password_hash
 
 from tests.support.accounts import SIGN_UP_BODY, issue_access_code
 from tests.support.database import run_concurrently
 from tests.support.factories import PASSWORD, CredentialsFactory, PatientFactory
 
+pytestmark = pytest.mark.usefixtures("fast_password_hashes")
+
 USERNAME = "ada.quill"
 ADDRESS = "192.0.2.1"
 OTHER_ADDRESS = "192.0.2.2"
-
-generate_fast_hash = partial(generate_password_hash, method="pbkdf2:sha256:1")
-
-
-@pytest.fixture(autouse=True)
-def fast_password_hashes(monkeypatch):
-    """These tests check hundreds of passwords."""
-    module = "checkahead.accounts.credentials"
-    monkeypatch.setattr(f"{module}.generate_password_hash", generate_fast_hash)
-    monkeypatch.setattr(f"{module}.DUMMY_PASSWORD_HASH", generate_fast_hash(""))
 
 
 @pytest.fixture
@@ -35,7 +26,7 @@ def post_from(app):
 
 @pytest.fixture
 def sign_in(post_from):
-    credentials = CredentialsFactory(username=USERNAME, password_hash=generate_fast_hash(PASSWORD))
+    credentials = CredentialsFactory(username=USERNAME)
     PatientFactory(auth_id=credentials.id)
 
     def post(password=PASSWORD, username=USERNAME, address=ADDRESS, headers=None):

@@ -6,6 +6,7 @@ from checkahead.messages.models import Message
 from checkahead.messages.operations import send_messages
 from checkahead.patients.models import CardImage
 from tests.support.accounts import get_field_errors, issue_access_code
+from tests.support.appointments import insert_submission
 from tests.support.clients import create_client
 from tests.support.clock import NOW
 from tests.support.database import count_rows
@@ -17,7 +18,7 @@ from tests.support.factories import (
     ProviderFactory,
 )
 from tests.support.messaging import build_draft
-from tests.support.photos import add_card_submission, upload_card
+from tests.support.photos import upload_card
 
 
 @pytest.fixture
@@ -47,7 +48,7 @@ def test_merge_links_the_clinic(organisation, merge_record):
 
 def test_merge_moves_visits_and_submissions(patient, record, provider, location, merge_record):
     appointment = AppointmentFactory(patient=record, provider=provider, location=location)
-    submission = add_card_submission(appointment)
+    submission = insert_submission(appointment)
 
     merge_record(create_client(patient))
 

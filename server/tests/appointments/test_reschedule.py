@@ -2,9 +2,12 @@ import pytest
 
 from checkahead.appointments.models import OPEN_STATUSES
 from checkahead.appointments.models import AppointmentStatus as Status
-from checkahead.checkin.models import Submission
-from checkahead.database import db
-from tests.support.appointments import build_request_body, find_token, format_instant
+from tests.support.appointments import (
+    build_request_body,
+    find_token,
+    format_instant,
+    insert_submission,
+)
 from tests.support.clock import NOW
 
 
@@ -45,16 +48,7 @@ def test_reschedule_clears_the_precheckin(reschedule_visit, create_visit):
 
 def test_reschedule_voids_the_submission_and_keeps_it(reschedule_visit, create_visit):
     visit = create_visit(status=Status.PRECHECKED_IN)
-    submission = Submission(
-        appointment_id=visit.id,
-        patient_id=visit.patient_id,
-        profile={},
-        signature_path="M0 0L1 1",
-        signer_name="Ada Quinlan",
-        submitted_at=NOW,
-    )
-    db.session.add(submission)
-    db.session.commit()
+    submission = insert_submission(visit)
 
     reschedule_visit(visit)
 

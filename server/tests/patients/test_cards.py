@@ -3,9 +3,10 @@ import pytest
 from checkahead.patients.models import CardImage
 from checkahead.web.bodies import MAX_UPLOAD_BYTES
 from tests.support.accounts import get_field_errors
+from tests.support.appointments import insert_submission
 from tests.support.database import count_rows
 from tests.support.factories import AppointmentFactory
-from tests.support.photos import add_card_submission, encode_image, upload_card
+from tests.support.photos import encode_image, upload_card
 
 
 def test_upload_sets_only_its_side(patient_client):
@@ -61,7 +62,7 @@ def test_removing_an_absent_photo_succeeds(patient_client):
 def test_photo_in_a_submission_survives_removal(patient, patient_client, provider, location):
     image_id = upload_card(patient_client).json["cardFrontId"]
     appointment = AppointmentFactory(patient=patient, provider=provider, location=location)
-    add_card_submission(appointment, card_front_id=image_id)
+    insert_submission(appointment, card_front_id=image_id)
 
     patient_client.delete("/profile/insurance-card/front")
 

@@ -11,6 +11,7 @@ from checkahead.push.models import Device, DevicePlatform
 from tests.support.clock import NOW
 from tests.support.factories import PASSWORD
 
+NEW_PASSWORD = "battery staple 7"
 SIGN_UP_BODY = {
     "firstName": "Ada",
     "lastName": "Quill",

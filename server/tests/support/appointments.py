@@ -6,10 +6,11 @@ from sqlalchemy import select
 
 from checkahead.appointments.models import AppointmentStatus, CheckinToken
 from checkahead.appointments.tokens import issue_checkin_token
+from checkahead.checkin.models import Submission
 from checkahead.database import db
 from checkahead.jobs import PERIODIC_JOBS
 from checkahead.messages.models import Message
-from tests.support.clock import parse_clinic_time
+from tests.support.clock import NOW, parse_clinic_time
 from tests.support.factories import AppointmentFactory
 
 
@@ -25,6 +26,21 @@ def insert_visit(wall_clock_time="2027-01-18 10:00", **fields):
         issue_checkin_token(visit)
         db.session.commit()
     return visit
+
+
+def insert_submission(appointment, **fields):
+    submission = Submission(
+        appointment_id=appointment.id,
+        patient_id=appointment.patient_id,
+        profile={},
+        signature_path="M0 0L1 1",
+        signer_name="Ada Quinlan",
+        submitted_at=NOW,
+        **fields,
+    )
+    db.session.add(submission)
+    db.session.commit()
+    return submission
 
 
 def build_request_body(provider, location, *wall_clock_times, **overrides):

@@ -2,13 +2,21 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Barrier
 
-from sqlalchemy import event, func, select
+from sqlalchemy import event, func, select, text
 
-from checkahead.database import db
+from checkahead.database import Base, db
 
 
 def count_rows(model, *conditions):
     return db.session.scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+def delete_all_rows():
+    deletions = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
+    db.session.execute(text("ALTER TABLE audit_events DISABLE TRIGGER append_only"))
+    db.session.execute(text(";".join(deletions)))
+    db.session.execute(text("ALTER TABLE audit_events ENABLE TRIGGER append_only"))
+    db.session.commit()
 
 
 @contextmanager

@@ -1,6 +1,7 @@
 """Factories that commit rows directly, for arranging a test."""
 
 from datetime import time, timedelta
+from functools import partial
 
 import factory
 from factory.alchemy import SQLAlchemyModelFactory
@@ -16,6 +17,8 @@ from checkahead.scheduling.models import Provider, WeeklyHours
 from tests.support.clock import CLINIC_TIMEZONE, NOW, parse_clinic_time
 
 PASSWORD = "correct horse 9"
+
+generate_fast_hash = partial(generate_password_hash, method="pbkdf2:sha256:1")
 
 
 class BaseFactory(SQLAlchemyModelFactory):
@@ -65,12 +68,20 @@ class WeeklyHoursFactory(BaseFactory):
     end_time = time(17)
 
 
+def create_weekday_provider(location):
+    """Works at `location` from Monday to Friday, 09:00 to 17:00, with 30-minute visits."""
+    provider = ProviderFactory(org_id=location.org_id)
+    for weekday in range(5):
+        WeeklyHoursFactory(provider_id=provider.id, location_id=location.id, weekday=weekday)
+    return provider
+
+
 class CredentialsFactory(BaseFactory):
     class Meta:
         model = Credentials
 
     username = factory.Sequence(lambda index: f"user{index}")
-    password_hash = generate_password_hash(PASSWORD)
+    password_hash = generate_fast_hash(PASSWORD)
 
 
 class UserFactory(BaseFactory):
