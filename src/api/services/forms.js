@@ -54,5 +54,7 @@ export const useImportQuestionnaireMutation = () =>
       url: `${ROOT_URLS.questionnaire}/import`,
       data: file.content,
       headers: { 'Content-Type': 'application/json' },
+      // axios does not recognize React Native's Blob, and would serialize its metadata as JSON.
+      transformRequest: content => content,
     }),
   });
