@@ -54,3 +54,29 @@ export const buildStaffQuestionnaire = fields => ({
   questions: [PAIN_QUESTION, LOCATION_QUESTION],
   ...fields,
 });
+
+/** Each is named after its type. */
+export const QUESTIONS_OF_EVERY_TYPE = [
+  { type: 'text' },
+  { type: 'yesno', conditions: [buildCondition('text', 'notAnswered')] },
+  { type: 'choice', options: ['Good', 'Poor'], flaggedAnswers: ['Poor'] },
+  { type: 'multichoice', options: ['Cough', 'Fever'] },
+  { type: 'number' },
+  { type: 'date' },
+  { type: 'section' },
+].map(fields =>
+  buildStaffQuestion({
+    id: fields.type,
+    text: `A ${fields.type} question`,
+    ...fields,
+  }),
+);
+
+export const STAFF_CONSENT_FORM = {
+  id: 'consent-1',
+  title: 'Research contact',
+  body: 'What you agree to\nWe may contact you.',
+  version: 1,
+  active: true,
+  updatedAt: '2027-01-08T15:00:00Z',
+};

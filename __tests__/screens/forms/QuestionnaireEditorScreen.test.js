@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import QuestionnaireEditorScreen from '../../../src/screens/forms/QuestionnaireEditorScreen';
+import { pressButton } from '../../support/buttons';
 import { PAIN_QUESTION, buildStaffQuestionnaire } from '../../support/forms';
-import { pressButton } from '../../support/precheckin';
 import { renderScreen } from '../../support/renderScreen';
 import { STAFF_USER } from '../../support/users';
 
