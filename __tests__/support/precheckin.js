@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import PrecheckinDraftSync from '../../src/components/precheckin/PrecheckinDraftSync';
 import PrecheckinScreen from '../../src/screens/precheckin/PrecheckinScreen';
 import { buildAppointment } from './appointments';
+import { pressButton } from './buttons';
 import { PROFILE } from './profile';
 import { renderScreen } from './renderScreen';
 
@@ -24,9 +25,6 @@ export const SUBMITTED_APPOINTMENT = {
 export const SIGNATURE_STROKES = [
   Array.from({ length: 10 }, (_, index) => ({ x: index * 10, y: index })),
 ];
-
-export const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 export const findHeading = name => screen.findByRole('heading', { name });
 

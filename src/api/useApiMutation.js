@@ -18,6 +18,7 @@ import useWriteFailureToast from './useWriteFailureToast';
  *   Gets each 4xx rejection, also one whose `error` a later call has replaced.
  * @param {() => boolean} [options.isObsolete] When it returns true, a failure shows no toast.
  * @param {typeof sendRequest} [options.resendRequest] Sends the repeat of an unresolved request.
+ * @param {Array} [options.mutationKey] Identifies the write to `useIsMutating`.
  */
 const useApiMutation = ({
   buildRequest,
@@ -26,6 +27,7 @@ const useApiMutation = ({
   onRejection,
   isObsolete,
   resendRequest = sendRequest,
+  mutationKey,
 }) => {
   const queryClient = useQueryClient();
   const { showFailureToast, dismissFailureToast } = useWriteFailureToast();
@@ -55,6 +57,7 @@ const useApiMutation = ({
   };
 
   const { mutateAsync, ...mutation } = useMutation({
+    mutationKey,
     mutationFn: sendWithIdempotencyKey,
     onMutate: () => ({ token: getSession()?.token }),
     onSuccess: (data, variables, { token }) =>

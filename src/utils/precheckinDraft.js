@@ -1,5 +1,8 @@
 import { buildAnswerList, parseAnswerList, restrictAnswer } from './answers';
 
+/** Staff can undo these, which opens pre check-in again. */
+const UNDOABLE_STATUSES = ['Arrived', 'NoShow'];
+
 /**
  * The progress of one pre check-in.
  *
@@ -36,11 +39,20 @@ export const createDraft = ({ version, rescheduleCount }) => ({
   rescheduleCount,
 });
 
+const canResumePrecheckin = ({
+  status,
+  allowedActions,
+  precheckinAt,
+  isClosed,
+}) =>
+  allowedActions.includes('precheckin') ||
+  (UNDOABLE_STATUSES.includes(status) && !precheckinAt && !isClosed);
+
 /** A cached `appointment` can be older than `draft`, and then says nothing about it. */
 export const isDraftObsolete = (draft, appointment) =>
   appointment.version >= draft.appointmentVersion &&
   (appointment.rescheduleCount !== draft.rescheduleCount ||
-    !appointment.allowedActions.includes('precheckin'));
+    !canResumePrecheckin(appointment));
 
 /** A polynomial hash of what the patient sees of a question. It keeps the draft small. */
 export const hashQuestion = ({ id, text, type, options }) =>

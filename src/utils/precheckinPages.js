@@ -4,11 +4,20 @@
 /**
  * @typedef {object} WizardPage
  * @property {string} key
- * @property {'visit' | 'profile' | 'questionnaire' | 'consent' | 'signature' | 'review'} step
+ * @property {string} step One of STEPS.
  * @property {string | number} revision Identifies the content that the page shows.
  * @property {string[]} fieldNames The keys that the server uses for this page's errors.
  * @property {object} [form] The questionnaire or consent form.
  */
+
+export const STEPS = [
+  'visit',
+  'profile',
+  'questionnaire',
+  'consent',
+  'signature',
+  'review',
+];
 
 const buildPage = (step, { revision = 1, fieldNames = [] } = {}) => ({
   key: step,
@@ -60,6 +69,12 @@ export const listWizardPages = (appointment, forms, draft) => [
   buildPage('review'),
 ];
 
+/** Returns the steps between `page` and the page before it, for which the visit has no form. */
+export const listSkippedSteps = (pages, page) => {
+  const previousStep = pages[pages.indexOf(page) - 1]?.step;
+  return STEPS.slice(STEPS.indexOf(previousStep) + 1, STEPS.indexOf(page.step));
+};
+
 export const isPageComplete = (page, { pageStates }) =>
   pageStates[page.key]?.revision === page.revision &&
   pageStates[page.key].isComplete;
@@ -73,17 +88,26 @@ export const findCurrentPage = (pages, draft) =>
       !isPageComplete(page, draft),
   );
 
-/** Whether the current `page` changed, or was added, after the patient passed or signed it. */
+/**
+ * Whether the current `page` changed, or was added, after the patient passed or signed it, or since
+ * the wizard opened with `initialPages`.
+ */
 export const isPageUpdated = (
   page,
   { pageStates, signature, targetPageKey },
+  initialPages,
 ) => {
   const previousRevision = (
     page.step === 'signature' ? signature : pageStates[page.key]
   )?.revision;
-  return previousRevision === undefined
-    ? Boolean(page.form) && page.key !== targetPageKey
-    : previousRevision !== page.revision;
+  if (previousRevision !== undefined) {
+    return previousRevision !== page.revision;
+  }
+  const initialPage = initialPages.find(({ key }) => key === page.key);
+  return (
+    Boolean(page.form) &&
+    (page.key !== targetPageKey || page.revision !== initialPage?.revision)
+  );
 };
 
 /** Returns the `pageStates` of `draft` in which each of `pageKeys` has to be completed again. */

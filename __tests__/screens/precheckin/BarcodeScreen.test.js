@@ -39,6 +39,14 @@ it.each([
 );
 
 it.each([
+  [
+    'Arrived',
+    {
+      status: 'Arrived',
+      arrivedAt: '2027-01-09T14:41:00Z',
+      allowedActions: [],
+    },
+  ],
   ['This visit was cancelled', { status: 'Cancelled', allowedActions: [] }],
   [
     'No barcode yet',

@@ -2,13 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import { HOUR_MS } from '../../support/appointments';
+import { pressButton } from '../../support/buttons';
 import {
   APPOINTMENT_PATH,
   PRECHECKIN_PATH,
   READY_APPOINTMENT,
   SUBMITTED_APPOINTMENT,
   findHeading,
-  pressButton,
   renderWizard,
   renderWizardAfterDetails,
   signAndContinue,
@@ -28,10 +28,26 @@ const signAndSubmit = async () => {
   await pressButton('Submit pre check-in');
 };
 
-it('has four steps at a clinic without forms', async () => {
-  await renderWizard();
+it.each([
+  'Step 5 of 6',
+  'Step 3: no questions for this visit.',
+  'Step 4: no consent forms for this visit.',
+])('shows "%s" after the details at a clinic without forms', async text => {
+  await renderWizardAfterDetails();
 
-  expect(await screen.findByText('Step 1 of 4')).toBeOnTheScreen();
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('says that a consent form changed while it was open', async () => {
+  const forms = { consentForms: [buildConsentForm('Research')] };
+  await renderWizardAfterDetails(forms);
+
+  forms.consentForms = [buildConsentForm('Research', { version: 2 })];
+  await refetchQueries();
+
+  expect(
+    await screen.findByText('The clinic updated its forms'),
+  ).toBeOnTheScreen();
 });
 
 it("goes one step back on Android's Back button", async () => {

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import SubmissionScreen from '../../../src/screens/precheckin/SubmissionScreen';
-import {
-  APPOINTMENT_PATH,
-  findHeading,
-  pressButton,
-} from '../../support/precheckin';
+import { pressButton } from '../../support/buttons';
+import { APPOINTMENT_PATH, findHeading } from '../../support/precheckin';
 import { PROFILE } from '../../support/profile';
 import {
   buildQuestion,
@@ -20,7 +17,7 @@ const SUBMISSION = {
   appointmentId: 'appointment-1',
   submittedAt: SIGNED_AT,
   voidedAt: null,
-  profile: PROFILE,
+  profile: { ...PROFILE, cardBackId: 'image-1' },
   questionnaires: [
     buildQuestionnaire(
       [
@@ -41,7 +38,16 @@ const SUBMISSION = {
       },
     ),
   ],
-  consents: [],
+  consents: [
+    {
+      formId: 'form-1',
+      formVersion: 2,
+      title: 'Research',
+      body: 'We may contact you.',
+      decision: 'declined',
+      decidedAt: SIGNED_AT,
+    },
+  ],
   signature: {
     svgPath: 'M0 0 L90 40',
     signerName: 'Siobhán O’Dell',
@@ -67,6 +73,17 @@ it.each([
   await renderSubmission(SUBMISSION);
 
   expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Research: Declined', 'We may contact you.'],
+  ['View back of card', 'Back of card'],
+])('opens "%s" in a sheet', async (buttonName, expectedText) => {
+  await renderSubmission(SUBMISSION);
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('downloads the PDF from the staff route for staff', async () => {

@@ -1,8 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import AnswerInput from '../../../src/components/questions/AnswerInput';
+import { pressButton } from '../../support/buttons';
+import { QUESTIONS_OF_EVERY_TYPE } from '../../support/forms';
 import {
-  pressButton,
   renderWizardAfterDetails,
+  signAndContinue,
 } from '../../support/precheckin';
 import {
   buildQuestion,
@@ -24,6 +26,9 @@ const renderQuestions = (questions, fields) =>
 const pressOption = name =>
   userEvent.press(screen.getByRole('radio', { name }));
 
+const listRenderedIds = () =>
+  AnswerInput.mock.calls.map(([props]) => props.question.id);
+
 it('renders only the question that is typed in, on a form of 200', async () => {
   await renderQuestions(
     Array.from({ length: 200 }, (_, index) => buildQuestion(`q${index + 1}`)),
@@ -33,10 +38,33 @@ it('renders only the question that is typed in, on a form of 200', async () => {
 
   await userEvent.type(input, 'abc');
 
-  const renderedIds = AnswerInput.mock.calls.map(
-    ([props]) => props.question.id,
-  );
-  expect(renderedIds).toEqual(['q200', 'q200', 'q200']);
+  expect(listRenderedIds()).toEqual(['q200', 'q200', 'q200']);
+});
+
+it('does not render a question of another type while one is typed in', async () => {
+  await renderQuestions([...QUESTIONS_OF_EVERY_TYPE, buildQuestion('Notes')]);
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Fever' }));
+  AnswerInput.mockClear();
+
+  await userEvent.type(screen.getByLabelText('Notes'), 'a');
+
+  expect(listRenderedIds()).toEqual(['Notes']);
+});
+
+it('does not return to Review with a required answer erased', async () => {
+  await renderQuestions([buildQuestion('Allergies', { required: true })]);
+  await userEvent.paste(screen.getByLabelText('Allergies'), 'Latex');
+  await pressButton('Continue');
+  await signAndContinue();
+  await pressButton('Edit: Your health today');
+
+  await userEvent.clear(screen.getByLabelText('Allergies'));
+  await pressButton('Continue');
+
+  expect(
+    screen.getByText('Required. Please type an answer.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Submit pre check-in')).toBeNull();
 });
 
 it('removes the error when the question is answered', async () => {

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../support/buttons';
 import {
   SIGNATURE_STROKES,
   drawSignature,
   findHeading,
-  pressButton,
   renderWizardAfterDetails,
   signAndContinue,
 } from '../../support/precheckin';

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readDataUri } from '../../utils/dataUri';
 import { sendRequest } from '../client';
@@ -8,6 +8,8 @@ import useApiMutation from '../useApiMutation';
 
 /** A photo can take longer than the default timeout on a slow connection. */
 const UPLOAD_TIMEOUT_MS = 60000;
+
+const UPLOAD_MUTATION_KEY = ['cardUpload'];
 
 const getCardUrl = side => `/profile/insurance-card/${side}`;
 
@@ -19,10 +21,11 @@ export const useProfileQuery = () =>
     ...PERSISTED_QUERY_OPTIONS,
   });
 
-const useProfileMutation = buildRequest => {
+const useProfileMutation = (buildRequest, mutationKey) => {
   const queryClient = useQueryClient();
   return useApiMutation({
     buildRequest,
+    mutationKey,
     invalidates: [queryKeys.profile, queryKeys.sessionUser],
     onSuccess: profile => queryClient.setQueryData(queryKeys.profile, profile),
   });
@@ -51,9 +54,12 @@ export const useUploadCardMutation = side => {
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) => setUploadedFraction(progress),
     };
-  });
+  }, UPLOAD_MUTATION_KEY);
   return { ...mutation, uploadedFraction };
 };
+
+export const useIsUploadingCard = () =>
+  useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
 
 export const useRemoveCardMutation = side =>
   useProfileMutation(() => ({ method: 'DELETE', url: getCardUrl(side) }));

@@ -1,11 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSaveProfileMutation } from '../../api/services/profile';
+import {
+  useIsUploadingCard,
+  useSaveProfileMutation,
+} from '../../api/services/profile';
 import { FormErrorNotice, useFormSubmit } from '../form';
 import InsuranceCardEditor from '../profile/InsuranceCardEditor';
 import ProfileFields from '../profile/ProfileFields';
 import useProfileForm from '../profile/useProfileForm';
-import { Button } from '../ui';
+import SingleTapButton from './SingleTapButton';
 import StepScreen from './StepScreen';
 
 /** Fills `form` with the draft's unsaved edits, and stores each new edit in the draft. */
@@ -39,11 +42,16 @@ const ProfileStep = ({ wizard }) => {
   const { t } = useTranslation('precheckin');
   const form = useProfileForm(wizard.profile);
   const saveMutation = useSaveProfileMutation();
+  // The submission copies the profile, so it would miss a photo that is still uploading.
+  const isUploadingCard = useIsUploadingCard();
   const completePage = () => wizard.completePage({ profileEdits: {} });
   const saveAndContinue = useFormSubmit(form, saveMutation, {
     onSuccess: completePage,
   });
   const { isDirty } = form.formState;
+  const continueLabel = t(
+    isDirty ? 'profile.saveAndContinue' : 'common:actions.continue',
+  );
   useDraftEdits(form, wizard);
 
   return (
@@ -53,11 +61,9 @@ const ProfileStep = ({ wizard }) => {
       footer={
         <>
           <FormErrorNotice form={form} />
-          <Button
-            label={t(
-              isDirty ? 'profile.saveAndContinue' : 'common:actions.continue',
-            )}
-            isBusy={saveMutation.isPending}
+          <SingleTapButton
+            label={isUploadingCard ? t('profile.uploadingCard') : continueLabel}
+            isBusy={saveMutation.isPending || isUploadingCard}
             onPress={isDirty ? saveAndContinue : completePage}
           />
         </>

@@ -2,7 +2,8 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import useExternalLinks from '../../hooks/useExternalLinks';
-import { findAnswerErrors, isSection } from '../../utils/answers';
+import { findAnswerErrors } from '../../utils/answers';
+import { countQuestions } from '../../utils/forms';
 import {
   getReviewReasons,
   hashQuestion,
@@ -11,6 +12,7 @@ import {
 import { listVisibleQuestions } from '../../utils/questionVisibility';
 import QuestionList from '../questions/QuestionList';
 import { Button, Notice } from '../ui';
+import SingleTapButton from './SingleTapButton';
 import StepScreen from './StepScreen';
 import useErrorScroll from './useErrorScroll';
 
@@ -19,6 +21,7 @@ const QuestionnaireStep = ({ wizard }) => {
   const { callPhone } = useExternalLinks();
   const { errorRef, scrollViewProps, scrollToError } = useErrorScroll();
   const { appointment, draft, editPage } = wizard;
+  const { questionnaires } = wizard.forms;
   const questionnaire = wizard.page.form;
   const { id, title, questions } = questionnaire;
   const answers = resolveAnswers(questionnaire, draft);
@@ -54,15 +57,20 @@ const QuestionnaireStep = ({ wizard }) => {
   return (
     <StepScreen
       wizard={wizard}
-      subtitle={t('questions.subtitle', {
-        title,
-        count: listVisibleQuestions(questions, answers).filter(
-          question => !isSection(question),
-        ).length,
-      })}
+      subtitle={t(
+        questionnaires.length > 1
+          ? 'questions.partSubtitle'
+          : 'questions.subtitle',
+        {
+          title,
+          count: countQuestions(listVisibleQuestions(questions, answers)),
+          number: questionnaires.indexOf(questionnaire) + 1,
+          total: questionnaires.length,
+        },
+      )}
       scrollViewProps={scrollViewProps}
       footer={
-        <Button
+        <SingleTapButton
           label={t('common:actions.continue')}
           onPress={validateAndContinue}
         />

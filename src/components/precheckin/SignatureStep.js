@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { findSignatureErrors, resolveSigner } from '../../utils/signer';
-import { Button } from '../ui';
 import DecisionSummaryCard from './DecisionSummaryCard';
 import GuardianFields from './GuardianFields';
 import SignatureField from './SignatureField';
+import SingleTapButton from './SingleTapButton';
 import StepHint from './StepHint';
 import StepScreen from './StepScreen';
 import useErrorScroll from './useErrorScroll';
@@ -54,7 +54,7 @@ const SignatureStep = ({ wizard }) => {
       )}
       scrollViewProps={{ ...scrollViewProps, scrollEnabled: !isDrawing }}
       footer={
-        <Button
+        <SingleTapButton
           label={t('common:actions.continue')}
           onPress={validateAndContinue}
         />

@@ -5,7 +5,7 @@ import { Button } from '../ui';
 
 /**
  * A Button that ignores taps just after it appears. The previous page's button was in the same
- * position, and a double tap on it must not decide or submit something that was not read.
+ * position, and a double tap on it must not skip, decide or submit a page that was not read.
  */
 const SingleTapButton = props => {
   const [isReady, setIsReady] = useState(false);

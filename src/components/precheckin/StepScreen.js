@@ -4,23 +4,27 @@ import { Animated, StyleSheet } from 'react-native';
 import useAnimatedNumber from '../../hooks/useAnimatedNumber';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
-import { isPageUpdated } from '../../utils/precheckinPages';
+import {
+  STEPS,
+  isPageUpdated,
+  listSkippedSteps,
+} from '../../utils/precheckinPages';
 import { Screen, StackHeader } from '../layout';
 import { Column, IconButton, Notice, Row, ThemedText } from '../ui';
+import StepHint from './StepHint';
 import StepProgress from './StepProgress';
 
 /** The frame of the wizard's current page. Other props go to Screen. */
 const StepScreen = ({ wizard, subtitle, children, ...screenProps }) => {
   const { t } = useTranslation('precheckin');
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
-  const { page, pages, draft } = wizard;
+  const { page, pages, initialPages, draft } = wizard;
   // Read once, so that the notice does not disappear and move the page during an edit.
-  const [isUpdated] = useState(() => isPageUpdated(page, draft));
-  // A clinic without questionnaires or consent forms has fewer steps.
-  const steps = Array.from(new Set(pages.map(({ step }) => step)));
+  const [isUpdated] = useState(() => isPageUpdated(page, draft, initialPages));
+  const skippedSteps = listSkippedSteps(pages, page);
   const position = {
-    number: steps.indexOf(page.step) + 1,
-    total: steps.length,
+    number: STEPS.indexOf(page.step) + 1,
+    total: STEPS.length,
   };
   const title = t(`steps.${page.step}`);
   const stepCount = t('stepCount', position);
@@ -59,6 +63,13 @@ const StepScreen = ({ wizard, subtitle, children, ...screenProps }) => {
           </Row>
           <ThemedText color="textSubtle">{subtitle}</ThemedText>
         </Column>
+        {skippedSteps.map(step => (
+          <StepHint
+            key={step}
+            icon="check-circle-outline"
+            text={t(`skipped.${step}`, { number: STEPS.indexOf(step) + 1 })}
+          />
+        ))}
         {isUpdated && (
           <Notice
             tone="warning"

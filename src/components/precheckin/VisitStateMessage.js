@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { getDisplayStatus } from '../../utils/appointments';
 import { StateMessage } from '../ui';
 
 const STATES = {
@@ -13,27 +14,25 @@ const STATES = {
   NoShow: { icon: 'account-cancel-outline', tone: 'NoShow' },
   Expired: { icon: 'clock-alert-outline', tone: 'Cancelled' },
 };
-const EXPIRING_STATUSES = ['Confirmed', 'PreCheckinReady', 'PreCheckedIn'];
 
 /** Says why `appointment` has no pre check-in or no barcode now, and offers the next step. */
 const VisitStateMessage = ({ appointment }) => {
   const { t } = useTranslation('precheckin', { keyPrefix: 'unavailable' });
   const navigation = useNavigation();
-  const { id: appointmentId, status, isClosed } = appointment;
-  const stateName =
-    isClosed && EXPIRING_STATUSES.includes(status) ? 'Expired' : status;
-  const { icon, tone, route = 'Visit' } = STATES[stateName];
+  const status = getDisplayStatus(appointment);
+  const { icon, tone, route = 'Visit' } = STATES[status];
 
   return (
     <StateMessage
       icon={icon}
       tone={tone}
-      title={t(`${stateName}.title`)}
-      message={t(`${stateName}.message`)}
+      title={t(`${status}.title`)}
+      message={t(`${status}.message`)}
       action={{
         label: t(`actions.${route}`),
         variant: 'primary',
-        onPress: () => navigation.popTo(route, { appointmentId }),
+        onPress: () =>
+          navigation.popTo(route, { appointmentId: appointment.id }),
       }}
     />
   );

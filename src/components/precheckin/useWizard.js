@@ -30,6 +30,7 @@ const useWizard = ({
   const [errorsByPage, setErrorsByPage] = useState({});
   const forms = formsQuery.data;
   const pages = listWizardPages(appointment, forms, draft);
+  const [initialPages] = useState(pages);
   const page = findCurrentPage(pages, draft);
   const { id, version, rescheduleCount } = appointment;
 
@@ -139,6 +140,7 @@ const useWizard = ({
     forms,
     draft,
     pages,
+    initialPages,
     page,
     errors: errorsByPage[page.key] ?? {},
     submitMutation,

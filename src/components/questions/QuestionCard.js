@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { Card, Chip, FieldMessage, Row, ThemedText } from '../ui';
 import AnswerInput from './AnswerInput';
 
@@ -46,4 +47,10 @@ const QuestionCard = ({
   );
 };
 
-export default memo(QuestionCard);
+// The answer to a multiple choice question is a new array on each render.
+const arePropsEqual = (
+  { answer: previousAnswer, ...previousProps },
+  { answer, ...props },
+) => shallow(previousAnswer, answer) && shallow(previousProps, props);
+
+export default memo(QuestionCard, arePropsEqual);
