@@ -2,6 +2,7 @@
 
 from collections import Counter
 from dataclasses import replace
+from itertools import product
 from pathlib import Path
 
 import pytest
@@ -64,14 +65,18 @@ def check_response(sample, status_counts):
     return validate_and_undo
 
 
-def mix_fields(generated, valid, data):
-    """Keep some fields of `generated` and take the rest from `valid`, to get past validation."""
-    if not isinstance(generated, dict) or not valid:
-        return generated
-    names = strategies.sampled_from(sorted({*generated, *valid}))
-    kept_names = data.draw(strategies.tuples(names) | strategies.lists(names))
-    kept_fields = {name: generated[name] for name in kept_names if name in generated}
-    return {name: value for name, value in valid.items() if name not in kept_names} | kept_fields
+def list_generated_inputs(case, call):
+    """Return the query and body of `case`, then those of the valid `call` with each of its fields.
+
+    Generated IDs and times match no record, so only the latter reach the route's operation.
+    """
+    query = case.query or {}
+    body = case.body if isinstance(case.body, dict) else {}
+    return [
+        (query, case.body),
+        *((call.query | {name: value}, case.body) for name, value in query.items() if call.query),
+        *((call.query, call.body | {name: value}) for name, value in body.items() if call.body),
+    ]
 
 
 def list_extreme_variants(value):
@@ -115,7 +120,7 @@ def test_generated_input_gets_a_documented_response(
     path_parameters = {name.strip("{}"): value for name, value in segment_pairs if name != value}
     cases = strategies.one_of(operation.as_strategy(mode) for mode in GenerationMode)
 
-    @given(case=cases, data=strategies.data())
+    @given(case=cases)
     @settings(
         max_examples=pytestconfig.getoption("cases_per_route"),
         derandomize=True,
@@ -123,11 +128,10 @@ def test_generated_input_gets_a_documented_response(
         phases=[Phase.generate],
         suppress_health_check=list(HealthCheck),
     )
-    def send_case(case, data):
+    def send_case(case):
         case.path_parameters = path_parameters
-        case.query = mix_fields(case.query or {}, call.query, data)
-        case.body = mix_fields(case.body, call.body, data)
-        for role in route.roles:
+        for (query, body), role in product(list_generated_inputs(case, call), route.roles):
+            case.query, case.body = query, body
             headers = build_headers(role, sample.owner)
             check_response(case, case.call(session=app.test_client(), headers=headers))
 
