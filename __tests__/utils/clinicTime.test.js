@@ -19,6 +19,13 @@ it("adds the zone's abbreviation on a phone in another zone", () => {
   expect(formatTime('2027-01-11T15:00:00Z')).toBe('10:00 AM EST');
 });
 
+it('changes the abbreviation with daylight saving time', () => {
+  const { getZoneLabel } = createClinicTime(CLINIC_ZONE, 'Europe/London');
+  const instants = ['2027-03-12T14:00:00Z', '2027-03-15T13:00:00Z'];
+
+  expect(instants.map(getZoneLabel)).toEqual(['EST', 'EDT']);
+});
+
 it.each([
   ['2027-01-09T15:00:00Z', 'Today at 10:00 AM'],
   ['2027-01-10T15:00:00Z', 'Tomorrow at 10:00 AM'],

@@ -24,12 +24,18 @@ export const createClinicTime = (timeZone, deviceTimeZone) => {
   const getCalendarDate = (instant = Date.now()) =>
     convertToCalendarDate(new TZDate(instant, timeZone));
 
+  // tzName builds a formatter on each call, which takes milliseconds with the phone's polyfill.
+  const zoneLabelsByOffset = {};
+
   /** Returns an abbreviation such as "EST", or '' when the device's clock shows the same time. */
   const getZoneLabel = instant => {
     const date = new Date(instant);
-    return tzOffset(timeZone, date) === tzOffset(deviceTimeZone, date)
-      ? ''
-      : tzName(timeZone, date, 'short');
+    const offset = tzOffset(timeZone, date);
+    if (offset === tzOffset(deviceTimeZone, date)) {
+      return '';
+    }
+    zoneLabelsByOffset[offset] ??= tzName(timeZone, date, 'short');
+    return zoneLabelsByOffset[offset];
   };
 
   /** Returns "10:00 AM" or "10:00 AM EST". */
