@@ -45,6 +45,7 @@ const renderMutation = async (outcomes, options) => {
   return {
     unmount,
     startWrite,
+    withdrawRetry: result.current.withdrawRetry,
     completeWrite: async reason => {
       await startWrite(reason);
       await advanceTime(LATENCY_MS + 1);
@@ -143,6 +144,17 @@ describe('toast', () => {
     await completeWrite();
 
     expect(getCurrentToast().message).toBe("You're offline");
+    expect(getCurrentToast().action).toBeUndefined();
+  });
+
+  it('offers no Retry when the input was edited during the request', async () => {
+    const { startWrite, withdrawRetry } = await renderMutation([TIMEOUT]);
+    await startWrite();
+
+    withdrawRetry();
+    await advanceTime(LATENCY_MS + 1);
+
+    expect(getCurrentToast().message).toBe(TIMEOUT.message);
     expect(getCurrentToast().action).toBeUndefined();
   });
 

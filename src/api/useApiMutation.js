@@ -30,7 +30,8 @@ const useApiMutation = ({
   mutationKey,
 }) => {
   const queryClient = useQueryClient();
-  const { showFailureToast, dismissFailureToast } = useWriteFailureToast();
+  const { showFailureToast, resetFailureToast, withdrawRetry } =
+    useWriteFailureToast();
   // The keys of the requests that the server may have committed without the app getting a response.
   const [unresolvedKeys] = useState(() => new Map());
 
@@ -79,7 +80,7 @@ const useApiMutation = ({
   /** `callbacks` are react-query's, and run only while the calling component is mounted. */
   const mutate = (variables, callbacks) => {
     const token = getSession()?.token;
-    dismissFailureToast();
+    resetFailureToast();
     mutateAsync(variables, callbacks).catch(error => {
       if (token === getSession()?.token && !isObsolete?.()) {
         showFailureToast(error, () => mutate(variables, callbacks));
@@ -87,7 +88,7 @@ const useApiMutation = ({
     });
   };
 
-  return { ...mutation, mutate, dismissFailureToast };
+  return { ...mutation, mutate, withdrawRetry };
 };
 
 export default useApiMutation;

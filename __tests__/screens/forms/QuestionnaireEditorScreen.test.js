@@ -53,6 +53,17 @@ it.each([
   },
 );
 
+it('withdraws Retry when the draft is edited after a timeout', async () => {
+  await renderEditor(new ApiError('timeout'));
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'My title');
+  await pressButton('Publish');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'My new title');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+});
+
 it('explains why a question cannot move above its source', async () => {
   await renderEditor();
   await pressButton('Move or delete: Where does it hurt?');

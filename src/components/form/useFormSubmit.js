@@ -28,16 +28,15 @@ const useFormSubmit = (
 ) => {
   const { haptics } = usePlatform();
 
-  // After an edit, Retry would send the earlier values, and its success would discard the edit.
-  const { dismissFailureToast } = mutation;
+  const { withdrawRetry } = mutation;
   useEffect(() => {
     const subscription = form.watch((_values, { type }) => {
       if (type === 'change') {
-        dismissFailureToast?.();
+        withdrawRetry?.();
       }
     });
     return subscription.unsubscribe;
-  }, [form, dismissFailureToast]);
+  }, [form, withdrawRetry]);
 
   const handleError = error => {
     haptics.trigger('error');

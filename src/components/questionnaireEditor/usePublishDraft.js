@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 import { QuestionnaireEditorContext } from '../../store/questionnaireEditorStore';
@@ -16,6 +16,17 @@ const usePublishDraft = (publisher, listRef) => {
   const store = useContext(QuestionnaireEditorContext);
   const { haptics } = usePlatform();
   const isSplitLayout = useIsSplitLayout();
+
+  const { withdrawRetry } = publisher.mutation;
+  useEffect(
+    () =>
+      store.subscribe(({ draft }, { draft: previousDraft }) => {
+        if (draft !== previousDraft) {
+          withdrawRetry();
+        }
+      }),
+    [store, withdrawRetry],
+  );
 
   const showErrors = (fields, request) => {
     const { draft, actions } = store.getState();

@@ -23,6 +23,7 @@ const useRequestDecision = () => {
 
   const changeSelection = nextSelection => {
     if (!mutation.isPending) {
+      mutation.withdrawRetry();
       mutation.reset();
       setSelection(nextSelection);
     }
