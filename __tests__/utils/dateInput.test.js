@@ -1,5 +1,6 @@
 import {
   isDatePartComplete,
+  isOnlyYearIncomplete,
   normalizeDateInput,
   updateDateInput,
 } from '../../src/utils/dateInput';
@@ -31,4 +32,12 @@ it.each([
   ['day', '4', true],
 ])('the %s %p is complete: %s', (partName, text, expected) => {
   expect(isDatePartComplete(partName, text)).toBe(expected);
+});
+
+it.each([
+  ['56-3-14', true],
+  ['56--14', false],
+  ['1956-3-14', false],
+])('only the year of %p is incomplete: %s', (value, expected) => {
+  expect(isOnlyYearIncomplete(value)).toBe(expected);
 });

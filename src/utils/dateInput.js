@@ -28,6 +28,11 @@ export const isDatePartComplete = (partName, text) =>
     ? Number(text) > MAX_LEADING_DIGITS[partName]
     : text.length === DATE_PART_LENGTHS[partName];
 
+export const isOnlyYearIncomplete = value => {
+  const { year, month, day } = splitDateInput(value);
+  return Boolean(month && day) && year.length < DATE_PART_LENGTHS.year;
+};
+
 /** Pads the month and day, so that '1956-3-1' becomes the calendar date '1956-03-01'. */
 export const normalizeDateInput = value =>
   value.replace(/-(\d)(?!\d)/g, '-0$1');

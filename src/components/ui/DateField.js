@@ -9,6 +9,7 @@ import {
 } from '../../utils/calendarDate';
 import {
   isDatePartComplete,
+  isOnlyYearIncomplete,
   normalizeDateInput,
   splitDateInput,
   updateDateInput,
@@ -59,7 +60,8 @@ const DateField = ({
     typedDate <= maximumDate;
   // A real date that is refused as a birth date is out of range, usually by a mistyped year.
   const suspectPartNames =
-    isBirthDate && isValidCalendarDate(typedDate)
+    isOnlyYearIncomplete(value) ||
+    (isBirthDate && isValidCalendarDate(typedDate))
       ? ['year']
       : DATE_PARTS.map(part => part.name);
   useImperativeHandle(ref, () => ({
