@@ -18,6 +18,14 @@ export const findNextVisit = (appointments, now) => {
   );
 };
 
+/** A barcode is valid from its issue, so a kiosk also accepts it days before the visit. */
+export const hasArrivedOnOtherDay = (
+  { arrivedAt, scheduledAt },
+  { getCalendarDate },
+) =>
+  Boolean(arrivedAt) &&
+  getCalendarDate(arrivedAt) !== getCalendarDate(scheduledAt);
+
 /** Returns "In 2 days", "In 49 min" or the like. Hours round down, so that nobody is late. */
 export const formatCountdown = (scheduledAt, now, { getCalendarDate }) => {
   const translate = (key, count) =>

@@ -61,6 +61,19 @@ it('keeps the barcode of a started visit while offline', async () => {
   expect(screen.getByText(/Your barcode still works/)).toBeOnTheScreen();
 });
 
+it('sends a patient who arrived on another day to the front desk', async () => {
+  await renderHome([
+    buildAppointment({
+      status: 'Arrived',
+      arrivedAt: new Date().toISOString(),
+    }),
+  ]);
+
+  expect(
+    await screen.findByText(/Please see the front desk/),
+  ).toBeOnTheScreen();
+});
+
 it('drops a visit that has closed', async () => {
   await renderHome([buildStartedVisit(2.1)]);
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
-import { formatCountdown } from '../../utils/nextVisit';
+import { formatCountdown, hasArrivedOnOtherDay } from '../../utils/nextVisit';
 import AppointmentStatusBadge from '../appointments/AppointmentStatusBadge';
 import VisitMainButton from '../appointments/VisitMainButton';
 import VisitProgress from '../appointments/VisitProgress';
@@ -18,12 +18,19 @@ const NOTICES_BY_STATUS = {
   Arrived: { icon: 'check-circle-outline', key: 'nextVisit.arrivedMessage' },
 };
 
+const OTHER_DAY_ARRIVAL_NOTICE = {
+  icon: 'alert-outline',
+  key: 'nextVisit.otherDayArrivalMessage',
+};
+
 const NextVisitCard = ({ appointment, now }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const clinicTime = useClinicTime();
   const { id: appointmentId, status, scheduledAt } = appointment;
-  const notice = NOTICES_BY_STATUS[status];
+  const notice = hasArrivedOnOtherDay(appointment, clinicTime)
+    ? OTHER_DAY_ARRIVAL_NOTICE
+    : NOTICES_BY_STATUS[status];
 
   return (
     <Card variant="hero">
