@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import AppointmentListScreen from '../../../src/screens/patient/AppointmentListScreen';
 import { HOUR_MS, buildAppointment } from '../../support/appointments';
@@ -126,4 +126,23 @@ it('removes a cancelled visit from Upcoming before the lists are refetched', asy
   await cancelVisit();
 
   expect(await screen.findByText('No upcoming visits')).toBeOnTheScreen();
+});
+
+it('closes the Cancel sheet of a visit that the clinic has cancelled', async () => {
+  await renderList([VISIT_AT_TEN], {
+    responses: {
+      'GET /appointments/appointment-1': {
+        ...VISIT_AT_TEN,
+        status: 'Cancelled',
+        allowedActions: [],
+        version: 2,
+      },
+    },
+  });
+  await pressButton(/^Show actions/);
+
+  await pressButton('Cancel');
+
+  await screen.findByText('This visit is cancelled');
+  await waitFor(() => expect(screen.queryByText('Keep visit')).toBeNull());
 });

@@ -223,6 +223,38 @@ describe('rescheduling', () => {
     ).toBeOnTheScreen();
   });
 
+  it('sends the chosen time as a new request once the visit is cancelled', async () => {
+    const createRequest = jest.fn(() =>
+      buildAppointment({ id: 'appointment-2' }),
+    );
+    await renderForm(
+      {
+        [DETAIL_ROUTE]: jest
+          .fn()
+          .mockReturnValueOnce(buildAppointment())
+          .mockReturnValue(
+            buildAppointment({ status: 'Cancelled', version: 2 }),
+          ),
+        [RESCHEDULE_ROUTE]: buildConflict('version_mismatch'),
+        'POST /appointments': createRequest,
+      },
+      params,
+    );
+    await pressTime('9:00 AM');
+    await pressSend();
+    await screen.findByText(/^Your earlier visit can't be rescheduled/);
+
+    await pressSend();
+
+    await screen.findByText('Request sent');
+    expect(createRequest.mock.lastCall[0].data).toEqual({
+      locationId: 'location-1',
+      providerId: 'provider-1',
+      reason: 'Check-up',
+      preferredSlots: [FRIDAY_SLOTS[0]],
+    });
+  });
+
   it('sends the new version after it has reported a change to the visit', async () => {
     const { sendRequest } = await renderForm(
       {

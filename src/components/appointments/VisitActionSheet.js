@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useAppointmentQuery,
@@ -8,13 +8,18 @@ import {
 import useClinicTime from '../../hooks/useClinicTime';
 import useExternalLinks from '../../hooks/useExternalLinks';
 import useSuccessToast from '../../hooks/useSuccessToast';
-import { getStartTime, isPastCutoff } from '../../utils/appointments';
+import { enqueueToast } from '../../store/toastStore';
+import {
+  getDisplayStatus,
+  getStartTime,
+  isPastCutoff,
+} from '../../utils/appointments';
 import { ConfirmSheet, ListRow, Notice } from '../ui';
 import DateTile from './DateTile';
 
 /**
  * Confirms `actionName`, which is 'cancel' or 'reschedule', or offers a call once the cut-off has
- * passed. It opens when it is mounted.
+ * passed. It opens when it is mounted, and closes if a change to the visit rules the action out.
  */
 const VisitActionSheet = ({ actionName, initialAppointment, onHidden }) => {
   const { t } = useTranslation('appointments');
@@ -29,6 +34,23 @@ const VisitActionSheet = ({ actionName, initialAppointment, onHidden }) => {
     initialAppointment.id,
   );
   const { scheduledAt, provider, location, reason, status } = appointment;
+
+  const displayStatus = getDisplayStatus(appointment);
+  const isObsolete =
+    !appointment.allowedActions.includes(actionName) &&
+    !isPastCutoff(appointment) &&
+    !cancelMutation.isPending &&
+    !cancelMutation.isSuccess;
+
+  useEffect(() => {
+    if (isObsolete) {
+      setIsOpen(false);
+      enqueueToast({
+        message: t(`nextStep.${displayStatus}.title`),
+        icon: 'information-outline',
+      });
+    }
+  }, [isObsolete, displayStatus, t]);
 
   const closeSheet = () => setIsOpen(false);
 

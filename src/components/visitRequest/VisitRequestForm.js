@@ -19,9 +19,10 @@ const MAX_SLOT_COUNT = 3;
 /** Requests a visit, or new times for `appointment`. */
 const VisitRequestForm = ({
   header,
+  notice,
   organisation,
   appointment,
-  initialValues = appointment,
+  initialValues,
 }) => {
   const { t } = useTranslation('appointments');
   const { formatVisitTime } = useClinicTime();
@@ -68,6 +69,7 @@ const VisitRequestForm = ({
         />
       }
     >
+      {notice}
       {appointment?.scheduledAt && (
         <Notice
           tone="warning"

@@ -69,7 +69,7 @@ const useVisitRequestForm = ({ organisation, appointment, initialValues }) => {
   const submitRequest = useFormSubmit(form, mutation, {
     buildVariables: values => ({
       ...values,
-      expectedVersion: getExpectedVersion(),
+      expectedVersion: appointment && getExpectedVersion(),
     }),
   });
 

@@ -3,23 +3,31 @@ import { useAppointmentQuery } from '../../api/services/appointments';
 import { useOrganisationQuery } from '../../api/services/organisation';
 import { QueryContent } from '../../components/feedback';
 import { Screen, StackHeader } from '../../components/layout';
-import { StateMessage } from '../../components/ui';
+import { Notice, StateMessage } from '../../components/ui';
 import useCallClinicAction from '../../components/visitRequest/useCallClinicAction';
 import VisitRequestForm from '../../components/visitRequest/VisitRequestForm';
+import { getScope } from '../../utils/appointments';
 import { listBookableLocations } from '../../utils/schedule';
 
-/** Params: `appointmentId` reschedules that visit, and `initialValues` prefills a new request. */
+/**
+ * Params: `appointmentId` reschedules that visit, and `initialValues` prefills a new request. If
+ * the visit ends while the form is open, the form keeps its input and sends a new request.
+ */
 const RequestVisitScreen = ({ route }) => {
   const { t } = useTranslation('appointments');
   const { appointmentId, initialValues } = route.params ?? {};
   const organisationQuery = useOrganisationQuery();
   const appointmentQuery = useAppointmentQuery(appointmentId);
   const organisation = organisationQuery.data;
-  const isAppointmentMissing = Boolean(appointmentId) && !appointmentQuery.data;
+  const appointment = appointmentQuery.data;
+  const isAppointmentMissing = Boolean(appointmentId) && !appointment;
+  const hasVisitEnded =
+    Boolean(appointment) && getScope(appointment) === 'past';
+  const isRescheduling = Boolean(appointmentId) && !hasVisitEnded;
   const callAction = useCallClinicAction(organisation?.locations[0]);
   const header = (
     <StackHeader
-      title={t(appointmentId ? 'request.rescheduleTitle' : 'request.title')}
+      title={t(isRescheduling ? 'request.rescheduleTitle' : 'request.title')}
     />
   );
 
@@ -33,8 +41,13 @@ const RequestVisitScreen = ({ route }) => {
         key={appointmentId}
         header={header}
         organisation={organisation}
-        appointment={appointmentQuery.data}
-        initialValues={initialValues}
+        appointment={isRescheduling ? appointment : undefined}
+        initialValues={appointment ?? initialValues}
+        notice={
+          hasVisitEnded && (
+            <Notice tone="warning" message={t('reschedule.visitEnded')} />
+          )
+        }
       />
     );
   }
