@@ -38,6 +38,7 @@ export const createFakeDevice = ({
   /** @type {import('../../src/platform/contracts').Platform} */
   const platform = {
     apiUrl,
+    hasNativeAnimationDriver: false,
     push,
     codeScanner,
     secureStorage: createFakeStorage(store, 'secureItems'),

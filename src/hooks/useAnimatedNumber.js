@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
+import { usePlatform } from '../platform/PlatformContext';
 import { durations } from '../theme';
 import useReducedMotion from './useReducedMotion';
 
@@ -8,6 +9,7 @@ const useAnimatedNumber = (
   targetValue,
   { initialValue = targetValue, duration = durations.short } = {},
 ) => {
+  const { hasNativeAnimationDriver } = usePlatform();
   const isMotionReduced = useReducedMotion();
   const [animatedValue] = useState(
     () => new Animated.Value(isMotionReduced ? targetValue : initialValue),
@@ -22,11 +24,17 @@ const useAnimatedNumber = (
       toValue: targetValue,
       duration,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
+      useNativeDriver: hasNativeAnimationDriver,
     });
     animation.start();
     return () => animation.stop();
-  }, [animatedValue, targetValue, duration, isMotionReduced]);
+  }, [
+    animatedValue,
+    targetValue,
+    duration,
+    isMotionReduced,
+    hasNativeAnimationDriver,
+  ]);
 
   return animatedValue;
 };

@@ -12,6 +12,7 @@ import {
   spacing,
 } from '../theme';
 import TabBarItem from './TabBarItem';
+import TabBarScrim from './TabBarScrim';
 
 const SelectionIndicator = ({ layout }) => {
   const styles = useStyles();
@@ -42,23 +43,28 @@ const FloatingTabBar = ({ state, descriptors, navigation }) => {
   };
 
   return (
-    <View style={[styles.bar, { left: horizontal, right: horizontal, bottom }]}>
-      <View role="tablist" style={styles.items}>
-        {selectedLayout && <SelectionIndicator layout={selectedLayout} />}
-        {state.routes.map((route, index) => (
-          <TabBarItem
-            key={route.key}
-            routeName={route.name}
-            options={descriptors[route.key].options}
-            isSelected={index === state.index}
-            onPress={() => selectRoute(route)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setLayoutsByIndex(layouts => ({ ...layouts, [index]: layout }))
-            }
-          />
-        ))}
+    <>
+      <TabBarScrim height={bottom + sizes.tabBar} />
+      <View
+        style={[styles.bar, { left: horizontal, right: horizontal, bottom }]}
+      >
+        <View role="tablist" style={styles.items}>
+          {selectedLayout && <SelectionIndicator layout={selectedLayout} />}
+          {state.routes.map((route, index) => (
+            <TabBarItem
+              key={route.key}
+              routeName={route.name}
+              options={descriptors[route.key].options}
+              isSelected={index === state.index}
+              onPress={() => selectRoute(route)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setLayoutsByIndex(layouts => ({ ...layouts, [index]: layout }))
+              }
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 };
 

@@ -3,6 +3,7 @@
  *
  * @typedef {object} Platform
  * @property {string} apiUrl Base URL of the API, without a trailing slash.
+ * @property {boolean} hasNativeAnimationDriver The value for Animated's `useNativeDriver`.
  * @property {PushService} push
  * @property {KeyValueStorage} secureStorage Backed by the Keychain or Keystore.
  * @property {KeyValueStorage & { clear: () => Promise<void> }} cacheStorage Not encrypted.

@@ -1,7 +1,17 @@
 import { create } from 'zustand';
 
-/** `hostIds` lists the mounted ToastHosts. The last one is on top and shows the toast. */
-export const useToastStore = create(() => ({ toast: null, hostIds: [] }));
+/**
+ * `hostIds` lists the mounted ToastHosts. The last one is on top and shows the toast.
+ * `bottomOffset` is the height that a toast leaves free at the bottom of the screen.
+ */
+export const useToastStore = create(() => ({
+  toast: null,
+  hostIds: [],
+  bottomOffset: 0,
+}));
+
+export const setToastOffset = bottomOffset =>
+  useToastStore.setState({ bottomOffset });
 
 let lastToastId = 0;
 

@@ -38,5 +38,8 @@ export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export const PRESSED_OPACITY = 0.65;
 
+/** Caps the text scale in headers, which stay on screen, as the systems' own bars do. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
+
 /** Caps the text scale inside shapes that cannot grow, such as avatars and badges. */
 export const FIXED_SHAPE_MAX_FONT_SCALE = 1.2;

@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import Modal from 'react-native-modal';
 import { BottomSheet } from '../../../src/components/ui';
+import FakePlatformProvider from '../../support/FakePlatformProvider';
 
 jest.mock('react-native-modal', () => jest.fn(() => null));
 
@@ -18,6 +19,7 @@ it.each([
     const onHidden = jest.fn();
     await render(
       <BottomSheet isOpen={false} title="Title" onHidden={onHidden} />,
+      { wrapper: FakePlatformProvider },
     );
 
     const [modalProps] = Modal.mock.lastCall;

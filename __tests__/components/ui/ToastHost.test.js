@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { ToastHost } from '../../../src/components/ui';
 import { enqueueToast } from '../../../src/store/toastStore';
+import FakePlatformProvider from '../../support/FakePlatformProvider';
 import { advanceTime } from '../../support/timers';
 
 const MESSAGE = "You're offline";
@@ -11,7 +12,7 @@ const openToast = fields =>
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  await render(<ToastHost />);
+  await render(<ToastHost />, { wrapper: FakePlatformProvider });
 });
 
 afterEach(() => jest.useRealTimers());

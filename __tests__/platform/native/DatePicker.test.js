@@ -9,6 +9,7 @@ import {
   buildPickerProps,
   formatPickerValue,
 } from '../../../src/platform/native/datePicker/pickerValues';
+import FakePlatformProvider from '../../support/FakePlatformProvider';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -103,7 +104,9 @@ describe('iOS', () => {
     );
 
   beforeEach(async () => {
-    await render(<IosDatePicker {...props} />);
+    await render(<IosDatePicker {...props} />, {
+      wrapper: FakePlatformProvider,
+    });
     await finishAnimations();
   });
 

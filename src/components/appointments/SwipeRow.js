@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import useReducedMotion from '../../hooks/useReducedMotion';
+import { usePlatform } from '../../platform/PlatformContext';
 import { durations, spacing } from '../../theme';
 import { ShortcutTile } from '../ui';
 
@@ -12,6 +13,7 @@ const MOMENTUM_SECONDS = 0.1;
 
 /** Slides `children` left to reveal `actions`, each the props of a ShortcutTile. */
 const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
+  const { hasNativeAnimationDriver } = usePlatform();
   const isMotionReduced = useReducedMotion();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [isDragging, setIsDragging] = useState(false);
@@ -55,7 +57,7 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
     const animation = Animated.timing(translateX, {
       toValue: restingOffset,
       duration: durations.short,
-      useNativeDriver: true,
+      useNativeDriver: hasNativeAnimationDriver,
     });
     animation.start(({ finished }) => finished && setAreActionsMounted(isOpen));
     return () => animation.stop();
@@ -66,6 +68,7 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
     isDragging,
     areActionsMounted,
     isMotionReduced,
+    hasNativeAnimationDriver,
   ]);
 
   return (

@@ -74,7 +74,7 @@ const VisitProgress = ({ status }) => {
             color={step === currentStep ? 'textAccent' : 'textSubtle'}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={isNarrow ? 1 : FIXED_SHAPE_MAX_FONT_SCALE}
           >
             {t(`progress.${step}`)}
           </ThemedText>

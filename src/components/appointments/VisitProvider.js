@@ -1,9 +1,11 @@
-import { Avatar, Column, Row, ThemedText } from '../ui';
+import { Avatar, Column, Decoration, Row, ThemedText } from '../ui';
 
 /** Who the visit is with and where, for a hero card. */
 const VisitProvider = ({ appointment: { provider, location } }) => (
   <Row gap="md">
-    <Avatar name={provider.displayName} tone="surface" size={44} />
+    <Decoration>
+      <Avatar name={provider.displayName} tone="surface" size={44} />
+    </Decoration>
     <Column fill>
       <ThemedText weight="semibold">{provider.displayName}</ThemedText>
       <ThemedText variant="small" color="textSubtle">

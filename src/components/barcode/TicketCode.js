@@ -19,7 +19,7 @@ const TicketCode = ({ token }) => {
 };
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  container: { padding: spacing.sm, paddingBottom: spacing.lg },
 });
 
 export default TicketCode;

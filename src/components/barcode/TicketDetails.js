@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
+import useIsExtraNarrowLayout from '../../hooks/useIsExtraNarrowLayout';
 import { spacing } from '../../theme';
 import { formatShortName } from '../../utils/names';
 import AppointmentStatusBadge from '../appointments/AppointmentStatusBadge';
@@ -11,6 +12,9 @@ const TicketDetails = ({ appointment, patient }) => {
   const { t } = useTranslation('precheckin', { keyPrefix: 'barcode' });
   const { formatInstant, formatTime } = useClinicTime();
   const { scheduledAt, status, location, provider } = appointment;
+  const isStacked = useIsExtraNarrowLayout();
+  const FieldPair = isStacked ? Column : Row;
+  const secondAlign = isStacked ? 'left' : 'right';
 
   return (
     <Column gap="md" style={styles.details}>
@@ -22,7 +26,7 @@ const TicketDetails = ({ appointment, patient }) => {
         />
         <AppointmentStatusBadge status={status} />
       </Row>
-      <Row align="flex-start" gap="md">
+      <FieldPair align="flex-start" gap="md">
         <TicketField
           label={t('date')}
           value={formatInstant(scheduledAt, 'mediumDay')}
@@ -30,17 +34,17 @@ const TicketDetails = ({ appointment, patient }) => {
         <TicketField
           label={t('time')}
           value={formatTime(scheduledAt)}
-          align="right"
+          align={secondAlign}
         />
-      </Row>
-      <Row align="flex-start" gap="md">
+      </FieldPair>
+      <FieldPair align="flex-start" gap="md">
         <TicketField label={t('place')} value={location.name} />
         <TicketField
           label={t('provider')}
           value={provider.displayName}
-          align="right"
+          align={secondAlign}
         />
-      </Row>
+      </FieldPair>
     </Column>
   );
 };

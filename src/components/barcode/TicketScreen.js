@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  HEADER_MAX_FONT_SCALE,
   ThemeOverrideContext,
   createThemedStyles,
   radii,
@@ -40,6 +41,7 @@ const TicketScreen = ({ appointment }) => {
           />
           <Column fill>
             <ThemedText
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
               role="heading"
               variant="heading"
               tone="onBrand"

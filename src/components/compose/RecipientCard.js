@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePatientQuery } from '../../api/services/patients';
 import useClinicTime from '../../hooks/useClinicTime';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { QueryContent } from '../feedback';
 import PatientSummary from '../frontDesk/PatientSummary';
 import { Button, Card, SkeletonCards, ThemedText } from '../ui';
@@ -10,14 +11,15 @@ import DeliveryNotice from './DeliveryNotice';
 const RecipientCard = ({ patientId, appointment, onChange }) => {
   const { t } = useTranslation('compose');
   const { formatVisitTime } = useClinicTime();
+  const isNarrow = useIsNarrowLayout();
   const query = usePatientQuery(patientId);
 
   const changeButton = onChange && (
     <Button
       label={t('change')}
       aria-label={t('changeRecipient')}
-      variant="text"
-      size="inline"
+      variant={isNarrow ? 'outline' : 'text'}
+      size={isNarrow ? 'compact' : 'inline'}
       onPress={onChange}
     />
   );
@@ -30,7 +32,7 @@ const RecipientCard = ({ patientId, appointment, onChange }) => {
             <PatientSummary
               patient={patient}
               avatarTone="surface"
-              trailing={changeButton}
+              trailing={!isNarrow && changeButton}
             >
               {appointment && (
                 <ThemedText variant="small" weight="semibold">
@@ -42,6 +44,7 @@ const RecipientCard = ({ patientId, appointment, onChange }) => {
                 </ThemedText>
               )}
             </PatientSummary>
+            {isNarrow && changeButton}
           </Card>
           <DeliveryNotice patient={patient} />
         </>

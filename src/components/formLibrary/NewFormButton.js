@@ -11,6 +11,7 @@ const NewFormButton = ({ onSelect }) => {
   return (
     <>
       <Button
+        variant="outline"
         size="pill"
         icon="plus"
         label={t('list.new')}

@@ -1,6 +1,6 @@
 import { formatBirthDate } from '../../utils/calendarDate';
 import { formatShortName } from '../../utils/names';
-import { Avatar, Column, Row, ThemedText } from '../ui';
+import { Avatar, Column, Decoration, Row, ThemedText } from '../ui';
 import DetailLine from './DetailLine';
 
 /** A patient's avatar, name and birth date. `detail` follows the date, and `children` go under it. */
@@ -15,7 +15,9 @@ const PatientSummary = ({
 
   return (
     <Row gap="md" align="flex-start">
-      <Avatar name={name} tone={avatarTone} />
+      <Decoration>
+        <Avatar name={name} tone={avatarTone} />
+      </Decoration>
       <Column fill>
         <ThemedText variant="heading">{name}</ThemedText>
         <DetailLine parts={[formatBirthDate(patient.dob), detail]} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSessionUser } from '../../store/sessionStore';
+import { HEADER_MAX_FONT_SCALE } from '../../theme';
 import { Column, IconButton, Logo, Row, ThemedText } from '../ui';
 
 const KioskHeader = () => {
@@ -12,11 +13,20 @@ const KioskHeader = () => {
     <Row gap="md">
       <Logo size={40} />
       <Column fill>
-        <ThemedText weight="semibold" numberOfLines={2}>
+        <ThemedText
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          weight="semibold"
+          numberOfLines={2}
+        >
           {orgName}
         </ThemedText>
         {Boolean(locationName) && (
-          <ThemedText variant="small" color="textSubtle" numberOfLines={1}>
+          <ThemedText
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            variant="small"
+            color="textSubtle"
+            numberOfLines={1}
+          >
             {locationName}
           </ThemedText>
         )}

@@ -31,7 +31,8 @@ const NextPageStatus = ({ query }) =>
 /**
  * The list of a usePagedQuery `query`, with its loading, empty and error states, pull to refresh
  * and paging. `emptyMessage` holds StateMessage props. `items` replaces the query's items, for
- * example to add section titles. Other props go to FlashList.
+ * example to add section titles. `readOnlyLabel` names a list that has no controls, and lets a
+ * keyboard focus and scroll it. Other props go to FlashList.
  */
 const PagedList = ({
   ref,
@@ -39,6 +40,7 @@ const PagedList = ({
   items = query.data?.items,
   header,
   emptyMessage,
+  readOnlyLabel,
   ...listProps
 }) => {
   const isFocused = useIsFocused();
@@ -83,12 +85,18 @@ const PagedList = ({
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingTop: spacing.xs,
         paddingHorizontal: insets.horizontal,
         paddingBottom: insets.bottom,
       }}
+      {...(readOnlyLabel && {
+        role: 'group',
+        'aria-label': readOnlyLabel,
+        tabIndex: 0,
+      })}
       {...listProps}
     />
   );

@@ -5,13 +5,16 @@ import {
   StatusBar,
   View,
 } from 'react-native';
+import usePinnedBars from '../../hooks/usePinnedBars';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import OfflineNotice from '../feedback/OfflineNotice';
 import useContentInsets from './useContentInsets';
 import useRefreshControl from './useRefreshControl';
+import useToastOffset from './useToastOffset';
 
 /**
  * The frame of a screen: safe areas, status bar, keyboard avoidance and the offline notice.
+ * Where `header` and `footer` would leave too little room, they scroll with the content.
  *
  * @param {object} props
  * @param {import('react').ReactNode} [props.header] Stays above the content.
@@ -41,7 +44,34 @@ const Screen = ({
   const isFocused = useIsFocused();
   const insets = useContentInsets(width);
   const refreshControl = useRefreshControl(onRefresh);
+  const bars = usePinnedBars(insets.bottom);
+  const isFixed = !isScrollable && bars.arePinned;
+  useToastOffset(bars, insets);
+
   const gutter = { paddingHorizontal: insets.horizontal };
+  const contentStyle = [
+    styles.content,
+    gutter,
+    { paddingBottom: footer ? spacing.lg : insets.bottom },
+  ];
+  const listStyle = isFixed ? styles.fill : { height: bars.frameHeight };
+
+  const headerBar = (
+    <View style={[styles.header, gutter]} onLayout={bars.onHeaderLayout}>
+      {header}
+      {offlineNotice !== false && <OfflineNotice {...offlineNotice} />}
+    </View>
+  );
+  const footerBar = (
+    <View
+      style={
+        footer && [styles.footer, gutter, { paddingBottom: insets.bottom }]
+      }
+      onLayout={bars.onFooterLayout}
+    >
+      {footer}
+    </View>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -58,31 +88,25 @@ const Screen = ({
         />
       )}
       {backdrop}
-      <View style={[styles.header, gutter]}>
-        {header}
-        {offlineNotice !== false && <OfflineNotice {...offlineNotice} />}
-      </View>
-      {isScrollable ? (
+      <View style={styles.fill} onLayout={bars.onFrameLayout}>
+        {bars.arePinned && headerBar}
+        {/* `children` keep this parent in every layout, so a focused field stays mounted. */}
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          scrollEnabled={!isFixed}
+          scrollsToTop={!isFixed}
           refreshControl={refreshControl}
           {...scrollViewProps}
-          contentContainerStyle={[
-            styles.content,
-            gutter,
-            { paddingBottom: footer ? spacing.lg : insets.bottom },
-          ]}
+          contentContainerStyle={isFixed ? styles.fill : styles.scrolled}
         >
-          {children}
+          {!bars.arePinned && headerBar}
+          <View style={isScrollable ? contentStyle : listStyle}>
+            {children}
+          </View>
+          {!bars.arePinned && footerBar}
         </ScrollView>
-      ) : (
-        <View style={styles.fixedContent}>{children}</View>
-      )}
-      {footer && (
-        <View style={[styles.footer, gutter, { paddingBottom: insets.bottom }]}>
-          {footer}
-        </View>
-      )}
+        {bars.arePinned && footerBar}
+      </View>
     </KeyboardAvoidingView>
   );
 };
@@ -93,9 +117,10 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.screenBackground,
   },
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1 },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
-  fixedContent: { flex: 1 },
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.md,

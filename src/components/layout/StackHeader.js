@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../theme';
+import { HEADER_MAX_FONT_SCALE, sizes } from '../../theme';
 import { Column, IconButton, Row, ThemedText } from '../ui';
 
 /** Back, a centred title and an optional `action`. `onBack` replaces going back one screen. */
@@ -18,6 +18,7 @@ const StackHeader = ({ title, subtitle, action, onBack }) => {
       />
       <Column fill>
         <ThemedText
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           role="heading"
           variant="heading"
           align="center"
@@ -27,6 +28,7 @@ const StackHeader = ({ title, subtitle, action, onBack }) => {
         </ThemedText>
         {Boolean(subtitle) && (
           <ThemedText
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
             variant="small"
             color="textSubtle"
             align="center"

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { HEADER_MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 import { Column, Row, ThemedText } from '../ui';
 
 /** The large title of a tab's screen. */
@@ -10,7 +10,11 @@ const TabHeader = ({ title, subtitle, action }) => (
         {title}
       </ThemedText>
       {Boolean(subtitle) && (
-        <ThemedText variant="small" color="textSubtle">
+        <ThemedText
+          variant="small"
+          color="textSubtle"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        >
           {subtitle}
         </ThemedText>
       )}

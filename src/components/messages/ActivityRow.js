@@ -9,7 +9,16 @@ import {
   spacing,
 } from '../../theme';
 import { isLongMessage } from '../../utils/messages';
-import { Chip, Column, Divider, Icon, Row, ThemedText, Touchable } from '../ui';
+import {
+  Chip,
+  Column,
+  Decoration,
+  Divider,
+  Icon,
+  Row,
+  ThemedText,
+  Touchable,
+} from '../ui';
 import MessageIcon from './MessageIcon';
 
 const PREVIEW_LINE_COUNT = 4;
@@ -34,7 +43,9 @@ const ActivityRow = ({ message, isFirst, isLast, isDayUnread, onOpen }) => {
       ]}
     >
       <Touchable onPress={() => onOpen(message)} style={styles.row}>
-        <MessageIcon kind={message.kind} isMuted={!isUnread} />
+        <Decoration>
+          <MessageIcon kind={message.kind} isMuted={!isUnread} />
+        </Decoration>
         <Column fill gap="xxs">
           <Row wrap={isTextLarge} justify="space-between" align="flex-start">
             <ThemedText weight={isUnread ? 'bold' : 'medium'}>

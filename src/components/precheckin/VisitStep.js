@@ -35,8 +35,8 @@ const VisitStep = ({ wizard }) => {
         />
         <ListRow
           icon="text-box-outline"
+          overline={t('appointments:visit.reason')}
           title={appointment.reason}
-          subtitle={t('visit.reason')}
         />
       </ListCard>
       <StepHint icon="lock-outline" text={t('visit.savedHint')} />

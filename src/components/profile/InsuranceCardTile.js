@@ -39,23 +39,29 @@ const InsuranceCardTile = ({
   }
 
   return (
-    <Touchable
-      aria-label={t(`card.${side}.${imageId ? 'view' : 'add'}`)}
-      onPress={onPress}
-      style={styles.tile}
-    >
+    <View style={styles.tile}>
       {caption}
-      {imageId ? (
-        <InsuranceCardImage imageId={imageId} />
-      ) : (
-        <Column align="center" style={styles.placeholder}>
-          <Icon name="camera-plus-outline" size={26} tone="accent" />
-          <ThemedText variant="small" weight="semibold" tone="accent">
-            {t('card.addPhoto')}
-          </ThemedText>
-        </Column>
-      )}
-    </Touchable>
+      <Touchable
+        aria-label={t(`card.${side}.${imageId ? 'view' : 'add'}`)}
+        onPress={onPress}
+      >
+        {imageId ? (
+          <InsuranceCardImage imageId={imageId} />
+        ) : (
+          <Column align="center" style={styles.placeholder}>
+            <Icon name="camera-plus-outline" size={26} tone="accent" />
+            <ThemedText
+              variant="small"
+              weight="semibold"
+              tone="accent"
+              align="center"
+            >
+              {t(`card.${side}.add`)}
+            </ThemedText>
+          </Column>
+        )}
+      </Touchable>
+    </View>
   );
 };
 

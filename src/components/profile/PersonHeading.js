@@ -1,10 +1,12 @@
 import { formatFullName, formatShortName } from '../../utils/names';
-import { Avatar, Column, Row, ThemedText } from '../ui';
+import { Avatar, Column, Decoration, Row, ThemedText } from '../ui';
 
 /** The avatar and name of `person`, above one line for each non-empty string of `details`. */
 const PersonHeading = ({ person, details }) => (
   <Row gap="md">
-    <Avatar name={formatShortName(person)} tone="filled" size={56} />
+    <Decoration>
+      <Avatar name={formatShortName(person)} tone="filled" size={56} />
+    </Decoration>
     <Column fill>
       <ThemedText role="heading" variant="heading" weight="bold">
         {formatFullName(person)}

@@ -7,7 +7,7 @@ const ProfileSaveBar = ({ form, isSaving, onSave, onDiscard }) => {
   return (
     <>
       <FormErrorNotice form={form} />
-      <EqualColumns minWidth={70}>
+      <EqualColumns minWidth={80}>
         <Button
           label={t('discard.confirm')}
           variant="neutral"

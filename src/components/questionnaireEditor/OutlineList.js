@@ -60,6 +60,7 @@ const OutlineList = ({ ref, publishedForm, onOpenQuestion, onAddQuestion }) => {
           />
         }
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingLeft: insets.horizontal,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useCurrentTime from '../../hooks/useCurrentTime';
+import useIsExtraNarrowLayout from '../../hooks/useIsExtraNarrowLayout';
 import { spacing } from '../../theme';
 import { hasPassed } from '../../utils/frontDesk';
 import {
@@ -28,6 +29,7 @@ const RequestDecision = ({
   onDecline,
 }) => {
   const { t } = useTranslation('frontDesk');
+  const isExtraNarrow = useIsExtraNarrowLayout();
   const navigation = useNavigation();
   const now = useCurrentTime();
   const { id: appointmentId, reason, preferredSlots } = appointment;
@@ -44,7 +46,7 @@ const RequestDecision = ({
   return (
     <Column gap="md">
       <Column gap="xs">
-        <Row gap="md" justify="space-between">
+        <Row wrap={isExtraNarrow} gap="md" justify="space-between">
           <ThemedText style={styles.reason}>
             {t('request.quotedReason', { reason })}
           </ThemedText>
@@ -96,7 +98,7 @@ const RequestDecision = ({
 };
 
 const styles = StyleSheet.create({
-  reason: { flex: 1, paddingVertical: spacing.sm },
+  reason: { paddingVertical: spacing.sm },
 });
 
 export default RequestDecision;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import useReducedMotion from '../../hooks/useReducedMotion';
+import { usePlatform } from '../../platform/PlatformContext';
 import { createThemedStyles, radii } from '../../theme';
 
 const CYCLE_DURATION_MS = 4000;
@@ -8,6 +9,7 @@ const CYCLE_DURATION_MS = 4000;
 /** Sweeps a square of side `length`, to show that the scanner is running. */
 const ScanLine = ({ length, isAnimated }) => {
   const styles = useStyles();
+  const { hasNativeAnimationDriver } = usePlatform();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
   const translateY = progress.interpolate({
@@ -25,12 +27,12 @@ const ScanLine = ({ length, isAnimated }) => {
         toValue: 1,
         duration: CYCLE_DURATION_MS,
         easing: Easing.linear,
-        useNativeDriver: true,
+        useNativeDriver: hasNativeAnimationDriver,
       }),
     );
     animation.start();
     return () => animation.stop();
-  }, [progress, isAnimated, isMotionReduced]);
+  }, [progress, isAnimated, isMotionReduced, hasNativeAnimationDriver]);
 
   return (
     <Animated.View

@@ -7,8 +7,8 @@ import useIsVisitToday from '../frontDesk/useIsVisitToday';
 import {
   BottomSheet,
   Button,
+  Column,
   EqualColumns,
-  ListCard,
   ListRow,
   RejectionNotice,
 } from '../ui';
@@ -45,7 +45,7 @@ const StaffVisitFooter = ({ appointment }) => {
         />
       </EqualColumns>
       <BottomSheet title={t('export.title')} {...formatSheet.sheetProps}>
-        <ListCard>
+        <Column>
           {Object.entries(ICONS_BY_FORMAT).map(([format, icon]) => (
             <ListRow
               key={format}
@@ -55,7 +55,7 @@ const StaffVisitFooter = ({ appointment }) => {
               onPress={() => formatSheet.select(format)}
             />
           ))}
-        </ListCard>
+        </Column>
       </BottomSheet>
     </>
   );

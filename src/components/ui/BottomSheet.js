@@ -1,21 +1,18 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useReducedMotion from '../../hooks/useReducedMotion';
-import {
-  createThemedStyles,
-  durations,
-  maxWidths,
-  radii,
-  spacing,
-} from '../../theme';
-import IconButton from './IconButton';
+import { usePlatform } from '../../platform/PlatformContext';
+import { createThemedStyles, durations, spacing } from '../../theme';
 import ModalWrapper from './ModalWrapper';
-import Row from './Row';
-import ThemedText from './ThemedText';
+import SheetPanel from './SheetPanel';
 import ToastHost from './ToastHost';
 
 // The library calls `onModalHide` before iOS has dismissed the modal, and that dismissal would also
@@ -35,8 +32,9 @@ const BottomSheet = ({
   onHidden,
   children,
 }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
+  const { hasNativeAnimationDriver } = usePlatform();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   // The library reads a duration of 0 as its default of one second.
@@ -54,15 +52,27 @@ const BottomSheet = ({
     <Modal
       isVisible={isOpen}
       aria-label={title}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       {...getHiddenEventProps(onHidden)}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
+      // Without these, the backdrop keeps its size when a tablet rotates.
+      deviceWidth={width}
+      deviceHeight={height}
+      // The default backdrop is a control without a name. A screen reader has the Close button.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={0.5}
-      useNativeDriver={!isMotionReduced}
+      useNativeDriver={hasNativeAnimationDriver}
       statusBarTranslucent
       navigationBarTranslucent
       style={styles.modal}
@@ -72,68 +82,21 @@ const BottomSheet = ({
           behavior="padding"
           style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
         >
-          <View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.sheet,
-              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-            ]}
-          >
-            <Row justify="space-between" style={styles.header}>
-              <ThemedText role="heading" variant="heading">
-                {title}
-              </ThemedText>
-              <IconButton
-                icon="close"
-                tone="neutral"
-                label={t('actions.close')}
-                onPress={onClose}
-              />
-            </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </View>
+          <SheetPanel title={title} footer={footer} onClose={onClose}>
+            {children}
+          </SheetPanel>
         </KeyboardAvoidingView>
         {/* A native modal covers the root's ToastHost. */}
-        {isOpen && <ToastHost />}
+        {isOpen && <ToastHost isAtTop />}
       </ModalWrapper>
     </Modal>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
+  backdrop: { flex: 1, backgroundColor: colors.sheetBackdrop },
   modal: { margin: 0 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  sheet: {
-    flexShrink: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: maxWidths.form,
-    borderTopLeftRadius: radii.hero,
-    borderTopRightRadius: radii.hero,
-    backgroundColor: colors.sheetBackground,
-  },
-  header: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-  },
+  container: { flex: 1, pointerEvents: 'box-none' },
 }));
 
 export default BottomSheet;

@@ -6,6 +6,7 @@ import {
   spacing,
   useTheme,
 } from '../../theme';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
@@ -51,7 +52,11 @@ const Button = ({
       style={[styles.button, styles[appearance], styles[size], style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={labelColor} />}
+      {!isBusy && icon && (
+        <Decoration>
+          <Icon name={icon} size={20} color={labelColor} />
+        </Decoration>
+      )}
       <ThemedText weight="semibold" align="center" color={labelColor}>
         {label}
       </ThemedText>

@@ -3,7 +3,7 @@ import ThemedText from './ThemedText';
 
 /** `note` follows the label, as in "(optional)". `detail` is at the far end of the line. */
 const FieldLabel = ({ label, note, detail }) => (
-  <Row justify="space-between">
+  <Row wrap justify="space-between">
     <ThemedText variant="small" weight="semibold">
       {label}
       {Boolean(note) && (

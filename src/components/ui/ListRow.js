@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import Column from './Column';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import ThemedText from './ThemedText';
@@ -22,7 +23,9 @@ const ListRow = ({
 
   return (
     <Container {...containerProps} style={styles.row}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Decoration>
+        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      </Decoration>
       <Column fill>
         {Boolean(overline) && (
           <ThemedText variant="small" color="textSubtle">

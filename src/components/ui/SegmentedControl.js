@@ -1,6 +1,12 @@
 import { View } from 'react-native';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { usePlatform } from '../../platform/PlatformContext';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import {
+  HEADER_MAX_FONT_SCALE,
+  createThemedStyles,
+  radii,
+  spacing,
+} from '../../theme';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
@@ -8,6 +14,7 @@ import Touchable from './Touchable';
 const SegmentedControl = ({ segments, value, onChange }) => {
   const styles = useStyles();
   const { haptics } = usePlatform();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View role="tablist" style={styles.track}>
@@ -22,9 +29,14 @@ const SegmentedControl = ({ segments, value, onChange }) => {
               haptics.trigger('selection');
               onChange(segment.value);
             }}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isNarrow ? styles.labelWidth : styles.equalWidth,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <ThemedText
+              maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
               weight="semibold"
               align="center"
               color={isSelected ? 'textOnAction' : 'textDefault'}
@@ -41,16 +53,18 @@ const SegmentedControl = ({ segments, value, onChange }) => {
 const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radii.control + spacing.xs,
     backgroundColor: colors.disabledFill,
   },
   segment: {
-    flex: 1,
     justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: radii.control,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1 },
   selectedSegment: { backgroundColor: colors.actionFill },
 }));
 

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import Card from './Card';
 import Column from './Column';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Row from './Row';
 import ThemedText from './ThemedText';
@@ -10,7 +11,7 @@ import ThemedText from './ThemedText';
 const SummaryCard = ({ leading, title, details, chips, onPress }) => (
   <Card onPress={onPress} style={styles.card}>
     <Row gap="md">
-      {leading}
+      <Decoration>{leading}</Decoration>
       <Column fill>
         <ThemedText weight="semibold">{title}</ThemedText>
         {details.filter(Boolean).map((detail, index) => (

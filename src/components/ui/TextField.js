@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { spacing, textVariants, useTheme } from '../../theme';
 import Column from './Column';
+import Decoration from './Decoration';
 import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
 import Icon from './Icon';
@@ -70,7 +71,11 @@ const TextField = ({
           (isPassword || trailing) && styles.frameWithButton,
         ]}
       >
-        {icon && <Icon name={icon} />}
+        {icon && (
+          <Decoration>
+            <Icon name={icon} />
+          </Decoration>
+        )}
         <TextInput
           aria-label={label}
           multiline={Boolean(lineCount)}

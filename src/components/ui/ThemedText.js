@@ -2,6 +2,13 @@ import { StyleSheet, Text } from 'react-native';
 import { fontFamilies, textVariants, useTheme } from '../../theme';
 
 const MAX_FONT_SCALE = 2;
+// As in the systems' own text styles, large text grows less, so that a word fits on a line.
+const MAX_FONT_SCALES_BY_VARIANT = {
+  jumbo: 1.2,
+  display: 1.4,
+  title: 1.5,
+  heading: 1.8,
+};
 
 /** `color` names a theme colour. `tone` overrides it with that tone's text colour. */
 const ThemedText = ({
@@ -16,7 +23,9 @@ const ThemedText = ({
   const { colors, tones } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         styles.text,

@@ -15,12 +15,16 @@ const DEFAULT_DURATION_MS = 4500;
 const getDurationMs = ({ durationMs, action }) =>
   durationMs ?? (action ? null : DEFAULT_DURATION_MS);
 
-/** Shows the current toast at the top of the screen, where the keyboard cannot cover it. */
-const ToastHost = () => {
+/** Shows the current toast above the screen's bottom bars, or with `isAtTop` under the status bar. */
+const ToastHost = ({ isAtTop = false }) => {
   const hostId = useId();
   const insets = useSafeAreaInsets();
   const toast = useToastStore(state => state.toast);
   const isTopHost = useToastStore(state => state.hostIds.at(-1) === hostId);
+  const bottomOffset = useToastStore(state => state.bottomOffset);
+  const position = isAtTop
+    ? { top: insets.top + spacing.sm }
+    : { bottom: bottomOffset + spacing.sm };
 
   useEffect(() => registerToastHost(hostId), [hostId]);
   // A covered host keeps its timer, so opening a sheet does not extend the toast.
@@ -29,7 +33,7 @@ const ToastHost = () => {
   return (
     isTopHost &&
     toast && (
-      <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+      <View style={[styles.host, position]}>
         {/* The key makes a repeated message fade in and be announced again. */}
         <Toast key={toast.id} toast={toast} />
       </View>

@@ -8,6 +8,7 @@ export { default as Column } from './Column';
 export { default as ConfirmSheet } from './ConfirmSheet';
 export { default as CountBadge } from './CountBadge';
 export { default as DateField } from './DateField';
+export { default as Decoration } from './Decoration';
 export { default as Divider } from './Divider';
 export { default as EqualColumns } from './EqualColumns';
 export { default as FieldLabel } from './FieldLabel';

@@ -32,6 +32,7 @@ export const createNativePlatform = () => ({
   device,
   documentPicker,
   haptics,
+  hasNativeAnimationDriver: true,
   keepAwake,
   links,
   network,

@@ -16,7 +16,7 @@ const UnlinkedHomeScreen = () => {
       width="form"
       header={
         <Row wrap justify="space-between">
-          <ThemedText role="heading" variant="title" numberOfLines={1}>
+          <ThemedText role="heading" variant="title">
             {t('welcome', { name: firstName })}
           </ThemedText>
           <AccountButton />

@@ -36,7 +36,9 @@ const KioskListScreen = () => {
     <Screen
       isScrollable={false}
       header={<StackHeader title={t('title')} />}
-      footer={<StartKioskButton label={t('start')} size="regular" />}
+      footer={
+        <StartKioskButton label={t('start')} variant="primary" size="regular" />
+      }
     >
       <PagedList
         query={query}

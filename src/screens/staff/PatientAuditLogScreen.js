@@ -18,6 +18,7 @@ const PatientAuditLogScreen = ({ route }) => {
       }
     >
       <PagedList
+        readOnlyLabel={t('auditLog.title')}
         query={query}
         items={query.data && mergeRepeatedViews(query.data.items)}
         renderItem={({ item }) => <AuditEventCard event={item} />}

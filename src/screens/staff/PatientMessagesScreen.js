@@ -17,6 +17,7 @@ const PatientMessagesScreen = ({ navigation, route }) => {
       }
     >
       <PagedList
+        readOnlyLabel={t('messages.title')}
         query={query}
         renderItem={({ item }) => <SentMessageCard message={item} />}
         emptyMessage={{

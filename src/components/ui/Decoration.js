@@ -1,0 +1,7 @@
+import useIsExtraNarrowLayout from '../../hooks/useIsExtraNarrowLayout';
+
+/** Wraps an icon or avatar that is left out where large text needs its width. */
+const Decoration = ({ children }) =>
+  useIsExtraNarrowLayout() ? null : children;
+
+export default Decoration;
