@@ -2,8 +2,6 @@ import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
-import { unlockApp } from '../src/store/lockStore';
-import { dismissToast } from '../src/store/toastStore';
 import { createBrowserDevice } from './browser/device';
 import PreviewShell from './panel/PreviewShell';
 
@@ -15,14 +13,19 @@ const isDevicePage =
   window.innerWidth < MIN_SHELL_WIDTH;
 const root = createRoot(document.getElementById('root'));
 
+const appStores = Object.values(
+  import.meta.glob('../src/store/*.js', { eager: true }),
+)
+  .flatMap(Object.values)
+  .filter(exported => exported.getInitialState);
+
 const mountApp = () => root.render(<App platform={window.device.platform} />);
 
 /** Starts the app again on a reset phone with `deviceState`, several times faster than a reload. */
 const remountApp = deviceState => {
   const { store } = window.device;
   flushSync(() => root.render(null));
-  dismissToast();
-  unlockApp();
+  appStores.forEach(appStore => appStore.setState(appStore.getInitialState()));
   store.setState({ ...store.getInitialState(), ...deviceState });
   mountApp();
 };

@@ -35,9 +35,9 @@ const showWholeScreen = async (device, display) => {
 // Each variant starts from where the one above it ends, so that a launch gives several pictures.
 const LOADED_VARIANTS = {
   loaded: () => {},
-  dark: ({ page }) => page.emulateMedia({ colorScheme: 'dark' }),
-  offline: async ({ page }) => {
-    await page.emulateMedia({ colorScheme: 'light' });
+  dark: ({ setColorScheme }) => setColorScheme('dark'),
+  offline: async ({ page, setColorScheme }) => {
+    await setColorScheme('light');
     await setDeviceState(page, { isOnline: false });
   },
   tablet: async ({ page, setDisplay }) => {

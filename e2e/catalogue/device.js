@@ -66,6 +66,12 @@ export const createCatalogueDevice = async page => {
     await page.setViewportSize(size);
   };
 
+  // Chromium drops the change event of a media query that a concurrent render reads.
+  const setColorScheme = async colorScheme => {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilIdle();
+  };
+
   const launchApp = async state => {
     await page.evaluate(value => window.device.remountApp(value), state);
     await page.waitForFunction(
@@ -124,5 +130,5 @@ export const createCatalogueDevice = async page => {
     await waitUntilIdle();
   };
 
-  return { page, api, openScreen, setDisplay, waitUntilIdle };
+  return { page, api, openScreen, setColorScheme, setDisplay, waitUntilIdle };
 };

@@ -30,7 +30,6 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
     parser.add_argument("--database-suffix", default="", help="text added to the database name")
     parser.add_argument("--reset", action="store_true", help="drop the database first")
-    parser.add_argument("--no-seed", action="store_true", help="add no demo data")
     parser.add_argument("--check", action="store_true", help="only check that PostgreSQL answers")
     return parser.parse_args()
 
@@ -49,9 +48,8 @@ def main() -> None:
     app = create_app(settings, FAKE_PUSH_SENDERS)
     app.register_blueprint(dev_blueprint)
     upgrade_database(app)
-    if not arguments.no_seed:
-        with app.app_context():
-            seed_demo_data()
+    with app.app_context():
+        seed_demo_data()
     serve_until_interrupted(app, int(os.environ.get("API_PORT", DEFAULT_PORT)))
 
 
