@@ -58,8 +58,9 @@ test('a clinic made by the CLI is set up in the app and takes its first booking'
 }) => {
   test.slow();
   const clinic = await createClinicByCli();
-  const staffPage = await openClinic(openDevice, clinic);
+  const staffPage = await openDevice({ account: clinic.staff });
 
+  await pressButton(staffPage, 'Open Clinic');
   await addFirstLocation(staffPage);
   await addFirstProvider(staffPage);
   const inviteCode = await getCode(staffPage, 'Invite code').innerText();

@@ -1,6 +1,7 @@
 import {
   fillDate,
   fillFields,
+  getField,
   getSheet,
   getText,
   openTab,
@@ -117,6 +118,28 @@ test("a correction shows on the patient's page and in the audit log", async ({
   await expect(
     getText(page, "Changed the patient's details").locator('..'),
   ).toContainText(`${firstName} ${lastName}, staff`);
+});
+
+test('a correction keeps the insurance that the patient saved meanwhile', async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  const { firstName, lastName } = patient.user;
+  const page = await openDevice({ account: clinic.staff });
+  await openPatient(page, 'Ada Quinlan');
+  await pressButton(page, 'Edit details');
+  await fillFields(page, { City: 'Dover' });
+  await patient.api.put('/profile', { firstName, lastName, memberId: 'MX519' });
+  await expect(getField(page, 'Member ID')).toHaveValue('MX519');
+
+  await pressButton(page, 'Save');
+
+  await expect(getText(page, 'Details saved')).toBeVisible();
+  expect(await patient.api.get('/profile')).toMatchObject({
+    city: 'Dover',
+    memberId: 'MX519',
+  });
 });
 
 test('a sent message shows as read when the patient reads it', async ({

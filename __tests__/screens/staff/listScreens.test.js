@@ -19,6 +19,8 @@ import { STAFF_USER } from '../../support/users';
 
 const INSTANT = '2025-03-04T15:00:00Z';
 
+jest.useFakeTimers();
+
 it.each([
   {
     Screen: ChoosePatientScreen,

@@ -21,6 +21,8 @@ const TIME_OFF = {
   note: '',
 };
 
+jest.useFakeTimers();
+
 it.each(['9:00 AM – 5:00 PM', 'Jan 11, 2099'])(
   "shows %j on the provider's page",
   async expectedText => {

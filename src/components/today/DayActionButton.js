@@ -7,9 +7,10 @@ import { formatShortName } from '../../utils/names';
 import { Button, ShortcutTile } from '../ui';
 
 const TILE_WIDTH = 72;
+const TONES_BY_ACTION = { arrive: 'success', noShow: 'warning' };
 
 /** A tile that fits beside a visit on a phone, and a Button in a narrow or a wide window. */
-const DayActionButton = ({ patient, tone, ...actionProps }) => {
+const DayActionButton = ({ patient, action, ...actionProps }) => {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isNarrowLayout = useIsNarrowLayout();
@@ -29,7 +30,11 @@ const DayActionButton = ({ patient, tone, ...actionProps }) => {
     <View
       style={{ width: TILE_WIDTH * fontScale, minHeight: sizes.dateTileHeight }}
     >
-      <ShortcutTile tone={tone} {...buttonProps} />
+      <ShortcutTile
+        {...buttonProps}
+        tone={TONES_BY_ACTION[action]}
+        label={t(`frontDesk:day.tiles.${action}`)}
+      />
     </View>
   );
 };

@@ -11,7 +11,7 @@ const DayVisitCard = ({ appointment, now, quickActions }) => {
   const button = action && (
     <DayActionButton
       patient={appointment.patient}
-      tone={action === 'arrive' ? 'success' : 'neutral'}
+      action={action}
       {...quickActions.getActionProps(action, appointment)}
     />
   );

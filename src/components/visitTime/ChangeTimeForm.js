@@ -80,7 +80,9 @@ const ChangeTimeForm = ({ title, organisation, appointment, action }) => {
               <DetailLine parts={[provider.displayName, location.name]} />
             </Column>
           </Card>
-          <VisitDeliveryNotice appointment={appointment} />
+          {action === 'move' && (
+            <VisitDeliveryNotice appointment={appointment} />
+          )}
         </>
       }
     />
