@@ -1,4 +1,4 @@
-import { openAccountRow, signOut } from './support/account';
+import { deleteAccount, openAccountRow, signOut } from './support/account';
 import {
   expectDeviceState,
   fillDate,
@@ -95,10 +95,7 @@ test('a deleted account leaves the phone and cannot sign in', async ({
 }) => {
   const page = await openDevice({ account: patient });
 
-  await openAccountRow(page, 'Delete account');
-  await pressButton(page, 'Delete my account');
-  await fillFields(page, { Password: patient.password });
-  await pressButton(page, 'Delete permanently');
+  await deleteAccount(page, patient);
 
   await expect(getText(page, 'Your account was deleted')).toBeVisible();
   await expectDeviceState(page, 'secureItems').toEqual({});

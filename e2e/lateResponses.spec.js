@@ -1,6 +1,6 @@
 // The server commits a write, but the app times out before the response arrives.
 
-import { openAccountRow, submitSignUp } from './support/account';
+import { deleteAccount, submitSignUp } from './support/account';
 import {
   expectDeviceState,
   fillFields,
@@ -63,12 +63,9 @@ test("an account deletion without a response erases the phone's data", async ({
   patient,
 }) => {
   const page = await openDevice({ account: patient });
-  await openAccountRow(page, 'Delete account');
-  await pressButton(page, 'Delete my account');
-  await fillFields(page, { Password: patient.password });
   await withholdNextResponse(page, '/auth/delete-account');
 
-  await pressButton(page, 'Delete permanently');
+  await deleteAccount(page, patient);
 
   await expect(getText(page, 'Your account was deleted')).toBeVisible();
   await expectDeviceState(page, 'secureItems').toEqual({});

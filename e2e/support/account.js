@@ -27,3 +27,11 @@ export const signOut = async page => {
   await openAccountRow(page, 'Sign out');
   await getButton(getSheet(page), 'Sign out').click();
 };
+
+/** Starts on a screen with the Account button. */
+export const deleteAccount = async (page, patient) => {
+  await openAccountRow(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await fillFields(page, { Password: patient.password });
+  await pressButton(page, 'Delete permanently');
+};

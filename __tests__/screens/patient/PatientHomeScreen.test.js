@@ -31,6 +31,7 @@ const findButton = name => screen.findByRole('button', { name });
 
 it('shows skeletons, not the empty state, while loading', async () => {
   await renderScreen(PatientHomeScreen);
+  await screen.findByText('Notifications are off');
 
   expect(screen.getAllByLabelText('Loading')).toHaveLength(3);
   expect(screen.queryByText('Nothing booked yet')).toBeNull();
