@@ -1,10 +1,12 @@
 from io import BytesIO
+from itertools import pairwise
 
 import pytest
 from PIL import Image
 
 from checkahead.appointments.models import AppointmentStatus
 from checkahead.database import db
+from checkahead.exports.pdf.flowables import CardPhotoRow
 from checkahead.patients.models import CardImage, Profile
 from tests.support.clock import NOW
 from tests.support.precheckin import (
@@ -23,6 +25,17 @@ def set_card_front(patient, size):
     db.session.flush()
     db.session.get_one(Profile, patient.id).card_front_id = card.id
     db.session.commit()
+
+
+def list_image_widths(page):
+    """The operator Do draws an image at the scale of the matrix that precedes it."""
+    operation_pairs = pairwise(page.get_contents().operations)
+    image_names = page.images.keys()
+    return [
+        matrix[0]
+        for (matrix, _), (operands, operator) in operation_pairs
+        if operator == b"Do" and operands[0] in image_names
+    ]
 
 
 def test_visit_time_is_in_the_clinic_zone(exports):
@@ -50,6 +63,15 @@ def test_card_photo_is_the_one_that_was_submitted(exports, wizard, patient):
     sizes = [photo.image.size for page in exports.get_pdf_pages() for photo in page.images]
 
     assert sizes == [(320, 200)]
+
+
+@pytest.mark.parametrize("size", [(320, 200), (400, 300), (300, 400)])
+def test_card_photo_fills_the_width_of_its_column(exports, patient, size):
+    set_card_front(patient, size)
+
+    widths = [width for page in exports.get_pdf_pages() for width in list_image_widths(page)]
+
+    assert widths == [pytest.approx(CardPhotoRow.PHOTO_WIDTH)]
 
 
 @pytest.mark.parametrize(

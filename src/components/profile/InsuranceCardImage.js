@@ -7,7 +7,7 @@ import { Icon, ThemedText } from '../ui';
 /** Width to height of an ISO ID-1 card. */
 export const CARD_ASPECT_RATIO = 1.586;
 
-const InsuranceCardImage = ({ imageId, resizeMode = 'cover', style }) => {
+const InsuranceCardImage = ({ imageId, onLoad, style }) => {
   const { t } = useTranslation('profile');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -34,7 +34,7 @@ const InsuranceCardImage = ({ imageId, resizeMode = 'cover', style }) => {
           accessible
           aria-label={t('card.photo')}
           source={{ uri }}
-          resizeMode={resizeMode}
+          onLoad={onLoad}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -5,7 +5,7 @@ import { useCardImageQuery } from '../../api/services/profile';
 import { spacing } from '../../theme';
 import { QueryContent } from '../feedback';
 import { IconButton } from '../ui';
-import InsuranceCardImage from './InsuranceCardImage';
+import InsuranceCardImage, { CARD_ASPECT_RATIO } from './InsuranceCardImage';
 
 const ZOOM_FACTOR = 2;
 
@@ -15,21 +15,24 @@ const InsuranceCardViewer = ({ imageId }) => {
   const query = useCardImageQuery(imageId);
   const [frameWidth, setFrameWidth] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [aspectRatio, setAspectRatio] = useState(CARD_ASPECT_RATIO);
   const width = isZoomed ? ZOOM_FACTOR * frameWidth : frameWidth;
 
   return (
     <View onLayout={event => setFrameWidth(event.nativeEvent.layout.width)}>
       <QueryContent
         query={query}
-        skeleton={<InsuranceCardImage imageId={imageId} style={styles.image} />}
+        skeleton={<InsuranceCardImage imageId={imageId} />}
       >
         {() => (
           <>
             <ScrollView horizontal scrollEnabled={isZoomed}>
               <InsuranceCardImage
                 imageId={imageId}
-                resizeMode="contain"
-                style={[styles.image, { width }]}
+                onLoad={({ nativeEvent: { source } }) =>
+                  setAspectRatio(source.width / source.height)
+                }
+                style={{ width, aspectRatio }}
               />
             </ScrollView>
             <View style={styles.zoomButton}>
@@ -49,7 +52,6 @@ const InsuranceCardViewer = ({ imageId }) => {
 };
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: 4 / 3 },
   zoomButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });
 

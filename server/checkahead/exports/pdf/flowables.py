@@ -1,8 +1,10 @@
 """The blocks that reportlab lays out on pages. Each is as wide as the page's content."""
 
 from dataclasses import dataclass, replace
+from io import BytesIO
 from tempfile import NamedTemporaryFile
 
+from PIL import Image
 from reportlab.lib.colors import Color, black
 from reportlab.platypus import Flowable
 
@@ -119,19 +121,25 @@ class CardPhotoRow(Flowable):
     """Up to two JPEG photos side by side, each under its caption."""
 
     PHOTO_WIDTH = (INNER_WIDTH - COLUMN_GAP) / 2
-    PHOTO_HEIGHT = 150
+    # A photo from a phone that is held upright still fills its column.
+    MAX_PHOTO_HEIGHT = PHOTO_WIDTH * 4 / 3
     CAPTION_HEIGHT = 24
 
     def __init__(self, photos_by_caption: dict[str, bytes]) -> None:
         super().__init__()
         self.photos_by_caption = photos_by_caption
         self.width = theme.CONTENT_WIDTH
-        self.height = self.PHOTO_HEIGHT + self.CAPTION_HEIGHT
+        self.photo_height = max(map(self.measure_photo_height, photos_by_caption.values()))
+        self.height = self.photo_height + self.CAPTION_HEIGHT
+
+    def measure_photo_height(self, photo: bytes) -> float:
+        with Image.open(BytesIO(photo)) as image:
+            return min(self.PHOTO_WIDTH * image.height / image.width, self.MAX_PHOTO_HEIGHT)
 
     def draw(self) -> None:
         for index, (caption, photo) in enumerate(self.photos_by_caption.items()):
             x = SIDE_PADDING + index * (self.PHOTO_WIDTH + COLUMN_GAP)
-            draw_text(self.canv, x, self.PHOTO_HEIGHT + 7, caption, theme.LABEL_STYLE)
+            draw_text(self.canv, x, self.photo_height + 7, caption, theme.LABEL_STYLE)
             self.draw_photo(photo, x)
 
     def draw_photo(self, photo: bytes, x: float) -> None:
@@ -139,7 +147,7 @@ class CardPhotoRow(Flowable):
         with NamedTemporaryFile(suffix=".jpg") as file:
             file.write(photo)
             file.flush()
-            size = (self.PHOTO_WIDTH, self.PHOTO_HEIGHT)
+            size = (self.PHOTO_WIDTH, self.photo_height)
             self.canv.drawImage(file.name, x, 0, *size, preserveAspectRatio=True, anchor="nw")
 
 
