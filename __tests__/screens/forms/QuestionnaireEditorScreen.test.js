@@ -2,9 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import QuestionnaireEditorScreen from '../../../src/screens/forms/QuestionnaireEditorScreen';
 import { pressButton } from '../../support/buttons';
-import { PAIN_QUESTION, buildStaffQuestionnaire } from '../../support/forms';
+import {
+  PAIN_QUESTION,
+  QUESTIONS_OF_EVERY_TYPE,
+  buildStaffQuestionnaire,
+} from '../../support/forms';
 import { renderScreen } from '../../support/renderScreen';
 import { STAFF_USER } from '../../support/users';
+import { setUpTabletWindow } from '../../support/window';
 
 const CONFLICT_ERROR = new ApiError('rejected', {
   status: 409,
@@ -19,16 +24,16 @@ const SIZE_ERROR = new ApiError('rejected', {
 
 jest.useFakeTimers();
 
-const renderEditor = async saveResponse => {
+const renderEditor = async (saveResponse, formFields) => {
   await renderScreen(QuestionnaireEditorScreen, {
     user: STAFF_USER,
     params: { formId: 'form-1' },
     responses: {
-      'GET /staff/questionnaires/form-1': buildStaffQuestionnaire(),
+      'GET /staff/questionnaires/form-1': buildStaffQuestionnaire(formFields),
       'PUT /staff/questionnaires/form-1': saveResponse,
     },
   });
-  await screen.findByText(PAIN_QUESTION.text);
+  await screen.findByLabelText('Title');
 };
 
 const openPainQuestion = async () => {
@@ -64,6 +69,26 @@ it('withdraws Retry when the draft is edited after a timeout', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
+it.each(QUESTIONS_OF_EVERY_TYPE)('opens a $type question', async ({ text }) => {
+  await renderEditor(undefined, { questions: QUESTIONS_OF_EVERY_TYPE });
+
+  await fireEvent.press(await screen.findByText(text));
+
+  expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Move', 'Move to another position'],
+  ['Delete', 'Delete this from the form?'],
+])('opens the sheet of %s', async (buttonName, expectedTitle) => {
+  await renderEditor();
+  await pressButton(`Move or delete: ${PAIN_QUESTION.text}`);
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
 it('explains why a question cannot move above its source', async () => {
   await renderEditor();
   await pressButton('Move or delete: Where does it hurt?');
@@ -93,4 +118,15 @@ it('names the limit when a pasted list has too many options', async () => {
   expect(
     screen.getByText('That would make 101 options. The limit is 100.'),
   ).toBeOnTheScreen();
+});
+
+describe('on a tablet', () => {
+  setUpTabletWindow();
+
+  it('opens a question beside the outline', async () => {
+    await openPainQuestion();
+
+    expect(screen.getByLabelText('Option 1')).toBeVisible();
+    expect(screen.getByLabelText('Title')).toBeVisible();
+  });
 });

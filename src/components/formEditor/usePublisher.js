@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSaveFormMutation } from '../../api/services/forms';
 import useExpectedVersion from '../../hooks/useExpectedVersion';
-import { usePlatform } from '../../platform/PlatformContext';
-import { enqueueToast } from '../../store/toastStore';
+import useSuccessToast from '../../hooks/useSuccessToast';
 
 /** What an editor needs to publish the next version of `publishedForm`, or a new form without it. */
 const usePublisher = (formType, publishedForm) => {
   const { t } = useTranslation('forms');
   const navigation = useNavigation();
-  const { haptics } = usePlatform();
+  const showSuccessToast = useSuccessToast();
   const mutation = useSaveFormMutation(formType, publishedForm?.id);
   const getExpectedVersion = useExpectedVersion(publishedForm, mutation);
 
@@ -23,8 +22,7 @@ const usePublisher = (formType, publishedForm) => {
   };
 
   const closeEditor = (form, request) => {
-    haptics.trigger('success');
-    enqueueToast({ message: describeResult(form, request) });
+    showSuccessToast(describeResult(form, request));
     if (publishedForm) {
       navigation.popTo('FormDetail', { formType, formId: form.id });
     } else {

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveFormMutation } from '../../api/services/forms';
 import useDisclosure from '../../hooks/useDisclosure';
-import { usePlatform } from '../../platform/PlatformContext';
-import { enqueueToast } from '../../store/toastStore';
+import useSuccessToast from '../../hooks/useSuccessToast';
 import { Button, ConfirmSheet, EqualColumns } from '../ui';
 import { EDITOR_ROUTES } from './editorRoutes';
 
@@ -12,7 +11,7 @@ import { EDITOR_ROUTES } from './editorRoutes';
 const FormActions = ({ formType, form }) => {
   const { t } = useTranslation('forms');
   const navigation = useNavigation();
-  const { haptics } = usePlatform();
+  const showSuccessToast = useSuccessToast();
   const mutation = useSaveFormMutation(formType, form.id);
   const sheet = useDisclosure();
   const availableAction = form.active ? 'retire' : 'restore';
@@ -26,8 +25,7 @@ const FormActions = ({ formType, form }) => {
 
   const reportSuccess = () => {
     sheet.close();
-    haptics.trigger('success');
-    enqueueToast({ message: t(`${sheetAction}.success`) });
+    showSuccessToast(t(`${sheetAction}.success`));
   };
 
   const saveActiveState = () =>
