@@ -2,6 +2,7 @@ import {
   expectDeviceState,
   fillDate,
   fillFields,
+  getButton,
   getField,
   getText,
   pressButton,
@@ -45,7 +46,29 @@ const buildOptionalQuestions = count =>
     type: 'yesno',
   }));
 
-test('an unanswered required question blocks Continue and is scrolled into view', async ({
+test('an unanswered required question blocks submission and is highlighted', async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  await createQuestionnaire(clinic, [
+    { text: 'Any allergies?', type: 'yesno', required: true },
+  ]);
+  await bookVisit(clinic, patient);
+  const page = await openWizard(openDevice, patient);
+  await confirmDetails(page);
+  await expectStep(page, 'Questions');
+
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'Required. Please choose Yes or No.',
+  );
+  await expect(getText(page, 'Step 3 of 6')).toBeVisible();
+  await expect(getButton(page, 'Submit pre check-in')).toBeHidden();
+});
+
+test('Continue scrolls to an unanswered question at the end of 200', async ({
   openDevice,
   clinic,
   patient,
@@ -61,9 +84,6 @@ test('an unanswered required question blocks Continue and is scrolled into view'
 
   await pressButton(page, 'Continue');
 
-  await expect(page.getByRole('alert')).toContainText(
-    'Required. Please choose Yes or No.',
-  );
   await expect(getText(page, 'Any allergies?')).toBeInViewport();
 });
 

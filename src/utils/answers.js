@@ -105,3 +105,20 @@ export const formatAnswerValue = ({ type }, value) => {
   }
   return type === 'date' ? formatCalendarDate(value) : value.trim();
 };
+
+/** Returns the text of every value in `answer`, or '' when it has none. */
+export const formatAnswer = (question, answer) =>
+  listAnswerValues(answer)
+    .map(value => formatAnswerValue(question, value))
+    .join('; ');
+
+/** @param {import('../api/schema').SubmittedQuestionnaire} questionnaire */
+export const listFlaggedAnswers = questionnaire => {
+  const answers = parseAnswerList(questionnaire.answers);
+  return questionnaire.questions
+    .filter(({ id }) => questionnaire.flaggedQuestionIds.includes(id))
+    .map(question => ({
+      questionText: question.text,
+      answerText: formatAnswer(question, answers[question.id]),
+    }));
+};

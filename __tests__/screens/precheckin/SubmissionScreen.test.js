@@ -24,6 +24,7 @@ const SUBMISSION = {
         buildQuestion('Allergies'),
         buildQuestion('Flu shot', { type: 'date' }),
         buildQuestion('Notes'),
+        buildQuestion('Chest pain', { type: 'yesno' }),
       ],
       {
         answers: [
@@ -33,8 +34,9 @@ const SUBMISSION = {
             values: null,
           },
           { questionId: 'Flu shot', value: '2025-10-03', values: null },
+          { questionId: 'Chest pain', value: 'yes', values: null },
         ],
-        flaggedQuestionIds: ['Allergies'],
+        flaggedQuestionIds: ['Chest pain'],
       },
     ),
   ],
@@ -84,6 +86,15 @@ it.each([
   await pressButton(buttonName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('lists the flagged answers in one notice', async () => {
+  await renderSubmission(SUBMISSION);
+
+  await screen.findByText('1 answer to review');
+
+  expect(screen.getAllByText('Chest pain')).toHaveLength(2);
+  expect(screen.getAllByText('Allergies')).toHaveLength(1);
 });
 
 it('downloads the PDF from the staff route for staff', async () => {

@@ -16,6 +16,7 @@ import VisitSummaryCard from './VisitSummaryCard';
 const buildQuestionnairePreview = (questionnaire, draft) => {
   const answers = resolveAnswers(questionnaire, draft);
   return {
+    title: questionnaire.title,
     questions: listVisibleQuestions(questionnaire.questions, answers),
     answers: buildAnswerList(questionnaire.questions, answers),
     flaggedQuestionIds: [],
@@ -59,8 +60,6 @@ const ReviewStep = ({ wizard }) => {
       {forms.questionnaires.map(questionnaire => (
         <AnswersCard
           key={questionnaire.id}
-          title={t('submission.answers')}
-          subtitle={questionnaire.title}
           action={renderEditButton(questionnaire.id, questionnaire.title)}
           questionnaire={buildQuestionnairePreview(questionnaire, draft)}
         />

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { formatAnswerValue, isSection } from '../../utils/answers';
-import { listAnswerValues } from '../../utils/questionVisibility';
+import { formatAnswer, isSection } from '../../utils/answers';
 import { Chip, KeyValueRow, Row, ThemedText } from '../ui';
 
 const AnswerRow = ({ question, answer, isFlagged }) => {
@@ -15,9 +14,7 @@ const AnswerRow = ({ question, answer, isFlagged }) => {
     );
   }
 
-  const answerText = listAnswerValues(answer)
-    .map(value => formatAnswerValue(question, value))
-    .join('; ');
+  const answerText = formatAnswer(question, answer);
 
   return (
     <KeyValueRow label={question.text}>

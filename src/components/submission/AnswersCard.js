@@ -1,13 +1,19 @@
+import { useTranslation } from 'react-i18next';
 import { parseAnswerList } from '../../utils/answers';
 import { ListCard } from '../ui';
 import AnswerRow from './AnswerRow';
 
-/** `questionnaire` is a SubmittedQuestionnaire. Other props go to ListCard. */
-const AnswersCard = ({ questionnaire, ...cardProps }) => {
+/** `questionnaire` is a SubmittedQuestionnaire. */
+const AnswersCard = ({ questionnaire, action }) => {
+  const { t } = useTranslation('precheckin');
   const answers = parseAnswerList(questionnaire.answers);
 
   return (
-    <ListCard {...cardProps}>
+    <ListCard
+      title={t('submission.answers')}
+      subtitle={questionnaire.title}
+      action={action}
+    >
       {questionnaire.questions.map(question => (
         <AnswerRow
           key={question.id}

@@ -22,7 +22,7 @@ const ProfileSections = ({ profile, renderAction }) => {
         />
         {renderRows({
           dob: formatCalendarDate(profile.dob),
-          addressLine: formatAddress(profile).replace('\n', ', '),
+          address: formatAddress(profile).replace('\n', ', '),
           email: profile.email,
           phone: formatPhoneNumber(profile.phone),
         })}

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import AnswersCard from './AnswersCard';
 import ConsentDecisionsCard from './ConsentDecisionsCard';
+import FlaggedAnswersNotice from './FlaggedAnswersNotice';
 import SignatureCard from './SignatureCard';
 
 /**
@@ -8,23 +8,15 @@ import SignatureCard from './SignatureCard';
  *
  * @param {{ submission: import('../../api/schema').SubmissionRecord }} props
  */
-const SubmissionSections = ({ submission }) => {
-  const { t } = useTranslation('precheckin');
-
-  return (
-    <>
-      {submission.questionnaires.map(questionnaire => (
-        <AnswersCard
-          key={questionnaire.id}
-          title={t('submission.answers')}
-          subtitle={questionnaire.title}
-          questionnaire={questionnaire}
-        />
-      ))}
-      <ConsentDecisionsCard consents={submission.consents} />
-      <SignatureCard signature={submission.signature} />
-    </>
-  );
-};
+const SubmissionSections = ({ submission }) => (
+  <>
+    <FlaggedAnswersNotice questionnaires={submission.questionnaires} />
+    {submission.questionnaires.map(questionnaire => (
+      <AnswersCard key={questionnaire.id} questionnaire={questionnaire} />
+    ))}
+    <ConsentDecisionsCard consents={submission.consents} />
+    <SignatureCard signature={submission.signature} />
+  </>
+);
 
 export default SubmissionSections;
