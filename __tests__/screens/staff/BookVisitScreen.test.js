@@ -4,13 +4,12 @@ import { ORGANISATION } from '../../support/appointments';
 import { pressButton } from '../../support/buttons';
 import { PATIENT_RECORD } from '../../support/profile';
 import { renderScreen } from '../../support/renderScreen';
-import { advanceTime } from '../../support/timers';
 import { STAFF_USER } from '../../support/users';
 
 const SLOT = '2027-01-11T14:00:00Z';
 
-const renderBooking = async (organisation = ORGANISATION) => {
-  const rendered = await renderScreen(BookVisitScreen, {
+const renderBooking = (organisation = ORGANISATION) =>
+  renderScreen(BookVisitScreen, {
     user: STAFF_USER,
     params: { patientId: 'patient-1' },
     responses: {
@@ -19,9 +18,6 @@ const renderBooking = async (organisation = ORGANISATION) => {
       'GET /staff/patients/patient-1': PATIENT_RECORD,
     },
   });
-  await advanceTime(0);
-  return rendered;
-};
 
 jest.useFakeTimers({ now: new Date('2027-01-09T15:00:00Z') });
 

@@ -7,13 +7,12 @@ import {
   buildStaffAppointment,
   buildStaffRequest,
 } from '../../support/staffAppointments';
-import { advanceTime } from '../../support/timers';
 import { STAFF_USER } from '../../support/users';
 
 const SLOT = '2027-01-14T14:00:00Z';
 
-const renderTimeForm = async (action, appointment) => {
-  const rendered = await renderScreen(VisitTimeScreen, {
+const renderTimeForm = (action, appointment) =>
+  renderScreen(VisitTimeScreen, {
     user: STAFF_USER,
     params: { appointmentId: 'appointment-1', action },
     responses: {
@@ -22,9 +21,6 @@ const renderTimeForm = async (action, appointment) => {
       'GET /staff/appointments/appointment-1': appointment,
     },
   });
-  await advanceTime(0);
-  return rendered;
-};
 
 jest.useFakeTimers({ now: new Date('2027-01-09T15:00:00Z') });
 
