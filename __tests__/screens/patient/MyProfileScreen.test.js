@@ -27,6 +27,20 @@ it('restores the saved values after a confirmed Discard', async () => {
   expect(await screen.findByDisplayValue(PROFILE.city)).toBeOnTheScreen();
 });
 
+it('sends only the names and the edited fields', async () => {
+  const { sendRequest } = await renderProfile();
+  await userEvent.paste(await screen.findByLabelText('City'), 'Oakland');
+
+  await pressFirstButton('Save');
+
+  const { firstName, lastName } = PROFILE;
+  expect(sendRequest.mock.lastCall[0].data).toEqual({
+    firstName,
+    lastName,
+    city: 'Oakland',
+  });
+});
+
 it('keeps what is typed while a save is pending', async () => {
   let resolveSave;
   await renderProfile({

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useIssueAccessCodeMutation } from '../../api/services/patients';
-import SingleTapButton from '../precheckin/SingleTapButton';
 import {
   BottomSheet,
   Button,
   Notice,
   RejectionNotice,
+  SingleTapButton,
   ThemedText,
 } from '../ui';
 import IssuedAccessCode from './IssuedAccessCode';

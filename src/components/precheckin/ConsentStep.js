@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform/PlatformContext';
 import { isPageComplete } from '../../utils/precheckinPages';
 import ConsentFormCard from '../submission/ConsentFormCard';
-import { EqualColumns, FieldMessage, ThemedText } from '../ui';
-import SingleTapButton from './SingleTapButton';
+import { EqualColumns, FieldMessage, SingleTapButton, ThemedText } from '../ui';
 import StepScreen from './StepScreen';
 
 const ConsentStep = ({ wizard }) => {

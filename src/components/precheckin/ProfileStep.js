@@ -7,8 +7,8 @@ import {
 import { FormErrorNotice, useFormSubmit } from '../form';
 import InsuranceCardEditor from '../profile/InsuranceCardEditor';
 import ProfileFields from '../profile/ProfileFields';
-import useProfileForm from '../profile/useProfileForm';
-import SingleTapButton from './SingleTapButton';
+import useProfileForm, { pickProfileChanges } from '../profile/useProfileForm';
+import { SingleTapButton } from '../ui';
 import StepScreen from './StepScreen';
 
 /** Fills `form` with the draft's unsaved edits, and stores each new edit in the draft. */
@@ -46,6 +46,7 @@ const ProfileStep = ({ wizard }) => {
   const isUploadingCard = useIsUploadingCard();
   const completePage = () => wizard.completePage({ profileEdits: {} });
   const saveAndContinue = useFormSubmit(form, saveMutation, {
+    buildVariables: values => pickProfileChanges(form, values),
     onSuccess: completePage,
   });
   const { isDirty } = form.formState;

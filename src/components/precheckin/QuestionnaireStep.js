@@ -11,8 +11,7 @@ import {
 } from '../../utils/precheckinDraft';
 import { listVisibleQuestions } from '../../utils/questionVisibility';
 import QuestionList from '../questions/QuestionList';
-import { Button, Notice } from '../ui';
-import SingleTapButton from './SingleTapButton';
+import { Button, Notice, SingleTapButton } from '../ui';
 import StepScreen from './StepScreen';
 import useErrorScroll from './useErrorScroll';
 

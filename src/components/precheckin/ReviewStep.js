@@ -7,8 +7,7 @@ import AnswersCard from '../submission/AnswersCard';
 import ConsentDecisionsCard from '../submission/ConsentDecisionsCard';
 import ProfileSections from '../submission/ProfileSections';
 import SignatureCard from '../submission/SignatureCard';
-import { Button, RejectionNotice } from '../ui';
-import SingleTapButton from './SingleTapButton';
+import { Button, RejectionNotice, SingleTapButton } from '../ui';
 import StepScreen from './StepScreen';
 import VisitSummaryCard from './VisitSummaryCard';
 

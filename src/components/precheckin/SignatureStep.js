@@ -5,7 +5,7 @@ import { findSignatureErrors, resolveSigner } from '../../utils/signer';
 import DecisionSummaryCard from './DecisionSummaryCard';
 import GuardianFields from './GuardianFields';
 import SignatureField from './SignatureField';
-import SingleTapButton from './SingleTapButton';
+import { SingleTapButton } from '../ui';
 import StepHint from './StepHint';
 import StepScreen from './StepScreen';
 import useErrorScroll from './useErrorScroll';

@@ -1,4 +1,5 @@
 import { useForm } from 'react-hook-form';
+import { pickChangedValues } from '../../utils/formChanges';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 
 const FIELD_NAMES = [
@@ -30,8 +31,19 @@ export const resetProfileForm = (form, profile) =>
     keepFieldsRef: true,
   });
 
-/** Shows `savedProfile` in `form`, except in the fields that now differ from `sentValues`. */
-export const applySavedProfile = (form, savedProfile, sentValues) => {
+/**
+ * Returns the edited `values`, with the names, which the API requires. It leaves omitted fields
+ * unchanged, which keeps an edit that someone else made meanwhile.
+ */
+export const pickProfileChanges = (form, values) => ({
+  firstName: values.firstName,
+  lastName: values.lastName,
+  ...pickChangedValues(values, form.formState.defaultValues),
+});
+
+/** Shows `savedProfile` in `form`, except in the fields edited since `sentChanges` were sent. */
+export const applySavedProfile = (form, savedProfile, sentChanges) => {
+  const sentValues = { ...form.formState.defaultValues, ...sentChanges };
   const laterEdits = Object.entries(form.getValues()).filter(
     ([name, value]) => value !== sentValues[name],
   );

@@ -13,6 +13,7 @@ import ProfileSaveBar from '../../components/profile/ProfileSaveBar';
 import ProfileSummaryCard from '../../components/profile/ProfileSummaryCard';
 import useProfileForm, {
   applySavedProfile,
+  pickProfileChanges,
   resetProfileForm,
 } from '../../components/profile/useProfileForm';
 import { FieldMessage } from '../../components/ui';
@@ -28,8 +29,9 @@ const MyProfileScreen = () => {
   const discardSheet = useDisclosure();
 
   const submitForm = useFormSubmit(form, saveMutation, {
-    onSuccess: (savedProfile, sentValues) => {
-      applySavedProfile(form, savedProfile, sentValues);
+    buildVariables: values => pickProfileChanges(form, values),
+    onSuccess: (savedProfile, sentChanges) => {
+      applySavedProfile(form, savedProfile, sentChanges);
       showSuccessToast(t('saved'));
     },
   });

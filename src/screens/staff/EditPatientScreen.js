@@ -5,9 +5,10 @@ import {
 } from '../../api/services/patients';
 import { EditorScreen } from '../../components/form';
 import ProfileFields from '../../components/profile/ProfileFields';
-import useProfileForm from '../../components/profile/useProfileForm';
+import useProfileForm, {
+  pickProfileChanges,
+} from '../../components/profile/useProfileForm';
 import { normalizeBirthDate } from '../../utils/dateInput';
-import { pickChangedValues } from '../../utils/formChanges';
 
 /** Opens above the patient's page, which has loaded the record. */
 const EditPatientScreen = ({ route }) => {
@@ -17,13 +18,10 @@ const EditPatientScreen = ({ route }) => {
   const form = useProfileForm(patient, { isStaffEntry: true });
   const mutation = useCorrectPatientMutation(patientId);
 
-  // The API leaves omitted fields unchanged, which keeps an edit that the patient made meanwhile.
-  const buildVariables = ({ firstName, lastName, dob, ...optionalValues }) =>
+  const buildVariables = values =>
     normalizeBirthDate({
-      firstName,
-      lastName,
-      dob,
-      ...pickChangedValues(optionalValues, form.formState.defaultValues),
+      ...pickProfileChanges(form, values),
+      dob: values.dob,
     });
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import useTimeout from '../../hooks/useTimeout';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../theme';
-import { Button } from '../ui';
+import Button from './Button';
 
 /**
  * A Button that ignores taps just after it appears. The previous page's button was in the same
