@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
 import { getDisplayStatus, getScope } from '../../utils/appointments';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { Card, Column, Row, ThemedText } from '../ui';
 import AppointmentStatusBadge from './AppointmentStatusBadge';
 import VisitMainButton from './VisitMainButton';
@@ -23,7 +24,9 @@ const VisitHero = ({ appointment }) => {
           <AppointmentStatusBadge status={getDisplayStatus(appointment)} />
         </Row>
         <ThemedText role="heading" variant="title">
-          {scheduledAt ? formatVisitTime(scheduledAt) : unbookedTitle}
+          {scheduledAt
+            ? preventTimeBreak(formatVisitTime(scheduledAt))
+            : unbookedTitle}
         </ThemedText>
         <VisitProvider appointment={appointment} />
       </Column>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
-import useIsExtraNarrowLayout from '../../hooks/useIsExtraNarrowLayout';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 import { formatShortName } from '../../utils/names';
 import AppointmentStatusBadge from '../appointments/AppointmentStatusBadge';
@@ -12,7 +12,7 @@ const TicketDetails = ({ appointment, patient }) => {
   const { t } = useTranslation('precheckin', { keyPrefix: 'barcode' });
   const { formatInstant, formatTime } = useClinicTime();
   const { scheduledAt, status, location, provider } = appointment;
-  const isStacked = useIsExtraNarrowLayout();
+  const isStacked = useIsNarrowLayout();
   const FieldPair = isStacked ? Column : Row;
   const secondAlign = isStacked ? 'left' : 'right';
 

@@ -12,6 +12,8 @@ const TicketField = ({ label, value, variant = 'heading', align }) => (
   </Column>
 );
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+});
 
 export default TicketField;

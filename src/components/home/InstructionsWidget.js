@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, IconTile, Row, ThemedText } from '../ui';
+import { Card, Column, Decoration, IconTile, Row, ThemedText } from '../ui';
 import InstructionStep from './InstructionStep';
 
 const STEP_NAMES = ['code', 'link', 'checkin'];
@@ -9,14 +9,16 @@ const InstructionsWidget = () => {
   const { t } = useTranslation('home', { keyPrefix: 'instructions' });
   return (
     <Card variant="hero" gap="xl">
-      <Row wrap justify="space-between">
+      <Row justify="space-between">
         <Column gap="xxs" style={styles.titles}>
           <ThemedText role="heading" variant="title">
             {t('title')}
           </ThemedText>
           <ThemedText color="textSubtle">{t('subtitle')}</ThemedText>
         </Column>
-        <IconTile icon="hospital-building" tone="surface" size={56} />
+        <Decoration>
+          <IconTile icon="hospital-building" tone="surface" size={56} />
+        </Decoration>
       </Row>
       <Column>
         {STEP_NAMES.map((name, index) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { formatCountdown, hasArrivedOnOtherDay } from '../../utils/nextVisit';
 import AppointmentStatusBadge from '../appointments/AppointmentStatusBadge';
 import VisitMainButton from '../appointments/VisitMainButton';
@@ -55,7 +56,7 @@ const NextVisitCard = ({ appointment, now }) => {
         <Column gap="sm">
           <ThemedText variant="title">
             {scheduledAt
-              ? clinicTime.formatVisitTime(scheduledAt)
+              ? preventTimeBreak(clinicTime.formatVisitTime(scheduledAt))
               : t('appointments:visit.awaitingTime')}
           </ThemedText>
           <VisitProvider appointment={appointment} />

@@ -1,5 +1,6 @@
 import useClinicTime from '../../hooks/useClinicTime';
 import { useSessionUser } from '../../store/sessionStore';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import VisitProvider from '../appointments/VisitProvider';
 import { Card, Column, ThemedText } from '../ui';
 
@@ -14,7 +15,7 @@ const VisitSummaryCard = ({ appointment }) => {
           {clinicName}
         </ThemedText>
         <ThemedText variant="title">
-          {formatVisitTime(appointment.scheduledAt)}
+          {preventTimeBreak(formatVisitTime(appointment.scheduledAt))}
         </ThemedText>
       </Column>
       <VisitProvider appointment={appointment} />

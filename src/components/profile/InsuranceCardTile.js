@@ -49,13 +49,8 @@ const InsuranceCardTile = ({
           <InsuranceCardImage imageId={imageId} />
         ) : (
           <Column align="center" style={styles.placeholder}>
-            <Icon name="camera-plus-outline" size={26} tone="accent" />
-            <ThemedText
-              variant="small"
-              weight="semibold"
-              tone="accent"
-              align="center"
-            >
+            <Icon name="camera-plus-outline" size={22} tone="accent" />
+            <ThemedText variant="chip" tone="accent" align="center">
               {t(`card.${side}.add`)}
             </ThemedText>
           </Column>
