@@ -5,7 +5,7 @@ import { DISPLAYS } from './catalogue/device';
 import { test } from './catalogue/fixtures';
 import { failRequest, rewriteResponse } from './catalogue/network';
 import { lengthenText, removeListItems } from './catalogue/responses';
-import { setDeviceState } from './support/app';
+import { getButton, setDeviceState } from './support/app';
 
 const MAX_HEIGHT = 2000;
 const selectedVariants = process.env.VARIANTS?.split(',');
@@ -54,9 +54,10 @@ const UNLOADED_VARIANTS = {
   loading: () => {},
   error: ({ api }) => api.setHandler(failRequest),
   'offline-unloaded': async ({ page }) => {
-    // Returning to the foreground repeats the failed requests.
+    // Returning to the foreground repeats the failed requests, except an audited one.
     await setDeviceState(page, { isOnline: false, appState: 'background' });
     await setDeviceState(page, { appState: 'active' });
+    await getButton(page, 'Retry').first().click();
   },
   empty: async ({ page, api }) => {
     await api.setHandler(rewriteResponse(removeListItems));

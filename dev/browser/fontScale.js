@@ -37,15 +37,22 @@ const reportFontScale = store => {
   };
 };
 
+/** React alternates between two fibers. The current one holds the element's committed props. */
+const findCurrentFiber = element => {
+  const readProperty = prefix =>
+    element[Object.keys(element).find(key => key.startsWith(prefix))];
+  const fiber = readProperty('__reactFiber$');
+  const isStale =
+    fiber?.alternate?.memoizedProps === readProperty('__reactProps$');
+  return isStale ? fiber?.alternate : fiber;
+};
+
 /**
  * Returns the props of the Text or TextInput that rendered `element`. Those that limit scaling do
  * not reach the DOM, so they are read from the element's React fiber.
  */
 const findTextProps = element => {
-  const fiberKey = Object.keys(element).find(key =>
-    key.startsWith('__reactFiber$'),
-  );
-  let fiber = element[fiberKey]?.return;
+  let fiber = findCurrentFiber(element)?.return;
   while (fiber && typeof fiber.type !== 'string') {
     if (fiber.elementType === Text || fiber.elementType === TextInput) {
       return fiber.memoizedProps;
@@ -79,7 +86,11 @@ export const installFontScale = store => {
 
   const startScaling = () => {
     scaleAllText();
-    observer.observe(document.body, { subtree: true, childList: true });
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributeFilter: ['class'],
+    });
   };
 
   reportFontScale(store);

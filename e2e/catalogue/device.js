@@ -58,7 +58,7 @@ export const createCatalogueDevice = async page => {
     do {
       await expect.poll(api.isIdle, { intervals: [20] }).toBe(true);
       await page.evaluate(waitForStableDocument);
-    } while (!api.isIdle());
+    } while (!(await api.isIdle()));
   };
 
   const setDisplay = async ({ insets, ...size }) => {
@@ -103,11 +103,11 @@ export const createCatalogueDevice = async page => {
    */
   const openScreen = async (
     screen,
-    { display = DISPLAYS.phone, handler = forwardRequest, isLoading } = {},
+    { handler = forwardRequest, isLoading } = {},
   ) => {
     await api.setHandler(forwardRequest);
     await page.emulateMedia({ colorScheme: 'light' });
-    await setDisplay(display);
+    await setDisplay(DISPLAYS.phone);
     const { records, state } = await getSession(screen.user);
     await api.setHandler(handler);
 

@@ -17,23 +17,33 @@ export const rewriteResponse = reviver => async route => {
   });
 };
 
+/** Runs in the page, which knows of a request before Playwright does. */
+const countPendingRequests = () => {
+  const { send } = XMLHttpRequest.prototype;
+  window.pendingRequestCount = 0;
+  XMLHttpRequest.prototype.send = function (body) {
+    window.pendingRequestCount += 1;
+    this.addEventListener('loadend', () => {
+      window.pendingRequestCount -= 1;
+    });
+    send.call(this, body);
+  };
+};
+
 /** Controls how the API answers `page`. */
 export const interceptApi = async page => {
-  const pendingRequests = new Set();
   const heldRoutes = [];
   let handleRoute = forwardRequest;
 
-  page.on('requestfinished', request => pendingRequests.delete(request));
-  page.on('requestfailed', request => pendingRequests.delete(request));
-  await page.route(API_PATTERN, route => {
-    pendingRequests.add(route.request());
-    return handleRoute(route);
-  });
+  await page.addInitScript(countPendingRequests);
+  await page.route(API_PATTERN, route => handleRoute(route));
   // Without socket events, nothing refetches while a screen is being inspected.
   await page.routeWebSocket(API_PATTERN, () => {});
 
   return {
-    isIdle: () => pendingRequests.size <= heldRoutes.length,
+    isIdle: async () =>
+      (await page.evaluate(() => window.pendingRequestCount)) <=
+      heldRoutes.length,
 
     /** Leaves requests unanswered until the next setHandler. */
     holdRequests: () => {
