@@ -2,6 +2,7 @@ import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../src/App';
+import { resetAppStores } from './browser/appStores';
 import { createBrowserDevice } from './browser/device';
 import PreviewShell from './panel/PreviewShell';
 
@@ -13,19 +14,13 @@ const isDevicePage =
   window.innerWidth < MIN_SHELL_WIDTH;
 const root = createRoot(document.getElementById('root'));
 
-const appStores = Object.values(
-  import.meta.glob('../src/store/*.js', { eager: true }),
-)
-  .flatMap(Object.values)
-  .filter(exported => exported.getInitialState);
-
 const mountApp = () => root.render(<App platform={window.device.platform} />);
 
 /** Starts the app again on a reset phone with `deviceState`, several times faster than a reload. */
 const remountApp = deviceState => {
   const { store } = window.device;
   flushSync(() => root.render(null));
-  appStores.forEach(appStore => appStore.setState(appStore.getInitialState()));
+  resetAppStores();
   store.setState({ ...store.getInitialState(), ...deviceState });
   mountApp();
 };
