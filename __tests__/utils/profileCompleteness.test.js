@@ -1,4 +1,4 @@
-import { measureCompleteness } from '../../src/utils/profileCompleteness';
+import { calculateProfileCompleteness } from '../../src/utils/profileCompleteness';
 import { PROFILE } from '../support/profile';
 
 it.each([
@@ -6,7 +6,7 @@ it.each([
   [{ cardFrontId: 'front' }, 90, 'card'],
   [{ email: '', memberId: '' }, 60, 'contact'],
 ])('measures a profile with %j', (fields, percent, firstMissingSection) => {
-  expect(measureCompleteness({ ...PROFILE, ...fields })).toEqual({
+  expect(calculateProfileCompleteness({ ...PROFILE, ...fields })).toEqual({
     percent,
     firstMissingSection,
   });

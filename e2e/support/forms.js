@@ -30,7 +30,7 @@ export const chooseInSheet = async (page, text) => {
 };
 
 /** A picker's name is its label followed by its value. */
-export const openPicker = (page, label) =>
+const openPicker = (page, label) =>
   page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
 
 export const selectOption = async (page, label, optionText) => {

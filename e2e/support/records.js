@@ -6,7 +6,7 @@ import { createApiClient } from './api';
 const HOUR_MS = 60 * 60 * 1000;
 
 export const PASSWORD = 'correct horse 9';
-export const SIGNATURE_PATH =
+const SIGNATURE_PATH =
   'M10 60 L25 20 L40 62 L55 35 L70 58 L85 30 L100 60 L120 38 L140 55 L190 42';
 
 export const generateUsername = () => `user.${randomBytes(6).toString('hex')}`;

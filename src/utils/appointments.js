@@ -1,3 +1,5 @@
+import { hasPassed } from './instants';
+
 const ENDED_STATUSES = ['Cancelled', 'Declined', 'NoShow'];
 const ACTIONS_BEFORE_CUTOFF = ['cancel', 'reschedule'];
 
@@ -11,7 +13,7 @@ export const getStartTime = ({ scheduledAt, preferredSlots }) =>
  */
 export const applyDeadlines = (appointment, now) => {
   const { allowedActions, cancellationCutoffAt, closesAt } = appointment;
-  if (closesAt && now >= Date.parse(closesAt)) {
+  if (closesAt && hasPassed(closesAt, now)) {
     return { ...appointment, isClosed: true, allowedActions: [] };
   }
   if (

@@ -13,9 +13,9 @@ export const splitDateInput = value => {
 
 /** Returns `value` with `partName` set to `text`. A pasted or autofilled whole date sets all parts. */
 export const updateDateInput = (value, partName, text) => {
-  const wholeDate = text.trim().replace(MONTH_FIRST_DATE_PATTERN, '$3-$1-$2');
-  if (ISO_DATE_PATTERN.test(wholeDate)) {
-    return wholeDate.replace(ISO_DATE_PATTERN, '$1-$2-$3');
+  const completeDate = text.trim().replace(MONTH_FIRST_DATE_PATTERN, '$3-$1-$2');
+  if (ISO_DATE_PATTERN.test(completeDate)) {
+    return completeDate.replace(ISO_DATE_PATTERN, '$1-$2-$3');
   }
   const digits = text.replace(/\D/g, '').slice(0, DATE_PART_LENGTHS[partName]);
   const { year, month, day } = { ...splitDateInput(value), [partName]: digits };

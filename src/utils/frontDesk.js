@@ -1,6 +1,6 @@
 import { compareStartTimes } from './appointments';
+import { hasPassed } from './instants';
 
-const MINUTE_MS = 60000;
 const STATUSES_THAT_NEED_FORMS = ['Confirmed', 'PreCheckinReady', 'Arrived'];
 const DAY_SECTIONS = [
   'waiting',
@@ -11,11 +11,6 @@ const DAY_SECTIONS = [
   'missed',
   'noShow',
 ];
-
-export const hasPassed = (instant, now) => Date.parse(instant) <= now;
-
-export const countMinutesSince = (instant, now) =>
-  Math.max(0, Math.floor((now - Date.parse(instant)) / MINUTE_MS));
 
 export const isMissingForms = ({ status, precheckinAt }) =>
   !precheckinAt && STATUSES_THAT_NEED_FORMS.includes(status);

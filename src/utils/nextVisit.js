@@ -2,18 +2,19 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import i18next from '../i18n';
 import { countDaysBetween } from './calendarDate';
+import { hasPassed } from './instants';
 
 /**
  * Picks the visit for Home from the upcoming `appointments`, which are earliest first. A booked
  * visit comes before a request, and an attended one gives way to any other once its slot ends.
  */
 export const findNextVisit = (appointments, now) => {
-  const unfinished = appointments.filter(
-    ({ status, endsAt }) => status !== 'Arrived' || now < Date.parse(endsAt),
+  const activeAppointments = appointments.filter(
+    ({ status, endsAt }) => status !== 'Arrived' || !hasPassed(endsAt, now),
   );
   return (
-    unfinished.find(({ scheduledAt }) => scheduledAt) ??
-    unfinished[0] ??
+    activeAppointments.find(({ scheduledAt }) => scheduledAt) ??
+    activeAppointments[0] ??
     appointments[0]
   );
 };
@@ -28,7 +29,7 @@ export const hasArrivedOnOtherDay = (
 
 /** Returns "In 2 days", "In 49 min" or the like. Hours round down, so that nobody is late. */
 export const formatCountdown = (scheduledAt, now, { getCalendarDate }) => {
-  const translate = (key, count) =>
+  const translateCountdown = (key, count) =>
     i18next.t(`home:countdown.${key}`, { count });
   const hourCount = differenceInHours(scheduledAt, now);
   const minuteCount = differenceInMinutes(scheduledAt, now, {
@@ -36,18 +37,18 @@ export const formatCountdown = (scheduledAt, now, { getCalendarDate }) => {
   });
 
   if (hourCount >= 24) {
-    return translate(
+    return translateCountdown(
       'days',
       countDaysBetween(getCalendarDate(now), getCalendarDate(scheduledAt)),
     );
   }
   if (hourCount >= 1) {
-    return translate('hours', hourCount);
+    return translateCountdown('hours', hourCount);
   }
   if (minuteCount >= 1) {
-    return translate('minutes', minuteCount);
+    return translateCountdown('minutes', minuteCount);
   }
   return minuteCount === 0
-    ? translate('now')
-    : translate('started', -minuteCount);
+    ? translateCountdown('now')
+    : translateCountdown('started', -minuteCount);
 };

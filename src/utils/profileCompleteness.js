@@ -8,7 +8,7 @@ const COUNTED_FIELDS_BY_SECTION = {
 };
 
 /** `firstMissingSection` is undefined for a complete `profile`. */
-export const measureCompleteness = profile => {
+export const calculateProfileCompleteness = profile => {
   const isFilled = fieldName => Boolean(profile[fieldName]);
   const fieldNames = Object.values(COUNTED_FIELDS_BY_SECTION).flat();
   const filledCount = fieldNames.filter(isFilled).length;

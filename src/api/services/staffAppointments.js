@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import useCurrentTime from '../../hooks/useCurrentTime';
-import { hasPassed } from '../../utils/frontDesk';
+import { hasPassed } from '../../utils/instants';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';

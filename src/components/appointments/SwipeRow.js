@@ -23,7 +23,7 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
     actions.length * ACTION_WIDTH * fontScale,
     windowWidth * 0.75,
   );
-  const restingOffset = isOpen ? -actionsWidth : 0;
+  const snapOffset = isOpen ? -actionsWidth : 0;
 
   const panGesture = usePanGesture({
     enabled: actions.length > 0,
@@ -35,11 +35,11 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
     },
     onUpdate: ({ translationX }) =>
       translateX.setValue(
-        Math.max(-actionsWidth, Math.min(0, restingOffset + translationX)),
+        Math.max(-actionsWidth, Math.min(0, snapOffset + translationX)),
       ),
     onDeactivate: ({ translationX, velocityX }) => {
       const offset =
-        restingOffset + translationX + velocityX * MOMENTUM_SECONDS;
+        snapOffset + translationX + velocityX * MOMENTUM_SECONDS;
       setIsDragging(false);
       onOpenChange(offset < -actionsWidth / 2);
     },
@@ -50,12 +50,12 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
       return undefined;
     }
     if (isMotionReduced) {
-      translateX.setValue(restingOffset);
+      translateX.setValue(snapOffset);
       setAreActionsMounted(isOpen);
       return undefined;
     }
     const animation = Animated.timing(translateX, {
-      toValue: restingOffset,
+      toValue: snapOffset,
       duration: durations.short,
       useNativeDriver: hasNativeAnimationDriver,
     });
@@ -63,7 +63,7 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
     return () => animation.stop();
   }, [
     translateX,
-    restingOffset,
+    snapOffset,
     isOpen,
     isDragging,
     areActionsMounted,

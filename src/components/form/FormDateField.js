@@ -13,14 +13,14 @@ const FormDateField = ({
   ...fieldProps
 }) => {
   const { t } = useTranslation();
-  const validate = value =>
+  const validateDate = value =>
     isValidCalendarDate(normalizeDateInput(value)) || t('field.invalidDate');
   const { inputProps, onChange } = useFormField({
     form,
     name,
     nextField,
     isRequired,
-    validate,
+    validate: validateDate,
   });
 
   return <DateField {...inputProps} onChange={onChange} {...fieldProps} />;

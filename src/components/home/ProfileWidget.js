@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfileQuery } from '../../api/services/profile';
-import { measureCompleteness } from '../../utils/profileCompleteness';
+import { calculateProfileCompleteness } from '../../utils/profileCompleteness';
 import { Column, ProgressBar, ThemedText } from '../ui';
 import SummaryWidget from './SummaryWidget';
 
@@ -18,7 +18,7 @@ const ProfileWidget = () => {
       onPress={() => navigation.navigate('Profile')}
     >
       {profile => {
-        const { percent } = measureCompleteness(profile);
+        const { percent } = calculateProfileCompleteness(profile);
         return (
           <Column gap="sm">
             <ThemedText variant="small" color="textSubtle">

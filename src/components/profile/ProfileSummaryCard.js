@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { formatCalendarDate } from '../../utils/calendarDate';
-import { measureCompleteness } from '../../utils/profileCompleteness';
+import { calculateProfileCompleteness } from '../../utils/profileCompleteness';
 import { Card, Column, ProgressBar, Row, ThemedText } from '../ui';
 import PersonHeading from './PersonHeading';
 
 const ProfileSummaryCard = ({ profile }) => {
   const { t } = useTranslation('profile');
-  const { percent, firstMissingSection } = measureCompleteness(profile);
+  const { percent, firstMissingSection } = calculateProfileCompleteness(profile);
 
   return (
     <Card variant="hero">

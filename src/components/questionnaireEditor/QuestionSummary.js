@@ -21,8 +21,8 @@ const QuestionSummary = ({
 }) => {
   const { t } = useTranslation('forms');
   const isAnswerable = !isSection(question);
-  const restingTone = isAnswerable ? 'accent' : 'neutral';
-  const tone = isSelected ? 'filled' : restingTone;
+  const unselectedTone = isAnswerable ? 'accent' : 'neutral';
+  const tone = isSelected ? 'filled' : unselectedTone;
   const flaggedTexts = listFlaggedOptions(question).map(({ text }) => text);
 
   return (

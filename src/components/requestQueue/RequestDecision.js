@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useIsExtraNarrowLayout from '../../hooks/useIsExtraNarrowLayout';
 import { spacing } from '../../theme';
-import { hasPassed } from '../../utils/frontDesk';
+import { hasPassed } from '../../utils/instants';
 import {
   Button,
   Column,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
-import { countMinutesSince, getDaySection } from '../../utils/frontDesk';
+import { getDaySection } from '../../utils/frontDesk';
+import { countMinutesSince } from '../../utils/instants';
 import { ThemedText } from '../ui';
 
 const LONG_DURATION_MINUTES = 15;

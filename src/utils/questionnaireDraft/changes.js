@@ -65,10 +65,10 @@ export const replaceQuestion = (questions, question, replacement) => {
     }
   }
 
-  const lostCodeCount =
+  const removedCodeCount =
     countCodes(question) - (replacement ? countCodes(replacement) : 0);
-  if (lostCodeCount > 0) {
-    sideEffects.push(t('sideEffects.losesCodes', { count: lostCodeCount }));
+  if (removedCodeCount > 0) {
+    sideEffects.push(t('sideEffects.losesCodes', { count: removedCodeCount }));
   }
   return { questions: newQuestions, sideEffects };
 };
