@@ -13,7 +13,9 @@ export const splitDateInput = value => {
 
 /** Returns `value` with `partName` set to `text`. A pasted or autofilled whole date sets all parts. */
 export const updateDateInput = (value, partName, text) => {
-  const completeDate = text.trim().replace(MONTH_FIRST_DATE_PATTERN, '$3-$1-$2');
+  const completeDate = text
+    .trim()
+    .replace(MONTH_FIRST_DATE_PATTERN, '$3-$1-$2');
   if (ISO_DATE_PATTERN.test(completeDate)) {
     return completeDate.replace(ISO_DATE_PATTERN, '$1-$2-$3');
   }

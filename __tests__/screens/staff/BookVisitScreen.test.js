@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import BookVisitScreen from '../../../src/screens/staff/BookVisitScreen';
 import { ORGANISATION } from '../../support/appointments';
 import { pressButton } from '../../support/buttons';
@@ -31,13 +36,15 @@ it('books the chosen slot for the patient', async () => {
   );
   await pressButton('Book visit');
 
-  expect(sendRequest.mock.lastCall[0].data).toEqual({
-    patientId: 'patient-1',
-    locationId: 'location-1',
-    providerId: 'provider-1',
-    scheduledAt: SLOT,
-    reason: 'Cough',
-  });
+  await waitFor(() =>
+    expect(sendRequest.mock.lastCall[0].data).toEqual({
+      patientId: 'patient-1',
+      locationId: 'location-1',
+      providerId: 'provider-1',
+      scheduledAt: SLOT,
+      reason: 'Cough',
+    }),
+  );
 });
 
 it.each(['Free times', 'Custom time'])(

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import VisitTimeScreen from '../../../src/screens/staff/VisitTimeScreen';
 import { ORGANISATION } from '../../support/appointments';
 import { pressButton } from '../../support/buttons';
@@ -33,10 +33,12 @@ it('moves the visit with the version that was on screen', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: '9:00 AM' }));
   await pressButton('Move visit');
 
-  expect(sendRequest.mock.lastCall[0]).toMatchObject({
-    url: '/staff/appointments/appointment-1/move',
-    data: { scheduledAt: SLOT, expectedVersion: 3 },
-  });
+  await waitFor(() =>
+    expect(sendRequest.mock.lastCall[0]).toMatchObject({
+      url: '/staff/appointments/appointment-1/move',
+      data: { scheduledAt: SLOT, expectedVersion: 3 },
+    }),
+  );
 });
 
 it('warns that a patient without the app will not hear of a move', async () => {

@@ -38,8 +38,7 @@ const SwipeRow = ({ actions, isOpen, onOpenChange, children }) => {
         Math.max(-actionsWidth, Math.min(0, snapOffset + translationX)),
       ),
     onDeactivate: ({ translationX, velocityX }) => {
-      const offset =
-        snapOffset + translationX + velocityX * MOMENTUM_SECONDS;
+      const offset = snapOffset + translationX + velocityX * MOMENTUM_SECONDS;
       setIsDragging(false);
       onOpenChange(offset < -actionsWidth / 2);
     },

@@ -6,7 +6,8 @@ import PersonHeading from './PersonHeading';
 
 const ProfileSummaryCard = ({ profile }) => {
   const { t } = useTranslation('profile');
-  const { percent, firstMissingSection } = calculateProfileCompleteness(profile);
+  const { percent, firstMissingSection } =
+    calculateProfileCompleteness(profile);
 
   return (
     <Card variant="hero">
