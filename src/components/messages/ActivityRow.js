@@ -105,7 +105,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.lg },
   // The chip is taller than the title's line, and the row must keep its height once it is read.
-  chip: { marginVertical: -spacing.xs },
+  chip: { marginTop: -spacing.field },
 }));
 
 export default memo(ActivityRow);
