@@ -26,6 +26,7 @@ const LocationPanel = ({ location }) => {
     >
       <ScrollView
         alwaysBounceVertical={false}
+        nestedScrollEnabled
         contentContainerStyle={styles.content}
       >
         <Row gap="lg" align="flex-start">

@@ -19,6 +19,7 @@ const QuestionPane = () => {
       <ScrollView
         key={question?.id}
         keyboardShouldPersistTaps="handled"
+        nestedScrollEnabled
         contentContainerStyle={[
           styles.content,
           { paddingRight: insets.horizontal },
