@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { DATABASE_SUFFIX } from './e2e/support/cli';
 import {
@@ -8,6 +9,9 @@ import {
 } from './e2e/support/ports';
 import { findChromiumPath } from './scripts/findChromiumPath';
 
+// All workers share one server process.
+const MAX_WORKER_COUNT = 4;
+
 const serverEnvironment = { API_PORT, PREVIEW_PORT };
 // Development mode keeps React's warnings, and any console warning fails a test.
 const VITE_OPTIONS = '--config dev/vite.config.mjs --mode development';
@@ -15,6 +19,7 @@ const VITE_OPTIONS = '--config dev/vite.config.mjs --mode development';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120000,
