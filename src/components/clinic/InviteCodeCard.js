@@ -24,14 +24,12 @@ const InviteCodeCard = ({ clinic }) => {
   const code = formatCode(clinic.inviteCode);
 
   const shareCode = () =>
-    sharing
-      .shareText(t('shareText', { clinic: clinic.name, code }))
-      .catch(() =>
-        enqueueToast({
-          message: t('shareFailed'),
-          icon: 'information-outline',
-        }),
-      );
+    sharing.shareText(t('shareText', { clinic: clinic.name, code })).catch(() =>
+      enqueueToast({
+        message: t('shareFailed'),
+        icon: 'information-outline',
+      }),
+    );
 
   const rotateCode = () =>
     rotateMutation.mutate(undefined, {
