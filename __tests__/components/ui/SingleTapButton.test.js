@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import SingleTapButton from '../../../src/components/precheckin/SingleTapButton';
+import SingleTapButton from '../../../src/components/ui/SingleTapButton';
 
 jest.useFakeTimers();
 
