@@ -1,6 +1,14 @@
 """gunicorn reads this file from its working directory. Pass --bind and --workers to it."""
 
+from gunicorn.glogging import Logger
+
 from checkahead.logs import LOGGING_CONFIG
+
+
+class ErrorLogger(Logger):
+    def access(self, *_arguments: object) -> None:
+        """gunicorn's access log holds query strings. RequestMiddleware writes the replacement."""
+
 
 wsgi_app = "checkahead.entrypoints.api:app"
 # A websocket would occupy one thread of a threaded worker for as long as it stays open.
@@ -13,4 +21,5 @@ keepalive = 75
 # Websockets never finish, so a stopping worker waits for this long.
 graceful_timeout = 10
 control_socket_disable = True
+logger_class = ErrorLogger
 logconfig_dict = LOGGING_CONFIG

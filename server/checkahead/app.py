@@ -20,8 +20,9 @@ def create_app(settings: Settings, push_senders: PushSenders) -> Flask:
     app = Flask("checkahead", static_folder=None)
     app.config.update(
         SETTINGS=settings,
-        SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
+        # With Flask's own SECRET_KEY set, every request would also open a cookie session.
+        JWT_SECRET_KEY=settings.secret_key.get_secret_value(),
         # A token only names a session row, and that row decides when it ends.
         JWT_ACCESS_TOKEN_EXPIRES=False,
         JWT_ENCODE_NBF=False,

@@ -97,8 +97,6 @@ LOGGING_CONFIG = {
     "loggers": {
         "checkahead": {"level": "INFO"},
         "gunicorn.error": {"level": "INFO", "propagate": True},
-        # gunicorn's access log holds query strings. RequestMiddleware writes the replacement.
-        "gunicorn.access": {"level": "WARNING"},
     },
 }
 
