@@ -69,7 +69,7 @@ def change_password(actor: Actor, body: ChangePasswordRequest, now: datetime) ->
         operations.change_password(actor, body, now)
 
 
-@blueprint.operation("POST", "/auth/delete-account", Access.PATIENT)
+@blueprint.operation("POST", "/auth/delete-account", Access.PATIENT, replayable=False)
 def delete_account(actor: Actor, body: DeleteAccountRequest, now: datetime) -> None:
     """Delete the patient's login, sessions and push registrations. The clinic keeps its records."""
     with limits.limit_password_failures(actor.user_id):
@@ -81,7 +81,7 @@ def delete_account(actor: Actor, body: DeleteAccountRequest, now: datetime) -> N
     "/staff/patients/<uuid:patient_id>/access-code",
     Access.STAFF,
     status=HTTPStatus.CREATED,
-    returns_secret=True,
+    replayable=False,
 )
 def issue_access_code(actor: Actor, patient_id: UUID, now: datetime) -> AccessCodeResponse:
     """Issue a single-use code that lasts 24 hours and replaces the patient's previous one."""
@@ -103,7 +103,7 @@ def merge_patient_record(actor: Actor, body: AccessCodeRequest, now: datetime) -
     return queries.get_user(actor.user_id)
 
 
-@blueprint.operation("POST", "/auth/kiosk", Access.STAFF, returns_secret=True)
+@blueprint.operation("POST", "/auth/kiosk", Access.STAFF, replayable=False)
 def start_kiosk(actor: Actor, body: StartKioskRequest, now: datetime) -> KioskSessionResponse:
     """Replace this staff session with a scan-only one."""
     return kiosks.start_kiosk(actor, body.location_id, now)

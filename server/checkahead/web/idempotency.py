@@ -4,13 +4,13 @@ from collections.abc import Callable
 from datetime import datetime, timedelta
 
 from flask import Response, request
-from sqlalchemy import bindparam, delete, update
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from checkahead.accounts.actor import Actor
-from checkahead.database import db
+from checkahead.database import db, rollback_transaction
 from checkahead.digests import compute_keyed_digest
-from checkahead.errors import InvalidInputError
+from checkahead.errors import ApiError, InvalidInputError
 from checkahead.web.bodies import read_json_body
 from checkahead.web.models import IdempotencyRecord
 from checkahead.web.schemas import ApiModel
@@ -20,11 +20,7 @@ MAX_KEY_LENGTH = 255
 RETENTION_PERIOD = timedelta(days=7)
 
 # A concurrent request with the same key blocks on this INSERT until the first transaction ends.
-CLAIM_KEY = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
-STORE_RESPONSE = update(IdempotencyRecord).where(
-    IdempotencyRecord.user_id == bindparam("owner_id"),
-    IdempotencyRecord.key == bindparam("claimed_key"),
-)
+INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
 
 
 def run_idempotently(
@@ -34,20 +30,36 @@ def run_idempotently(
     now: datetime,
     run_handler: Callable[[], Response],
 ) -> Response:
-    """Call `run_handler` unless `key` is stored. The key shares the handler's transaction."""
+    """Call `run_handler` and store its response under `key`, in the handler's transaction.
+
+    When `key` is already stored, roll the handler's work back and return the stored response.
+    Repeats are rare, so they bear this cost, and other requests need no lookup.
+    """
     if len(key) > MAX_KEY_LENGTH or not key.isprintable():
         message = f"Use at most {MAX_KEY_LENGTH} printable characters."
         raise InvalidInputError({IDEMPOTENCY_HEADER: message})
 
     digest = compute_request_digest(actor, body)
-    connection = db.session.connection()
-    claim = {"user_id": actor.user_id, "key": key, "request_digest": digest, "created_at": now}
-    if connection.scalar(CLAIM_KEY, claim) is None:
+    try:
+        response = run_handler()
+    except ApiError:
+        # The first request's own change, such as a used token, can make its repeat fail.
+        rollback_transaction()
+        if db.session.get(IdempotencyRecord, (actor.user_id, key)) is None:
+            raise
         return replay_response(actor, key, digest)
 
-    response = run_handler()
-    result = {"response_status": response.status_code, "response_body": response.get_data()}
-    connection.execute(STORE_RESPONSE, {"owner_id": actor.user_id, "claimed_key": key, **result})
+    record = {
+        "user_id": actor.user_id,
+        "key": key,
+        "request_digest": digest,
+        "response_status": response.status_code,
+        "response_body": response.get_data(),
+        "created_at": now,
+    }
+    if db.session.connection().scalar(INSERT_RECORD, record) is None:
+        rollback_transaction()
+        return replay_response(actor, key, digest)
     return response
 
 

@@ -35,7 +35,7 @@ class RouteView:
     status: HTTPStatus
     consumes: str | None
     produces: str | None
-    returns_secret: bool
+    replayable: bool
 
     @cached_property
     def type_hints(self) -> dict[str, Any]:
@@ -44,7 +44,7 @@ class RouteView:
     @property
     def accepts_idempotency_key(self) -> bool:
         is_authenticated = self.access is not Access.PUBLIC
-        return self.method == "POST" and is_authenticated and not self.returns_secret
+        return self.method == "POST" and is_authenticated and self.replayable
 
     def __call__(self, **path_arguments: Any) -> Response:
         now = datetime.now(UTC)
@@ -94,17 +94,18 @@ class ApiBlueprint(Blueprint):
         status: HTTPStatus = HTTPStatus.OK,
         consumes: str | None = None,
         produces: str | None = None,
-        returns_secret: bool = False,
+        replayable: bool = True,
     ) -> Callable[[Handler], Handler]:
         """Register the decorated handler as one API operation.
 
         `consumes` is the media type of a body that the handler reads from `flask.request`; a
         multipart body has one part, named `file`. `produces` is the media type of a Flask response
-        that the handler returns. `returns_secret` keeps the response out of the idempotency table.
+        that the handler returns. `replayable=False` keeps the response out of the idempotency
+        table, for a route that returns a secret or deletes the caller.
         """
 
         def register_handler(handler: Handler) -> Handler:
-            view = RouteView(handler, method, access, status, consumes, produces, returns_secret)
+            view = RouteView(handler, method, access, status, consumes, produces, replayable)
             update_wrapper(view, handler)
             self.add_url_rule(rule, handler.__name__, view, methods=[method])
             return handler

@@ -128,6 +128,6 @@ def build_sample_call(route):
     )
 
 
-def send_sample_call(route, role, records):
+def send_sample_call(route, role, records, headers=None):
     call = build_sample_call(route).fill_placeholders(records)
-    return call.send_request(build_headers(role, records))
+    return call.send_request(build_headers(role, records) | (headers or {}))
