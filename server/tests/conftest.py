@@ -16,12 +16,12 @@ from tests.support.clients import IsolatedClient, create_client
 from tests.support.clock import NOW
 from tests.support.database import delete_all_rows
 from tests.support.factories import (
+    FAST_HASH_METHOD,
     LocationFactory,
     OrganisationFactory,
     PatientFactory,
     StaffFactory,
     create_weekday_provider,
-    generate_fast_hash,
 )
 
 
@@ -72,9 +72,7 @@ def push_sender():
 @pytest.fixture
 def fast_password_hashes(monkeypatch):
     """For tests that check hundreds of passwords."""
-    module = "checkahead.accounts.credentials"
-    monkeypatch.setattr(f"{module}.generate_password_hash", generate_fast_hash)
-    monkeypatch.setattr(f"{module}.DUMMY_PASSWORD_HASH", generate_fast_hash(""))
+    monkeypatch.setattr("checkahead.accounts.credentials.PASSWORD_HASH_METHOD", FAST_HASH_METHOD)
 
 
 @pytest.fixture

@@ -1,19 +1,19 @@
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from checkahead.accounts.access_codes import consume_access_code
 from checkahead.accounts.actor import Actor, Role
 from checkahead.accounts.authentication import create_session
 from checkahead.accounts.credentials import (
-    confirm_password,
+    IncorrectPasswordError,
     create_credentials,
     delete_credentials,
     hash_password,
-    verify_password,
+    lock_user_by_password,
 )
 from checkahead.accounts.models import AccessCode, Credentials, User
-from checkahead.accounts.queries import get_user, lock_user
+from checkahead.accounts.queries import get_user
 from checkahead.accounts.schemas import (
     ChangePasswordRequest,
     RedeemAccessCodeRequest,
@@ -23,7 +23,7 @@ from checkahead.accounts.schemas import (
 )
 from checkahead.accounts.sessions import revoke_user_sessions
 from checkahead.audit.models import AuditAction, AuditEvent, AuditResource
-from checkahead.database import db
+from checkahead.database import db, rollback_transaction
 from checkahead.errors import UnauthorizedError
 from checkahead.patients.operations import create_patient, delete_patient, record_patient_change
 from checkahead.realtime.events import Event, publish_event
@@ -31,26 +31,23 @@ from checkahead.web.models import IdempotencyRecord
 
 
 def sign_up(body: SignUpRequest, now: datetime) -> SessionResponse:
-    credentials = create_credentials(body.username, body.password)
+    credentials = create_credentials(body.username, hash_password(body.password))
     user = create_patient(body, body.dob, now, auth_id=credentials.id)
     return start_session(user, now)
 
 
 def sign_in(body: SignInRequest, now: datetime) -> SessionResponse:
-    # The lock makes a concurrent password change wait, so that it also revokes this session.
-    credentials = db.session.scalar(
-        select(Credentials).filter_by(username=body.username).with_for_update(read=True)
-    )
-    if not verify_password(credentials, body.password) or credentials is None:
+    user = lock_user_by_password(Credentials.username == body.username, body.password)
+    if user is None:
         raise UnauthorizedError("invalid_credentials", "Incorrect username or password")
-    user = db.session.scalars(select(User).filter_by(auth_id=credentials.id)).one()
     return start_session(user, now)
 
 
 def redeem_access_code(body: RedeemAccessCodeRequest, now: datetime) -> SessionResponse:
+    password_hash = hash_password(body.password)
     user = consume_access_code(body, now)
     delete_credentials(user)
-    user.auth_id = create_credentials(body.username, body.password).id
+    user.auth_id = create_credentials(body.username, password_hash).id
     revoke_user_sessions(user.id)
     # The request has no session, and so no Actor for `record_audit_event`.
     db.session.add(
@@ -73,9 +70,13 @@ def start_session(user: User, now: datetime) -> SessionResponse:
 
 
 def change_password(actor: Actor, body: ChangePasswordRequest, now: datetime) -> None:
-    user = lock_user(actor.user_id)
-    credentials = confirm_password(user, body.current_password, field_name="currentPassword")
-    credentials.password_hash = hash_password(body.new_password)
+    # Returns the connection of the session lookup to the pool.
+    rollback_transaction()
+    password_hash = hash_password(body.new_password)
+    user = lock_user_by_password(User.id == actor.user_id, body.current_password)
+    if user is None:
+        raise IncorrectPasswordError("currentPassword")
+    db.session.get_one(Credentials, user.auth_id).password_hash = password_hash
     db.session.execute(delete(AccessCode).filter_by(patient_id=user.id))
     revoke_user_sessions(user.id, except_session_id=actor.session_id)
     if actor.role is Role.PATIENT:
@@ -84,8 +85,9 @@ def change_password(actor: Actor, body: ChangePasswordRequest, now: datetime) ->
 
 def delete_account(actor: Actor, password: str, now: datetime) -> None:
     """Remove the login. The record stays with the clinic, or is deleted if there is no clinic."""
-    user = lock_user(actor.user_id)
-    confirm_password(user, password, field_name="password")
+    user = lock_user_by_password(User.id == actor.user_id, password)
+    if user is None:
+        raise IncorrectPasswordError("password")
     delete_credentials(user)
     revoke_user_sessions(user.id)
     db.session.execute(delete(AccessCode).filter_by(patient_id=user.id))

@@ -19,7 +19,7 @@ def create_staff(details: NewStaffAccount, now: datetime) -> User:
     if db.session.get(Organisation, details.org_id) is None:
         raise NotFoundError("organisation")
     user = User(
-        auth_id=create_credentials(details.username, details.password).id,
+        auth_id=create_credentials(details.username, hash_password(details.password)).id,
         org_id=details.org_id,
         role=Role.STAFF,
         first_name=details.first_name,
@@ -34,23 +34,27 @@ def create_staff(details: NewStaffAccount, now: datetime) -> User:
 
 
 def reset_staff_password(details: NewCredentials) -> None:
-    user = get_staff_user(details.username)
+    user = lock_staff_user(details.username)
     db.session.get_one(Credentials, user.auth_id).password_hash = hash_password(details.password)
     revoke_user_sessions(user.id)
 
 
 def deactivate_staff(username: str, now: datetime) -> None:
     """The user row stays, because audit events name it."""
-    user = get_staff_user(username)
+    user = lock_staff_user(username)
     delete_credentials(user)
     user.deactivated_at = now
     revoke_user_sessions(user.id)
     delete_sessions((UserSession.user_id == user.id) & (UserSession.role == Role.KIOSK))
 
 
-def get_staff_user(username: str) -> User:
+def lock_staff_user(username: str) -> User:
     user = db.session.scalar(
-        select(User).filter_by(role=Role.STAFF).join(Credentials).filter_by(username=username)
+        select(User)
+        .filter_by(role=Role.STAFF)
+        .join(Credentials)
+        .filter_by(username=username)
+        .with_for_update(of=User, key_share=True)
     )
     if user is None:
         raise NotFoundError("staff account")

@@ -3,6 +3,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 from checkahead.accounts.actor import Access, Actor
+from checkahead.database import rollback_transaction
 from checkahead.forms import operations, queries
 from checkahead.forms.fhir_import import converter
 from checkahead.forms.schemas import (
@@ -84,4 +85,6 @@ def update_questionnaire(
 def import_questionnaire() -> ImportPreview:
     """Preview a FHIR R4 Questionnaire, or a Bundle that holds one, as questions. Saves nothing."""
     content = read_json_body()
+    # The conversion must not hold a database connection.
+    rollback_transaction()
     return run_in_thread_pool(lambda: converter.import_questionnaire(content))

@@ -1,7 +1,6 @@
 """Factories that commit rows directly, for arranging a test."""
 
 from datetime import time, timedelta
-from functools import partial
 
 import factory
 from factory.alchemy import SQLAlchemyModelFactory
@@ -17,8 +16,7 @@ from checkahead.scheduling.models import Provider, WeeklyHours
 from tests.support.clock import CLINIC_TIMEZONE, NOW, parse_clinic_time
 
 PASSWORD = "correct horse 9"
-
-generate_fast_hash = partial(generate_password_hash, method="pbkdf2:sha256:1")
+FAST_HASH_METHOD = "pbkdf2:sha256:1"
 
 
 class BaseFactory(SQLAlchemyModelFactory):
@@ -81,7 +79,7 @@ class CredentialsFactory(BaseFactory):
         model = Credentials
 
     username = factory.Sequence(lambda index: f"user{index}")
-    password_hash = generate_fast_hash(PASSWORD)
+    password_hash = generate_password_hash(PASSWORD, FAST_HASH_METHOD)
 
 
 class UserFactory(BaseFactory):
