@@ -1,5 +1,7 @@
 """gunicorn reads this file from its working directory. Pass --bind and --workers to it."""
 
+import gc
+
 from gunicorn.glogging import Logger
 
 from checkahead.logs import LOGGING_CONFIG
@@ -23,3 +25,14 @@ graceful_timeout = 10
 control_socket_disable = True
 logger_class = ErrorLogger
 logconfig_dict = LOGGING_CONFIG
+
+
+def post_fork(_server: object, _worker: object) -> None:
+    """Importing the app creates almost no garbage, so collecting during it only delays start-up."""
+    gc.disable()
+
+
+def post_worker_init(_worker: object) -> None:
+    """A full collection that included the app's own objects would pause requests for 0.1 s."""
+    gc.freeze()
+    gc.enable()
