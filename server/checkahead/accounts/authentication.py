@@ -1,10 +1,13 @@
 """Session tokens: issuing one, and resolving a request's bearer token to an Actor."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
+from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from flask_jwt_extended import create_access_token, get_jwt, get_jwt_identity, verify_jwt_in_request
+from flask import request
+from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import bindparam, select, update
@@ -37,6 +40,11 @@ SELECT_ACTIVE_SESSION = (
 )
 
 
+class SessionClaims(NamedTuple):
+    session_id: UUID
+    patient_id: str | None
+
+
 def create_session(
     user_id: UUID, role: Role, now: datetime, kiosk_location_id: UUID | None = None
 ) -> str:
@@ -58,19 +66,33 @@ def create_session(
 
 
 def authenticate_request(access: Access, now: datetime) -> Actor:
-    try:
-        verify_jwt_in_request()
-    except (JWTExtendedException, PyJWTError):
-        raise UnauthorizedError() from None
-    try:
-        actor = load_actor(UUID(get_jwt_identity()), now)
-    except UnauthorizedError:
-        if patient_id := get_jwt().get(PATIENT_ID_CLAIM):
-            check_account_exists(UUID(patient_id))
-        raise
+    header = request.authorization
+    if header is None or header.type != "bearer" or header.token is None:
+        raise UnauthorizedError()
+    actor = authenticate_token(header.token, now)
     if actor.role not in access.value:
         raise ForbiddenError()
     return actor
+
+
+def authenticate_token(token: str, now: datetime) -> Actor:
+    claims = decode_session_token(token)
+    try:
+        return load_actor(claims.session_id, now)
+    except UnauthorizedError:
+        if claims.patient_id:
+            check_account_exists(UUID(claims.patient_id))
+        raise
+
+
+# Only the signature check is cached. A token has no expiry: its session row decides when it ends.
+@lru_cache(maxsize=1024)
+def decode_session_token(token: str) -> SessionClaims:
+    try:
+        claims = decode_token(token)
+    except (JWTExtendedException, PyJWTError):
+        raise UnauthorizedError() from None
+    return SessionClaims(UUID(claims["sub"]), claims.get(PATIENT_ID_CLAIM))
 
 
 def check_account_exists(patient_id: UUID) -> None:

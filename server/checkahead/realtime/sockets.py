@@ -7,17 +7,14 @@ from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import SocketIO
-from jwt import PyJWTError
 from pydantic import ValidationError
 from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy.exc import SQLAlchemyError
 
 from checkahead.accounts.actor import Actor, Role
-from checkahead.accounts.authentication import load_actor
+from checkahead.accounts.authentication import authenticate_token
 from checkahead.config import REDIS_TIMEOUT_OPTIONS, Settings
 from checkahead.errors import UnauthorizedError
 from checkahead.web.schemas import ApiModel, Text
@@ -84,9 +81,8 @@ def disable_websocket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
 
 def authenticate_socket(auth: object) -> Actor:
     try:
-        claims = decode_token(SocketCredentials.model_validate(auth).token)
-        return load_actor(UUID(claims["sub"]), datetime.now(UTC))
-    except (ValidationError, JWTExtendedException, PyJWTError, UnauthorizedError):
+        return authenticate_token(SocketCredentials.model_validate(auth).token, datetime.now(UTC))
+    except (ValidationError, UnauthorizedError):
         raise SocketRefusedError("unauthorized") from None
     except SQLAlchemyError:
         raise SocketRefusedError("unavailable") from None
