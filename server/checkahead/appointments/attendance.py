@@ -3,10 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from checkahead.accounts.actor import Actor
 from checkahead.appointments.lifecycle import apply_transition, lock_appointment
 from checkahead.appointments.models import Appointment, AppointmentStatus, CheckinToken
-from checkahead.appointments.queries import add_row_lock, select_visible_appointments
+from checkahead.appointments.queries import IS_VISIBLE, add_row_lock, build_visibility_parameters
 from checkahead.appointments.tokens import (
     INVALID_TOKEN_MESSAGE,
     issue_checkin_token,
@@ -16,6 +18,12 @@ from checkahead.appointments.tokens import (
 from checkahead.appointments.transitions import ARRIVAL, AppointmentAction
 from checkahead.database import db
 from checkahead.errors import InvalidInputError
+
+LOCK_APPOINTMENT_BY_TOKEN = add_row_lock(
+    select(Appointment)
+    .join(CheckinToken)
+    .where(CheckinToken.token == bindparam("token"), IS_VISIBLE)
+)
 
 
 def complete_precheckin(
@@ -36,13 +44,13 @@ def complete_precheckin(
 
 def consume_checkin_token(actor: Actor, token: str, now: datetime) -> Appointment:
     """Record the arrival of the visit that `token` names. Every failure has the same error."""
-    statement = (
-        select_visible_appointments(actor)
-        .join(CheckinToken)
-        .where(CheckinToken.token == token, Appointment.status.in_(ARRIVAL.sources))
-    )
-    appointment = db.session.scalar(add_row_lock(statement))
-    if appointment is None or not mark_token_used(appointment, now, token):
+    parameters = {"token": token, **build_visibility_parameters(actor)}
+    appointment = db.session.scalar(LOCK_APPOINTMENT_BY_TOKEN, parameters)
+    if (
+        appointment is None
+        or appointment.status not in ARRIVAL.sources
+        or not mark_token_used(appointment, now, token)
+    ):
         raise InvalidInputError({"token": INVALID_TOKEN_MESSAGE})
     record_arrival(actor, appointment, now)
     return appointment

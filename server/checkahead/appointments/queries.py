@@ -82,6 +82,8 @@ HAS_ID = Appointment.id == bindparam("appointment_id")
 HAS_ANY_ID = Appointment.id == any_(bindparam("appointment_ids", type_=ARRAY(Uuid)))
 BELONGS_TO_PATIENT = Appointment.patient_id == bindparam("patient_id")
 BELONGS_TO_ORGANISATION = Appointment.org_id == bindparam("org_id")
+# Its parameters come from `build_visibility_parameters`.
+IS_VISIBLE = or_(BELONGS_TO_PATIENT, BELONGS_TO_ORGANISATION)
 LATEST_CLOSED_START = bindparam("now", type_=Appointment.sort_at.type) - GRACE_PERIOD
 IS_BEFORE_CLOSE = Appointment.sort_at > LATEST_CLOSED_START
 # With the status as a parameter, PostgreSQL would plan the statement again on every call.
@@ -98,8 +100,8 @@ SCOPE_CONDITIONS: dict[AppointmentScope | None, ColumnElement[bool]] = {
     AppointmentScope.PAST: ~IS_UPCOMING,
 }
 
-SELECT_ONE_FOR_PATIENT = SELECT_WITH_TOKEN.where(HAS_ID, BELONGS_TO_PATIENT)
-SELECT_ONE_FOR_ORGANISATION = SELECT_WITH_TOKEN.where(HAS_ID, BELONGS_TO_ORGANISATION)
+SELECT_RESPONSE_ROW = SELECT_WITH_TOKEN.where(HAS_ID, IS_VISIBLE)
+SELECT_APPOINTMENT = select(Appointment).where(HAS_ID, IS_VISIBLE)
 
 
 def build_appointment_paginator(
@@ -122,10 +124,11 @@ PATIENT_PAGINATORS = {
 }
 
 
-def select_visible_appointments(actor: Actor) -> Select[Appointment]:
+def build_visibility_parameters(actor: Actor) -> dict[str, UUID | None]:
+    """A patient sees their own visits, and any other role the organisation's. NULL matches none."""
     if actor.role is Role.PATIENT:
-        return select(Appointment).where(Appointment.patient_id == actor.user_id)
-    return select(Appointment).where(Appointment.org_id == actor.org_id)
+        return {"patient_id": actor.user_id, "org_id": None}
+    return {"patient_id": None, "org_id": actor.org_id}
 
 
 def add_row_lock(
@@ -137,9 +140,12 @@ def add_row_lock(
     ).execution_options(populate_existing=True)
 
 
+LOCK_APPOINTMENT = add_row_lock(SELECT_APPOINTMENT)
+
+
 def load_appointment(actor: Actor, appointment_id: UUID, *, lock: bool = False) -> Appointment:
-    statement = select_visible_appointments(actor).where(Appointment.id == appointment_id)
-    appointment = db.session.scalar(add_row_lock(statement) if lock else statement)
+    parameters = {"appointment_id": appointment_id, **build_visibility_parameters(actor)}
+    appointment = db.session.scalar(LOCK_APPOINTMENT if lock else SELECT_APPOINTMENT, parameters)
     if appointment is None:
         raise NotFoundError("visit")
     return appointment
@@ -148,10 +154,7 @@ def load_appointment(actor: Actor, appointment_id: UUID, *, lock: bool = False) 
 def get_appointment_response(
     actor: Actor, appointment_id: UUID, now: datetime
 ) -> AppointmentResponse:
-    if actor.role is Role.PATIENT:
-        row = fetch_row(SELECT_ONE_FOR_PATIENT, appointment_id, patient_id=actor.user_id)
-    else:
-        row = fetch_row(SELECT_ONE_FOR_ORGANISATION, appointment_id, org_id=actor.org_id)
+    row = fetch_row(SELECT_RESPONSE_ROW, appointment_id, **build_visibility_parameters(actor))
     return build_appointment_response(actor, row, now)
 
 
@@ -165,7 +168,7 @@ def list_patient_appointments(
 
 
 def fetch_row(
-    statement: Select[*tuple[Any, ...]], appointment_id: UUID, **owner: UUID
+    statement: Select[*tuple[Any, ...]], appointment_id: UUID, **owner: UUID | None
 ) -> RowValues:
     result = db.session.connection().execute(statement, {"appointment_id": appointment_id, **owner})
     row = result.mappings().one_or_none()

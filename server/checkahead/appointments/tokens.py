@@ -4,7 +4,7 @@ import secrets
 from datetime import datetime
 from string import ascii_letters, digits
 
-from sqlalchemy import delete, insert, update
+from sqlalchemy import bindparam, delete, insert, update
 
 from checkahead.appointments.models import Appointment, CheckinToken
 from checkahead.appointments.transitions import GRACE_PERIOD
@@ -15,6 +15,16 @@ TOKEN_ALPHABET = ascii_letters + digits
 INVALID_TOKEN_MESSAGE = "Code not valid — see front desk"
 
 INSERT_TOKEN = insert(CheckinToken)
+USE_VISIT_TOKEN = (
+    update(CheckinToken)
+    .where(
+        CheckinToken.appointment_id == bindparam("visit_id"),
+        CheckinToken.used_at.is_(None),
+        CheckinToken.expires_at > bindparam("now"),
+    )
+    .values(used_at=bindparam("now"))
+)
+USE_SCANNED_TOKEN = USE_VISIT_TOKEN.where(CheckinToken.token == bindparam("scanned_token"))
 
 
 def issue_checkin_token(appointment: Appointment) -> None:
@@ -40,11 +50,6 @@ def update_token_expiry(appointment: Appointment) -> None:
 
 def mark_token_used(appointment: Appointment, now: datetime, token: str | None = None) -> bool:
     """Return whether the visit had an unused, unexpired token that equals `token`, if given."""
-    statement = update(CheckinToken).where(
-        CheckinToken.appointment_id == appointment.id,
-        CheckinToken.used_at.is_(None),
-        CheckinToken.expires_at > now,
-    )
-    if token is not None:
-        statement = statement.where(CheckinToken.token == token)
-    return db.session.connection().execute(statement.values(used_at=now)).rowcount == 1
+    statement = USE_VISIT_TOKEN if token is None else USE_SCANNED_TOKEN
+    parameters = {"visit_id": appointment.id, "now": now, "scanned_token": token}
+    return db.session.connection().execute(statement, parameters).rowcount == 1

@@ -5,7 +5,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, select
 
 from checkahead.accounts.actor import Actor, Role
-from checkahead.appointments.queries import load_appointment, select_visible_appointments
+from checkahead.appointments.models import Appointment
+from checkahead.appointments.queries import (
+    IS_VISIBLE,
+    build_visibility_parameters,
+    load_appointment,
+)
 from checkahead.checkin.models import ConsentDecision, QuestionnaireAnswers, Submission
 from checkahead.checkin.schemas import (
     SubmissionPage,
@@ -50,8 +55,8 @@ def find_current_submission(actor: Actor, appointment_id: UUID) -> SubmissionRec
 
 
 def find_submission(actor: Actor, *conditions: ColumnElement[bool]) -> SubmissionRecord | None:
-    statement = select_visible_appointments(actor).join(Submission).with_only_columns(Submission)
-    submission = db.session.scalar(statement.where(*conditions))
+    statement = select(Submission).join(Appointment).where(IS_VISIBLE, *conditions)
+    submission = db.session.scalar(statement, build_visibility_parameters(actor))
     if submission is None:
         return None
     return SubmissionRecord(
