@@ -66,6 +66,15 @@ def open_autocommit_connection() -> psycopg.Connection[Any]:
     return psycopg.connect(url, autocommit=True, connect_timeout=5, keepalives_idle=60)
 
 
+def enable_autocommit() -> None:
+    """Run the session's next statements without BEGIN and COMMIT, which saves two round trips.
+
+    Reads see the same rows either way, because each statement of a READ COMMITTED transaction has
+    its own snapshot.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Defer `callback` until `commit_transaction`. A rollback discards it."""
     db.session.info.setdefault("after_commit", []).append(callback)

@@ -56,7 +56,7 @@ def sign_out(actor: Actor) -> None:
     sessions.revoke_own_session(actor)
 
 
-@blueprint.operation("GET", "/auth/me", Access.ANY_SESSION)
+@blueprint.operation("GET", "/auth/me", Access.ANY_SESSION, read_only=True)
 def get_session_user(actor: Actor) -> UserResponse:
     """Return this session's user. A kiosk learns nothing of the staff member who started it."""
     return queries.get_session_user(actor)
@@ -109,7 +109,7 @@ def start_kiosk(actor: Actor, body: StartKioskRequest, now: datetime) -> KioskSe
     return kiosks.start_kiosk(actor, body.location_id, now)
 
 
-@blueprint.operation("GET", "/staff/kiosks", Access.STAFF)
+@blueprint.operation("GET", "/staff/kiosks", Access.STAFF, read_only=True)
 def list_kiosks(actor: Actor, query: PageQuery, now: datetime) -> KioskPage:
     """List the organisation's running kiosks, newest first."""
     return kiosks.list_kiosks(actor, query, now)

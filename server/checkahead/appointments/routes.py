@@ -21,7 +21,7 @@ blueprint.register_blueprint(staff_routes.blueprint)
 APPOINTMENT_PATH = "/appointments/<uuid:appointment_id>"
 
 
-@blueprint.operation("GET", "/appointments", Access.PATIENT)
+@blueprint.operation("GET", "/appointments", Access.PATIENT, read_only=True)
 def list_appointments(actor: Actor, query: AppointmentListQuery, now: datetime) -> AppointmentPage:
     """List the patient's visits: upcoming earliest first, past latest first, or all."""
     return list_patient_appointments(actor, query, now)
@@ -36,7 +36,7 @@ def request_appointment(
     return get_appointment_response(actor, appointment.id, now)
 
 
-@blueprint.operation("GET", APPOINTMENT_PATH, Access.PATIENT)
+@blueprint.operation("GET", APPOINTMENT_PATH, Access.PATIENT, read_only=True)
 def get_appointment(actor: Actor, appointment_id: UUID, now: datetime) -> AppointmentResponse:
     """Return one of the patient's visits."""
     return get_appointment_response(actor, appointment_id, now)

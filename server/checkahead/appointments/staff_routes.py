@@ -24,7 +24,7 @@ blueprint = ApiBlueprint("staff")
 APPOINTMENT_PATH = "/staff/appointments/<uuid:appointment_id>"
 
 
-@blueprint.operation("GET", "/staff/appointments", Access.STAFF)
+@blueprint.operation("GET", "/staff/appointments", Access.STAFF, read_only=True)
 def list_staff_appointments(
     actor: Actor, query: StaffAppointmentListQuery, now: datetime
 ) -> StaffAppointmentPage:
@@ -32,7 +32,7 @@ def list_staff_appointments(
     return staff_queries.list_staff_appointments(actor, query, now)
 
 
-@blueprint.operation("GET", "/staff/appointments/summary", Access.STAFF)
+@blueprint.operation("GET", "/staff/appointments/summary", Access.STAFF, read_only=True)
 def summarize_appointments(
     actor: Actor, query: StaffAppointmentFilters, now: datetime
 ) -> AppointmentSummary:

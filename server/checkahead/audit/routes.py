@@ -9,7 +9,9 @@ from checkahead.web.routing import ApiBlueprint
 blueprint = ApiBlueprint("audit")
 
 
-@blueprint.operation("GET", "/staff/patients/<uuid:patient_id>/audit-events", Access.STAFF)
+@blueprint.operation(
+    "GET", "/staff/patients/<uuid:patient_id>/audit-events", Access.STAFF, read_only=True
+)
 def list_audit_events(actor: Actor, patient_id: UUID, query: PageQuery) -> AuditEventPage:
     """List this organisation's events for a patient and their merged records, newest first."""
     return queries.list_audit_events(actor, patient_id, query)

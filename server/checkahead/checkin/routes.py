@@ -40,7 +40,9 @@ def get_current_submission(actor: Actor, appointment_id: UUID, now: datetime) ->
     return operations.view_current_submission(actor, appointment_id, now)
 
 
-@blueprint.operation("GET", "/staff/appointments/<uuid:appointment_id>/submissions", Access.STAFF)
+@blueprint.operation(
+    "GET", "/staff/appointments/<uuid:appointment_id>/submissions", Access.STAFF, read_only=True
+)
 def list_submissions(actor: Actor, appointment_id: UUID, query: PageQuery) -> SubmissionPage:
     """List the visit's submissions, newest first, with those that a reschedule made void."""
     return submission_queries.list_submissions(actor, appointment_id, query)

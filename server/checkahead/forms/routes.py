@@ -23,7 +23,7 @@ from checkahead.web.routing import ApiBlueprint
 blueprint = ApiBlueprint("forms")
 
 
-@blueprint.operation("GET", "/staff/consent-forms", Access.STAFF)
+@blueprint.operation("GET", "/staff/consent-forms", Access.STAFF, read_only=True)
 def list_consent_forms(actor: Actor, query: FormListQuery) -> ConsentFormPage:
     """List the clinic's consent forms without their text, oldest first and retired ones last."""
     return queries.list_consent_forms(actor, query)
@@ -37,7 +37,7 @@ def create_consent_form(
     return operations.create_consent_form(actor, body, now)
 
 
-@blueprint.operation("GET", "/staff/consent-forms/<uuid:form_id>", Access.STAFF)
+@blueprint.operation("GET", "/staff/consent-forms/<uuid:form_id>", Access.STAFF, read_only=True)
 def get_consent_form(actor: Actor, form_id: UUID) -> ConsentFormResponse:
     """Return the current version of a consent form."""
     return queries.get_consent_form(actor, form_id)
@@ -51,7 +51,7 @@ def update_consent_form(
     return operations.update_consent_form(actor, form_id, body, now)
 
 
-@blueprint.operation("GET", "/staff/questionnaires", Access.STAFF)
+@blueprint.operation("GET", "/staff/questionnaires", Access.STAFF, read_only=True)
 def list_questionnaires(actor: Actor, query: FormListQuery) -> QuestionnairePage:
     """List questionnaires without their questions, oldest first and retired ones last."""
     return queries.list_questionnaires(actor, query)
@@ -65,7 +65,9 @@ def create_questionnaire(
     return operations.create_questionnaire(actor, body, now)
 
 
-@blueprint.operation("GET", "/staff/questionnaires/<uuid:questionnaire_id>", Access.STAFF)
+@blueprint.operation(
+    "GET", "/staff/questionnaires/<uuid:questionnaire_id>", Access.STAFF, read_only=True
+)
 def get_questionnaire(actor: Actor, questionnaire_id: UUID) -> QuestionnaireResponse:
     """Return the current version of a questionnaire."""
     return queries.get_questionnaire(actor, questionnaire_id)

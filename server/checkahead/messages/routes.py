@@ -17,13 +17,13 @@ from checkahead.web.routing import ApiBlueprint
 blueprint = ApiBlueprint("messages")
 
 
-@blueprint.operation("GET", "/messages", Access.PATIENT)
+@blueprint.operation("GET", "/messages", Access.PATIENT, read_only=True)
 def list_messages(actor: Actor, query: PageQuery) -> InboxPage:
     """List the patient's messages, newest first, with the number that are unread."""
     return queries.list_received_messages(actor, query)
 
 
-@blueprint.operation("GET", "/messages/<uuid:message_id>", Access.PATIENT)
+@blueprint.operation("GET", "/messages/<uuid:message_id>", Access.PATIENT, read_only=True)
 def get_message(actor: Actor, message_id: UUID) -> MessageResponse:
     """Return one of the patient's messages, without marking it read."""
     return queries.get_received_message(actor.user_id, message_id)

@@ -11,7 +11,7 @@ blueprint = ApiBlueprint("push")
 blueprint.cli.add_command(commands.generate_vapid_key)
 
 
-@blueprint.operation("GET", "/device/push-config", Access.PATIENT)
+@blueprint.operation("GET", "/device/push-config", Access.PATIENT, read_only=True)
 def get_push_config() -> PushConfigResponse:
     """Return the key that Android subscribes with, or null when Web Push is not set up."""
     private_key = get_settings().vapid_private_key

@@ -16,7 +16,7 @@ from flask import Blueprint, Response, request
 
 from checkahead.accounts.actor import Access, Actor
 from checkahead.accounts.authentication import authenticate_request
-from checkahead.database import commit_transaction
+from checkahead.database import commit_transaction, enable_autocommit
 from checkahead.web.bodies import read_json_body
 from checkahead.web.idempotency import IDEMPOTENCY_HEADER, run_idempotently
 from checkahead.web.validation import translate_validation_errors
@@ -36,6 +36,7 @@ class RouteView:
     consumes: str | None
     produces: str | None
     replayable: bool
+    read_only: bool
 
     @cached_property
     def type_hints(self) -> dict[str, Any]:
@@ -48,6 +49,8 @@ class RouteView:
 
     def __call__(self, **path_arguments: Any) -> Response:
         now = datetime.now(UTC)
+        if self.read_only:
+            enable_autocommit()
         actor = None if self.access is Access.PUBLIC else authenticate_request(self.access, now)
         arguments = path_arguments | self.build_arguments(actor, now)
         key = request.headers.get(IDEMPOTENCY_HEADER) if self.accepts_idempotency_key else None
@@ -95,17 +98,21 @@ class ApiBlueprint(Blueprint):
         consumes: str | None = None,
         produces: str | None = None,
         replayable: bool = True,
+        read_only: bool = False,
     ) -> Callable[[Handler], Handler]:
         """Register the decorated handler as one API operation.
 
         `consumes` is the media type of a body that the handler reads from `flask.request`; a
         multipart body has one part, named `file`. `produces` is the media type of a Flask response
         that the handler returns. `replayable=False` keeps the response out of the idempotency
-        table, for a route that returns a secret or deletes the caller.
+        table, for a route that returns a secret or deletes the caller. `read_only` runs the route
+        without a transaction, so its handler must neither write nor lock a row.
         """
 
         def register_handler(handler: Handler) -> Handler:
-            view = RouteView(handler, method, access, status, consumes, produces, replayable)
+            view = RouteView(
+                handler, method, access, status, consumes, produces, replayable, read_only
+            )
             update_wrapper(view, handler)
             self.add_url_rule(rule, handler.__name__, view, methods=[method])
             return handler

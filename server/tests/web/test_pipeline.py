@@ -5,6 +5,7 @@ import jwt
 import pytest
 from sqlalchemy.exc import OperationalError
 
+from checkahead.database import db
 from checkahead.web.bodies import MAX_JSON_BYTES
 from tests.support.accounts import get_field_errors, get_session_id
 
@@ -108,6 +109,17 @@ def test_server_error_hides_its_cause(patient_client, error, expected_status):
 
 
 def test_failed_request_saves_nothing(patient_client):
+    with patch("checkahead.patients.operations.get_profile", side_effect=RuntimeError):
+        patient_client.put("/profile", json=PROFILE_BODY)
+
+    assert patient_client.get("/profile").json["firstName"] == "Ada"
+
+
+def test_connection_has_transactions_again_after_a_read_only_route(patient_client):
+    # The pool then has one connection, which both requests use.
+    db.engine.dispose()
+    patient_client.get("/messages")
+
     with patch("checkahead.patients.operations.get_profile", side_effect=RuntimeError):
         patient_client.put("/profile", json=PROFILE_BODY)
 
