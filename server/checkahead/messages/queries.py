@@ -23,7 +23,12 @@ SELECT_MESSAGES = select(
 ).where(IS_RECIPIENT)
 COUNT_UNREAD = select(func.count()).where(IS_RECIPIENT, Message.read_at.is_(None))
 
-INBOX_PAGINATOR = Paginator(SELECT_MESSAGES, Message.sent_at, Message.id, descending=True)
+INBOX_PAGINATOR = Paginator(
+    SELECT_MESSAGES.add_columns(COUNT_UNREAD.correlate(None).label("unread_count")),
+    Message.sent_at,
+    Message.id,
+    descending=True,
+)
 # A patient who changed clinics keeps the earlier clinic's messages, which these staff may not read.
 SENT_PAGINATOR = Paginator(
     SELECT_MESSAGES.where(Message.org_id == bindparam("org_id")),
@@ -40,7 +45,7 @@ def count_unread_messages(recipient_id: UUID) -> int:
 
 def list_received_messages(actor: Actor, page: PageQuery) -> InboxPage:
     rows, next_cursor = INBOX_PAGINATOR.fetch_page(page, recipient_id=actor.user_id)
-    unread_count = count_unread_messages(actor.user_id)
+    unread_count = rows[0]["unread_count"] if rows else count_unread_messages(actor.user_id)
     return InboxPage(items=rows, next_cursor=next_cursor, unread_count=unread_count)
 
 

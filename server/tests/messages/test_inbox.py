@@ -42,14 +42,14 @@ def test_list_omits_messages_of_other_patients(other_patient_client):
 
 
 @pytest.mark.parametrize("message_count", [1, 40])
-def test_list_runs_three_statements(patient_client, patient, message_count):
+def test_list_runs_two_statements(patient_client, patient, message_count):
     send_messages([build_draft(patient)] * message_count, NOW)
     commit_transaction()
 
     with capture_statements() as statements:
         patient_client.get("/messages")
 
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 def test_get_returns_message_without_marking_it_read(patient_client, patient, message_id):
