@@ -53,9 +53,9 @@ def build_environment(database_url, redis_url, push_service_url):
     }
 
 
-def is_api_ready(url):
+def is_available(url):
     try:
-        return httpx.get(f"{url}/ready").is_success
+        return httpx.get(url).is_success
     except httpx.TransportError:
         return False
 
@@ -77,7 +77,7 @@ def run_deployment(environment, log_directory, replica_count):
         address = f"{HOST}:{find_free_port()}"
         url = f"http://{address}"
         command = f"gunicorn --bind {address} --workers 1"
-        return Service(url, create_process(name, command, lambda: is_api_ready(url)))
+        return Service(url, create_process(name, command, lambda: is_available(f"{url}/ready")))
 
     deployment = Deployment(
         apis=[create_api(f"api{index}") for index in range(replica_count)],
