@@ -26,6 +26,8 @@ def create_app(settings: Settings, push_senders: PushSenders) -> Flask:
         # A token only names a session row, and that row decides when it ends.
         JWT_ACCESS_TOKEN_EXPIRES=False,
         JWT_ENCODE_NBF=False,
+        # No token travels in a cookie, so none needs a CSRF claim.
+        JWT_COOKIE_CSRF_PROTECT=False,
     )
     JWTManager(app)
     init_database(app, settings)
