@@ -10,6 +10,8 @@ import {
 } from '../../support/appointments';
 import { PROFILE } from '../../support/profile';
 import { renderScreen } from '../../support/renderScreen';
+import { PATIENT_USER } from '../../support/users';
+import { setUpWindow } from '../../support/window';
 
 const renderHome = (appointments, responses) =>
   renderScreen(PatientHomeScreen, {
@@ -136,4 +138,20 @@ it('asks which location to call when there is no visit', async () => {
   await waitFor(() =>
     expect(device.store.getState().openedLinks).toEqual([`tel:${annex.phone}`]),
   );
+});
+
+describe.each([
+  { width: 320, fontScale: 1 },
+  { width: 390, fontScale: 2 },
+])('at width $width and font scale $fontScale', dimensions => {
+  setUpWindow(dimensions);
+
+  it("does not truncate the clinic's name", async () => {
+    await renderHome([]);
+    await screen.findByText('Nothing booked yet');
+
+    expect(screen.getByText(PATIENT_USER.orgName)).not.toHaveProp(
+      'numberOfLines',
+    );
+  });
 });

@@ -15,7 +15,7 @@ const getDayPeriod = now => {
   return hour < 12 ? 'morning' : 'afternoon';
 };
 
-const GreetingHeader = ({ now }) => {
+const GreetingHeader = ({ now, showsClinicName }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const user = useSessionUser();
@@ -40,14 +40,16 @@ const GreetingHeader = ({ now }) => {
         >
           {t(`greeting.${getDayPeriod(now)}`, { name: user.firstName })}
         </ThemedText>
-        <ThemedText
-          variant="small"
-          color="textSubtle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
-        >
-          {user.orgName}
-        </ThemedText>
+        {showsClinicName && (
+          <ThemedText
+            variant="small"
+            color="textSubtle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_SHAPE_MAX_FONT_SCALE}
+          >
+            {user.orgName}
+          </ThemedText>
+        )}
       </Column>
       <IconButton
         icon="bell-outline"

@@ -1,0 +1,21 @@
+import { render, screen } from '@testing-library/react-native';
+import VisitProgress from '../../../src/components/appointments/VisitProgress';
+import { setUpWindow } from '../../support/window';
+
+it.each([
+  ['Requested', 'Step 1 of 4: Requested'],
+  ['Confirmed', 'Step 2 of 4: Confirmed'],
+  ['PreCheckinReady', 'Step 3 of 4: Pre Check-in Ready'],
+  ['PreCheckedIn', 'Step 3 of 4: Pre Checked-in'],
+  ['Arrived', 'Step 4 of 4: Arrived'],
+])('labels the status %s as "%s"', async (status, expectedLabel) => {
+  await render(<VisitProgress status={status} />);
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(expectedLabel);
+});
+
+it('renders nothing for a cancelled visit', async () => {
+  await render(<VisitProgress status="Cancelled" />);
+
+  expect(screen.queryByRole('img')).toBeNull();
+});
