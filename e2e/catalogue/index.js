@@ -3,6 +3,7 @@ import { clinicScreens } from './screens/clinic';
 import { formScreens } from './screens/forms';
 import { frontDeskScreens } from './screens/frontDesk';
 import { kioskScreens } from './screens/kiosk';
+import { notificationTapScreens } from './screens/notificationTaps';
 import { patientScreens } from './screens/patient';
 import { patientRecordScreens } from './screens/patientRecords';
 import { precheckinScreens } from './screens/precheckin';
@@ -26,6 +27,7 @@ import { precheckinScreens } from './screens/precheckin';
 export const SCREENS = [
   ...accountScreens,
   ...patientScreens,
+  ...notificationTapScreens,
   ...precheckinScreens,
   ...frontDeskScreens,
   ...patientRecordScreens,

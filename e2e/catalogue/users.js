@@ -7,6 +7,7 @@ import {
   createEmptyClinic,
   createPatient,
   createUnlinkedPatient,
+  submitPrecheckin,
 } from '../support/records';
 
 /**
@@ -60,6 +61,18 @@ export const NEW_UNLINKED_PATIENT = {
 export const NEW_PATIENT = {
   createRecords: async () => createPatient(await createClinic()),
   signIn,
+};
+
+/** Its `records` are the `clinic`, the `patient` and a pre checked-in `visit`. */
+export const NEW_PATIENT_WITH_BARCODE = {
+  createRecords: async () => {
+    const clinic = await createClinic();
+    const patient = await createPatient(clinic);
+    const visit = await bookVisit(clinic, patient);
+    await submitPrecheckin(patient, visit);
+    return { clinic, patient, visit };
+  },
+  signIn: (page, { patient }) => signIn(page, patient),
 };
 
 /** A child, so that a guardian signs. */

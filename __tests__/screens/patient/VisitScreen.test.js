@@ -2,17 +2,37 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import { useAppointmentsQuery } from '../../../src/api/services/appointments';
 import VisitScreen from '../../../src/screens/patient/VisitScreen';
+import { useConnectionStore } from '../../../src/store/connectionStore';
 import { buildAppointment } from '../../support/appointments';
+import { buildMessage } from '../../support/messages';
+import { buildPage } from '../../support/mockApi';
 import { renderScreen } from '../../support/renderScreen';
 
 const params = { appointmentId: 'appointment-1' };
 const DETAIL_ROUTE = 'GET /appointments/appointment-1';
+const MESSAGE_ROUTE = 'GET /messages/message-1';
 
 const renderVisit = fields =>
   renderScreen(VisitScreen, {
     params,
     responses: { [DETAIL_ROUTE]: buildAppointment(fields) },
   });
+
+const VisitWithLoadedList = props => {
+  useAppointmentsQuery('upcoming');
+  return <VisitScreen {...props} />;
+};
+
+const renderOfflineVisit = cachedAppointments => {
+  useConnectionStore.setState({ isDeviceOnline: false });
+  return renderScreen(VisitWithLoadedList, {
+    params,
+    responses: {
+      'GET /appointments': buildPage(cachedAppointments),
+      [DETAIL_ROUTE]: new ApiError('offline'),
+    },
+  });
+};
 
 it.each([
   ['Requested', 'The clinic has your request'],
@@ -70,18 +90,59 @@ it('links to the submission once pre check-in is done', async () => {
 });
 
 it('shows the copy from the cached list when offline', async () => {
-  const VisitWithLoadedList = props => {
-    useAppointmentsQuery('upcoming');
-    return <VisitScreen {...props} />;
-  };
-
-  await renderScreen(VisitWithLoadedList, {
-    params,
-    responses: {
-      'GET /appointments': { items: [buildAppointment()], nextCursor: null },
-      [DETAIL_ROUTE]: new ApiError('offline'),
-    },
-  });
+  await renderOfflineVisit([buildAppointment()]);
 
   expect(await screen.findByText('Dr. Maya Okafor')).toBeOnTheScreen();
+});
+
+it('says when a cached visit was updated', async () => {
+  await renderOfflineVisit([buildAppointment()]);
+
+  expect(await screen.findByText(/Updated/)).toBeOnTheScreen();
+});
+
+it('gives no update time for a visit that is not cached', async () => {
+  await renderOfflineVisit([]);
+  await screen.findByText('This needs a connection');
+
+  expect(screen.queryByText(/Updated/)).toBeNull();
+});
+
+describe('opened from a message', () => {
+  const renderWithMessage = responses =>
+    renderScreen(VisitScreen, {
+      params: { ...params, messageId: 'message-1' },
+      responses,
+    });
+
+  it('shows a skeleton while only the message loads', async () => {
+    await renderWithMessage({ [DETAIL_ROUTE]: buildAppointment() });
+    await screen.findByText('Dr. Maya Okafor');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('loads a failed message on Retry', async () => {
+    await renderWithMessage({
+      [DETAIL_ROUTE]: buildAppointment(),
+      [MESSAGE_ROUTE]: jest
+        .fn()
+        .mockRejectedValueOnce(new ApiError('server'))
+        .mockResolvedValue(buildMessage({ body: 'Please fast.' })),
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Please fast.')).toBeOnTheScreen();
+  });
+
+  it('offers one Retry when the visit fails too', async () => {
+    await renderWithMessage({
+      [DETAIL_ROUTE]: new ApiError('server'),
+      [MESSAGE_ROUTE]: new ApiError('server'),
+    });
+    await screen.findByText("We couldn't load this");
+
+    expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+  });
 });

@@ -1,3 +1,4 @@
+import { setDeviceState } from '../../support/app';
 import {
   confirmDetails,
   decideConsentForms,
@@ -13,6 +14,7 @@ import {
   waitForText,
 } from '../steps';
 import {
+  NEW_PATIENT_WITH_BARCODE,
   NEW_PATIENT_WITH_VISIT,
   PATIENT,
   PATIENT_WITH_BARCODE,
@@ -39,6 +41,12 @@ const openSubmission = [
   tapButton('Show barcode'),
   tapButton('See what you submitted'),
 ];
+
+const cancelVisitInBackground = async (page, { patient, visit }) => {
+  await setDeviceState(page, { appState: 'background' });
+  await patient.api.post(`/appointments/${visit.id}/cancel`);
+  await setDeviceState(page, { appState: 'active' });
+};
 
 export const precheckinScreens = [
   { name: 'precheckin-visit', steps: [openWizard], states: RECORD_STATES },
@@ -79,6 +87,18 @@ export const precheckinScreens = [
     route: 'Barcode',
     user: PATIENT_WITH_BARCODE,
     steps: [tapButton('Show barcode')],
+    // Only a cached visit leads here, so these show the ticket and 'offline-unloaded' cannot occur.
+    states: ['loading', 'error'],
+  },
+  {
+    name: 'precheckin-barcode-cancelled',
+    route: 'Barcode',
+    user: NEW_PATIENT_WITH_BARCODE,
+    steps: [
+      tapButton('Show barcode'),
+      cancelVisitInBackground,
+      waitForText('This visit was cancelled'),
+    ],
   },
   {
     name: 'precheckin-submission',

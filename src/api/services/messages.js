@@ -36,8 +36,8 @@ export const useMessageQuery = messageId => {
     queryKey: [...queryKeys.messages, 'detail', messageId],
     queryFn: () => sendRequest({ url: `/messages/${messageId}` }),
     initialData: () => findCachedItem(queryClient, INBOX_KEY, messageId),
-    // The text of a message never changes.
-    staleTime: 'static',
+    // The text never changes, but 'static' would also stop a failed load from being repeated.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
   });
 };
 

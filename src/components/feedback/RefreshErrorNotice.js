@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice } from '../ui';
+import RetryNotice from './RetryNotice';
 
 /** Says that the data on screen may be stale. OfflineNotice covers the offline case. */
 const RefreshErrorNotice = ({ query, style }) => {
@@ -10,15 +10,7 @@ const RefreshErrorNotice = ({ query, style }) => {
   }
   return (
     <View style={style}>
-      <Notice tone="warning" message={t('errors.refreshFailed')}>
-        <Button
-          label={t('actions.retry')}
-          variant="neutral"
-          size="compact"
-          isBusy={query.isFetching}
-          onPress={query.refetch}
-        />
-      </Notice>
+      <RetryNotice query={query} message={t('errors.refreshFailed')} />
     </View>
   );
 };

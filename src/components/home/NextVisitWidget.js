@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, SkeletonLines, ThemedText } from '../ui';
+import VisitHeroPlaceholders from '../appointments/VisitHeroPlaceholders';
+import { Button, Card, Column, ThemedText } from '../ui';
 import NextVisitCard from './NextVisitCard';
 import WidgetContent from './WidgetContent';
 
@@ -17,29 +18,7 @@ const NextVisitWidget = ({ query, appointment, now }) => {
       <ThemedText role="heading" weight="semibold" tone="accent">
         {t('nextVisit.title')}
       </ThemedText>
-      <WidgetContent
-        query={query}
-        skeleton={
-          <>
-            <SkeletonLines
-              color="accentLine"
-              widths={['75%']}
-              lineHeight={28}
-            />
-            <SkeletonLines color="accentLine" widths={['50%', '85%']} />
-            <SkeletonLines
-              color="accentLine"
-              widths={['100%']}
-              lineHeight={40}
-            />
-            <SkeletonLines
-              color="accentLine"
-              widths={['100%']}
-              lineHeight={52}
-            />
-          </>
-        }
-      >
+      <WidgetContent query={query} skeleton={<VisitHeroPlaceholders />}>
         <Column gap="lg">
           <Column gap="xs">
             <ThemedText variant="title">{t('nextVisit.emptyTitle')}</ThemedText>

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes } from '../../theme';
-import { Column, Row } from '../ui';
+import { Row, Skeleton } from '../ui';
 
 const ROWS = [
   { cellCount: 5, height: sizes.dateTileHeight },
@@ -10,11 +9,10 @@ const ROWS = [
 ];
 
 const SlotPickerSkeleton = () => {
-  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <Column accessible role="progressbar" aria-label={t('loading')} gap="sm">
+    <Skeleton gap="sm">
       {ROWS.map(({ cellCount, height }, rowIndex) => (
         <Row key={rowIndex}>
           {Array.from({ length: cellCount }, (_, cellIndex) => (
@@ -22,7 +20,7 @@ const SlotPickerSkeleton = () => {
           ))}
         </Row>
       ))}
-    </Column>
+    </Skeleton>
   );
 };
 

@@ -1,20 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, radii } from '../../theme';
 import Card from './Card';
-import Column from './Column';
 import Row from './Row';
+import Skeleton from './Skeleton';
 import SkeletonLines from './SkeletonLines';
 
 const LINE_WIDTHS = ['70%', '90%', '45%'];
 
 /** The loading state of a list or widget. */
 const SkeletonCards = ({ count = 3 }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <Column accessible role="progressbar" aria-label={t('loading')} gap="md">
+    <Skeleton gap="md">
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
@@ -23,7 +21,7 @@ const SkeletonCards = ({ count = 3 }) => {
           </Row>
         </Card>
       ))}
-    </Column>
+    </Skeleton>
   );
 };
 

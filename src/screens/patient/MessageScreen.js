@@ -4,6 +4,7 @@ import { QueryContent } from '../../components/feedback';
 import { Screen, StackHeader } from '../../components/layout';
 import ClinicPhonesCard from '../../components/messages/ClinicPhonesCard';
 import MessageCard from '../../components/messages/MessageCard';
+import MessageSkeleton from '../../components/messages/MessageSkeleton';
 
 const MessageScreen = ({ route }) => {
   const { t } = useTranslation('messages');
@@ -11,7 +12,7 @@ const MessageScreen = ({ route }) => {
 
   return (
     <Screen header={<StackHeader title={t('detail.title')} />}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<MessageSkeleton />}>
         {message => (
           <>
             <MessageCard message={message} />

@@ -6,6 +6,7 @@ import VisitActionSheet from '../../components/appointments/VisitActionSheet';
 import VisitDetailsCard from '../../components/appointments/VisitDetailsCard';
 import VisitHero from '../../components/appointments/VisitHero';
 import VisitNextStepCard from '../../components/appointments/VisitNextStepCard';
+import VisitSkeleton from '../../components/appointments/VisitSkeleton';
 import { QueryContent } from '../../components/feedback';
 import { Screen, StackHeader } from '../../components/layout';
 import VisitMessage from '../../components/messages/VisitMessage';
@@ -15,15 +16,18 @@ const VisitScreen = ({ route }) => {
   const { t } = useTranslation('appointments');
   const query = useAppointmentQuery(appointmentId);
   const { startAction, sheetProps } = useVisitActions();
+  const isLoaded = Boolean(query.data);
 
   return (
     <Screen
       header={<StackHeader title={t('visit.title')} />}
-      offlineNotice={{ updatedAt: query.dataUpdatedAt }}
+      offlineNotice={{ updatedAt: isLoaded ? query.dataUpdatedAt : undefined }}
       onRefresh={query.refetch}
     >
-      {messageId && <VisitMessage messageId={messageId} />}
-      <QueryContent query={query}>
+      {messageId && (
+        <VisitMessage messageId={messageId} isVisitLoaded={isLoaded} />
+      )}
+      <QueryContent query={query} skeleton={<VisitSkeleton />}>
         {appointment => (
           <>
             <VisitHero appointment={appointment} />
