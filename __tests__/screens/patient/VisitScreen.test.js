@@ -109,6 +109,14 @@ it('gives no update time for a visit that is not cached', async () => {
 });
 
 describe('opened from a message', () => {
+  const MESSAGE = buildMessage();
+
+  const failOnce = response =>
+    jest
+      .fn()
+      .mockRejectedValueOnce(new ApiError('server'))
+      .mockResolvedValue(response);
+
   const renderWithMessage = responses =>
     renderScreen(VisitScreen, {
       params: { ...params, messageId: 'message-1' },
@@ -125,15 +133,12 @@ describe('opened from a message', () => {
   it('loads a failed message on Retry', async () => {
     await renderWithMessage({
       [DETAIL_ROUTE]: buildAppointment(),
-      [MESSAGE_ROUTE]: jest
-        .fn()
-        .mockRejectedValueOnce(new ApiError('server'))
-        .mockResolvedValue(buildMessage({ body: 'Please fast.' })),
+      [MESSAGE_ROUTE]: failOnce(MESSAGE),
     });
 
     await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
-    expect(await screen.findByText('Please fast.')).toBeOnTheScreen();
+    expect(await screen.findByText(MESSAGE.body)).toBeOnTheScreen();
   });
 
   it('offers one Retry when the visit fails too', async () => {
@@ -144,5 +149,16 @@ describe('opened from a message', () => {
     await screen.findByText("We couldn't load this");
 
     expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+  });
+
+  it("loads a failed message on the visit's Retry", async () => {
+    await renderWithMessage({
+      [DETAIL_ROUTE]: failOnce(buildAppointment()),
+      [MESSAGE_ROUTE]: failOnce(MESSAGE),
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText(MESSAGE.body)).toBeOnTheScreen();
   });
 });

@@ -30,7 +30,7 @@ export const useMessagesQuery = () =>
 export const useUnreadCount = () => useMessagesQuery().data?.unreadCount ?? 0;
 
 /** The cached list supplies it when offline. Data: {@link import('../schema').MessageResponse}. */
-export const useMessageQuery = messageId => {
+export const useMessageQuery = (messageId, queryOptions) => {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: [...queryKeys.messages, 'detail', messageId],
@@ -38,6 +38,7 @@ export const useMessageQuery = messageId => {
     initialData: () => findCachedItem(queryClient, INBOX_KEY, messageId),
     // The text never changes, but 'static' would also stop a failed load from being repeated.
     staleTime: ({ state }) => (state.data ? 'static' : 0),
+    ...queryOptions,
   });
 };
 

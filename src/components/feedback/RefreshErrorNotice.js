@@ -2,10 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import RetryNotice from './RetryNotice';
 
-/** Says that the data on screen may be stale. OfflineNotice covers the offline case. */
+/** OfflineNotice covers the offline case. */
+export const hasRefreshError = query =>
+  query.isRefetchError && query.error.kind !== 'offline';
+
+/** Says that the data on screen may be stale. */
 const RefreshErrorNotice = ({ query, style }) => {
   const { t } = useTranslation();
-  if (!query.isRefetchError || query.error.kind === 'offline') {
+  if (!hasRefreshError(query)) {
     return null;
   }
   return (

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useMessageQuery } from '../../api/services/messages';
+import { hasRefreshError } from '../feedback/RefreshErrorNotice';
 import RetryNotice from '../feedback/RetryNotice';
 import MessageCard from './MessageCard';
 import MessageSkeleton from './MessageSkeleton';
 
-/**
- * The message that a visit was opened from. The visit does not wait for it. Until `isVisitLoaded`,
- * the visit's loading or error state stands for both.
- */
-const VisitMessage = ({ messageId, isVisitLoaded }) => {
+/** The message that the visit of `visitQuery` was opened from. The visit does not wait for it. */
+const VisitMessage = ({ messageId, visitQuery }) => {
   const { t } = useTranslation('messages');
-  const query = useMessageQuery(messageId);
+  // Enabling the query repeats a failed load, so the visit's Retry also loads the message.
+  const query = useMessageQuery(messageId, { enabled: !visitQuery.isError });
   if (query.data) {
     return <MessageCard message={query.data} />;
   }
-  if (!isVisitLoaded) {
+  // The visit's skeleton or Retry stands for both.
+  if (!visitQuery.data || hasRefreshError(visitQuery)) {
     return null;
   }
   return query.isError ? (

@@ -16,17 +16,14 @@ const VisitScreen = ({ route }) => {
   const { t } = useTranslation('appointments');
   const query = useAppointmentQuery(appointmentId);
   const { startAction, sheetProps } = useVisitActions();
-  const isLoaded = Boolean(query.data);
 
   return (
     <Screen
       header={<StackHeader title={t('visit.title')} />}
-      offlineNotice={{ updatedAt: isLoaded ? query.dataUpdatedAt : undefined }}
+      offlineNotice={{ updatedAt: query.data && query.dataUpdatedAt }}
       onRefresh={query.refetch}
     >
-      {messageId && (
-        <VisitMessage messageId={messageId} isVisitLoaded={isLoaded} />
-      )}
+      {messageId && <VisitMessage messageId={messageId} visitQuery={query} />}
       <QueryContent query={query} skeleton={<VisitSkeleton />}>
         {appointment => (
           <>
