@@ -19,3 +19,22 @@ it('renders nothing for a cancelled visit', async () => {
 
   expect(screen.queryByRole('img')).toBeNull();
 });
+
+describe.each([
+  { width: 390, fontScale: 1, expectedDirection: 'row' },
+  { width: 320, fontScale: 1, expectedDirection: 'column' },
+  { width: 390, fontScale: 2, expectedDirection: 'column' },
+])(
+  'at width $width and font scale $fontScale',
+  ({ expectedDirection, ...dimensions }) => {
+    setUpWindow(dimensions);
+
+    it(`lays the steps out in a ${expectedDirection}`, async () => {
+      await render(<VisitProgress status="Confirmed" />);
+
+      expect(screen.getByRole('img')).toHaveStyle({
+        flexDirection: expectedDirection,
+      });
+    });
+  },
+);

@@ -154,4 +154,15 @@ describe.each([
       'numberOfLines',
     );
   });
+
+  it('puts each count of visits on its own line', async () => {
+    await renderHome([
+      buildAppointment({ status: 'Requested', scheduledAt: null }),
+    ]);
+
+    expect(await screen.findByText(/^1 upcoming/)).toHaveProp(
+      'children',
+      '1 upcoming\n1 waiting for the clinic',
+    );
+  });
 });

@@ -36,7 +36,7 @@ const VisitProgress = ({ status }) => {
         stepCount: STEPS.length,
         status: t(`common:status.${status}`),
       })}
-      style={!isVertical && styles.row}
+      style={isVertical ? styles.column : styles.row}
     >
       {STEPS.map((step, index) => (
         <VisitProgressStep
@@ -53,6 +53,7 @@ const VisitProgress = ({ status }) => {
 };
 
 const styles = StyleSheet.create({
+  column: { flexDirection: 'column' },
   row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
 });
 

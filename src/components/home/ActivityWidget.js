@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMessagesQuery, useUnreadCount } from '../../api/services/messages';
 import useClinicTime from '../../hooks/useClinicTime';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { Icon, Row, ThemedText } from '../ui';
 import SummaryWidget from './SummaryWidget';
 
@@ -14,7 +15,7 @@ const ActivityWidget = ({ now }) => {
 
   const describeLatest = ({ sentAt }) =>
     getCalendarDate(sentAt) === getCalendarDate(now)
-      ? t('latestToday', { time: formatTime(sentAt) })
+      ? t('latestToday', { time: preventTimeBreak(formatTime(sentAt)) })
       : t('latestEarlier', { day: formatInstant(sentAt, 'monthAndDay') });
 
   return (

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { Column, Icon, Row, SkeletonLines, ThemedText, Touchable } from '../ui';
 
 /** The counts of the upcoming `query`. NextVisitWidget shows the Retry button of the same query. */
 const AppointmentsSummary = ({ query }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
 
   const describeCounts = ({ items }) => {
     const requestCount = items.filter(
@@ -17,7 +19,7 @@ const AppointmentsSummary = ({ query }) => {
       requestCount > 0 && t('appointments.waiting', { count: requestCount }),
     ]
       .filter(Boolean)
-      .join(' · ');
+      .join(isNarrow ? '\n' : ' · ');
   };
 
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSessionUser } from '../../store/sessionStore';
-import { spacing } from '../../theme';
-import { Decoration, Icon, Row, ThemedText } from '../ui';
+import { HEADER_MAX_FONT_SCALE, spacing } from '../../theme';
+import { Icon, Row, ThemedText } from '../ui';
 
 /** The clinic's full name, for a layout in which GreetingHeader has no room for it. */
 const ClinicName = () => {
@@ -9,10 +9,13 @@ const ClinicName = () => {
 
   return (
     <Row style={styles.row}>
-      <Decoration>
-        <Icon name="hospital-building" size={18} />
-      </Decoration>
-      <ThemedText variant="small" color="textSubtle">
+      <Icon name="hospital-building" size={18} />
+
+      <ThemedText
+        variant="small"
+        color="textSubtle"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+      >
         {orgName}
       </ThemedText>
     </Row>
