@@ -38,6 +38,8 @@ export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export const PRESSED_OPACITY = 0.65;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Caps the text scale in headers, which stay on screen, as the systems' own bars do. */
 export const HEADER_MAX_FONT_SCALE = 1.3;
 

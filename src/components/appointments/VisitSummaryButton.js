@@ -52,7 +52,7 @@ const VisitSummaryButton = ({ appointment, hasChevron, onPress }) => {
           </ThemedText>
         )}
         <ThemedText variant="heading">{provider.displayName}</ThemedText>
-        <ThemedText color="textSubtle" numberOfLines={2}>
+        <ThemedText color="textSubtle" numberOfLines={isNarrow ? 4 : 2}>
           {`${timeText} · ${reason}`}
         </ThemedText>
         <Row style={styles.status}>

@@ -1,10 +1,12 @@
-import { Card, IconTile, Row, ThemedText } from '../ui';
+import { Card, Decoration, IconTile, Row, ThemedText } from '../ui';
 
 /** Says what the form under it is for. */
 const IntroCard = ({ icon, title, message }) => (
   <Card variant="hero" gap="sm">
     <Row gap="md">
-      <IconTile icon={icon} tone="surface" />
+      <Decoration>
+        <IconTile icon={icon} tone="surface" />
+      </Decoration>
       <ThemedText role="heading" variant="heading">
         {title}
       </ThemedText>

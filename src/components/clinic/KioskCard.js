@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useClinicTime from '../../hooks/useClinicTime';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { Button, Card, Column, Divider, KeyValueRow, ListRow } from '../ui';
 
 const KioskCard = ({ kiosk, onRevoke }) => {
@@ -17,12 +18,12 @@ const KioskCard = ({ kiosk, onRevoke }) => {
         />
         <KeyValueRow
           label={t('started')}
-          value={formatVisitTime(kiosk.createdAt)}
+          value={preventTimeBreak(formatVisitTime(kiosk.createdAt))}
         />
         <Divider />
         <KeyValueRow
           label={t('lastActive')}
-          value={formatVisitTime(kiosk.lastSeenAt)}
+          value={preventTimeBreak(formatVisitTime(kiosk.lastSeenAt))}
         />
       </Column>
       <Button

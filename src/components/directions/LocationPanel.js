@@ -8,7 +8,15 @@ import {
 } from '../../theme';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 import { useContentInsets } from '../layout';
-import { Column, Divider, Icon, IconTile, Row, ThemedText } from '../ui';
+import {
+  Column,
+  Decoration,
+  Divider,
+  Icon,
+  IconTile,
+  Row,
+  ThemedText,
+} from '../ui';
 import LocationAddress from './LocationAddress';
 import LocationButtons from './LocationButtons';
 
@@ -30,16 +38,20 @@ const LocationPanel = ({ location }) => {
         contentContainerStyle={styles.content}
       >
         <Row gap="lg" align="flex-start">
-          <IconTile icon="hospital-building" size={sizes.avatar} />
+          <Decoration>
+            <IconTile icon="hospital-building" size={sizes.avatar} />
+          </Decoration>
           <Column fill>
             <LocationAddress location={location} />
           </Column>
         </Row>
         <Divider />
         <Row gap="lg">
-          <View style={styles.phoneIcon}>
-            <Icon name="phone-outline" tone="accent" />
-          </View>
+          <Decoration>
+            <View style={styles.phoneIcon}>
+              <Icon name="phone-outline" tone="accent" />
+            </View>
+          </Decoration>
           <ThemedText selectable>
             {formatPhoneNumber(location.phone)}
           </ThemedText>

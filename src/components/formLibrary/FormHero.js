@@ -1,9 +1,11 @@
-import { Card, Column, IconTile, Row, ThemedText } from '../ui';
+import { Card, Column, Decoration, IconTile, Row, ThemedText } from '../ui';
 
 const FormHero = ({ icon, title, detail, chips }) => (
   <Card variant="hero">
     <Row gap="md">
-      <IconTile icon={icon} tone="surface" />
+      <Decoration>
+        <IconTile icon={icon} tone="surface" />
+      </Decoration>
       <Column fill>
         <ThemedText role="heading" variant="heading">
           {title}

@@ -7,7 +7,7 @@ import { getStartTime } from '../../utils/appointments';
 import { formatBirthDate } from '../../utils/calendarDate';
 import { formatShortName } from '../../utils/names';
 import DateTile from '../appointments/DateTile';
-import { Card, Column, Row, ThemedText, Touchable } from '../ui';
+import { Card, Column, Decoration, Row, ThemedText, Touchable } from '../ui';
 import DetailLine from './DetailLine';
 import TimeTile from './TimeTile';
 import VisitChips from './VisitChips';
@@ -48,7 +48,7 @@ const StaffVisitCard = ({
 }) => {
   const navigation = useNavigation();
   const { title, lines } = useCardText(appointment, variant);
-  const StartTile = variant === 'day' ? TimeTile : DateTile;
+  const startTime = getStartTime(appointment);
 
   return (
     <Card style={styles.card}>
@@ -59,7 +59,13 @@ const StaffVisitCard = ({
           }
           style={styles.summary}
         >
-          <StartTile instant={getStartTime(appointment)} />
+          {variant === 'day' ? (
+            <TimeTile instant={startTime} />
+          ) : (
+            <Decoration>
+              <DateTile instant={startTime} />
+            </Decoration>
+          )}
           <Column fill gap="field">
             <Column>
               <Row wrap justify="space-between" gap="xs">

@@ -1,5 +1,5 @@
 import useClinicTime from '../../hooks/useClinicTime';
-import { Card, Column, Row, ThemedText } from '../ui';
+import { Card, Column, Decoration, Row, ThemedText } from '../ui';
 import MessageIcon from './MessageIcon';
 
 /** The full text of `message`, above `children`. */
@@ -9,7 +9,9 @@ const MessageCard = ({ message, children }) => {
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        <MessageIcon kind={message.kind} />
+        <Decoration>
+          <MessageIcon kind={message.kind} />
+        </Decoration>
         <Column fill>
           <ThemedText selectable role="heading" variant="heading">
             {message.title}

@@ -1,8 +1,8 @@
-import { Icon, Row, ThemedText } from '../ui';
+import { LeadingIcon, Row, ThemedText } from '../ui';
 
 const StepHint = ({ icon = 'information-outline', text }) => (
   <Row align="flex-start">
-    <Icon name={icon} size={20} />
+    <LeadingIcon name={icon} />
     <ThemedText variant="small" color="textSubtle">
       {text}
     </ThemedText>

@@ -1,10 +1,12 @@
-import { Avatar, Card, Column, Row, ThemedText } from '../ui';
+import { Avatar, Card, Column, Decoration, Row, ThemedText } from '../ui';
 import ProviderStatusChip from './ProviderStatusChip';
 
 const ProviderHero = ({ provider }) => (
   <Card variant="hero">
     <Row gap="md" align="flex-start">
-      <Avatar name={provider.displayName} tone="filled" size={56} />
+      <Decoration>
+        <Avatar name={provider.displayName} tone="filled" size={56} />
+      </Decoration>
       <Column fill gap="field">
         <Column>
           <ThemedText role="heading" variant="heading" weight="bold">

@@ -3,20 +3,31 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import useClinicTime from '../../hooks/useClinicTime';
 import { usePlatform } from '../../platform/PlatformContext';
 import { enqueueToast } from '../../store/toastStore';
-import { spacing } from '../../theme';
+import { maxWidths, spacing } from '../../theme';
 import { formatCalendarDate } from '../../utils/calendarDate';
 import { Column, FieldMessage } from '../ui';
 import SlotButton from './SlotButton';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+const MAX_COLUMN_COUNT = 3;
+/** The width of "10:00 AM" at a font scale of 1, and of the padding and borders around it. */
+const LABEL_WIDTH = 74;
+const FRAME_WIDTH = 20;
+
+const getColumnCount = ({ width, fontScale }) => {
+  const gridWidth = Math.min(width - 2 * spacing.lg, maxWidths.form);
+  const minCellWidth = LABEL_WIDTH * fontScale + FRAME_WIDTH;
+  const fittingCount = Math.floor(gridWidth / minCellWidth);
+  return Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
+};
 
 /** The times of one `day`. `value` lists the chosen instants of every day. */
 const SlotGrid = ({ day, value, maxCount, onChange }) => {
   const { t } = useTranslation('appointments');
   const { haptics } = usePlatform();
   const { formatInstant, getZoneLabel } = useClinicTime();
-  const { fontScale } = useWindowDimensions();
-  const cellWidth = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.3%';
+  const columnCount = getColumnCount(useWindowDimensions());
+  // Just under 100% in total, so that rounding cannot wrap the last cell of a row.
+  const cellWidth = `${99.9 / columnCount}%`;
   const isMultiple = maxCount > 1;
   const zone = getZoneLabel(day.slots.at(-1));
 

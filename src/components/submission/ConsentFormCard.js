@@ -1,5 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, IconTile, Row, ThemedText } from '../ui';
+import {
+  Card,
+  Column,
+  Decoration,
+  Divider,
+  IconTile,
+  Row,
+  ThemedText,
+} from '../ui';
 import ConsentText from './ConsentText';
 
 /** A consent form as the patient reads it. An unpublished form has no `version`. */
@@ -9,7 +17,9 @@ const ConsentFormCard = ({ title, version, body }) => {
   return (
     <Card gap="lg">
       <Row gap="md">
-        <IconTile icon="file-document-outline" />
+        <Decoration>
+          <IconTile icon="file-document-outline" />
+        </Decoration>
         <Column fill>
           <ThemedText role="heading" variant="heading" weight="bold">
             {title}

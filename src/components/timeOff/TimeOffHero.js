@@ -1,7 +1,7 @@
 import useClinicTime from '../../hooks/useClinicTime';
 import { formatTimeOffDates, formatTimeOffHours } from '../../utils/timeOff';
 import DetailLine from '../frontDesk/DetailLine';
-import { Card, Column, IconTile, Row, ThemedText } from '../ui';
+import { Card, Column, Decoration, IconTile, Row, ThemedText } from '../ui';
 
 const TimeOffHero = ({ timeOff }) => {
   const { formatRelativeDate } = useClinicTime();
@@ -9,7 +9,9 @@ const TimeOffHero = ({ timeOff }) => {
   return (
     <Card variant="hero">
       <Row gap="md">
-        <IconTile icon="calendar-remove-outline" tone="surface" />
+        <Decoration>
+          <IconTile icon="calendar-remove-outline" tone="surface" />
+        </Decoration>
         <Column fill>
           <ThemedText variant="heading" weight="bold">
             {formatTimeOffDates(timeOff, formatRelativeDate)}

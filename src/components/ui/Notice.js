@@ -5,6 +5,7 @@ import { radii, spacing, useTheme } from '../../theme';
 import Column from './Column';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import LeadingIcon from './LeadingIcon';
 import Row from './Row';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
@@ -40,7 +41,7 @@ const Notice = ({
       style={[styles.notice, { backgroundColor: tones[tone].background }]}
     >
       <Row gap="md" align="flex-start">
-        <Icon name={icon} size={20} tone={tone} />
+        <LeadingIcon name={icon} tone={tone} />
         <Column fill>
           {Boolean(title) && (
             <ThemedText weight="semibold" tone={tone}>

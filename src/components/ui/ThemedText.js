@@ -1,7 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
-import { fontFamilies, textVariants, useTheme } from '../../theme';
+import {
+  MAX_FONT_SCALE,
+  fontFamilies,
+  textVariants,
+  useTheme,
+} from '../../theme';
 
-const MAX_FONT_SCALE = 2;
 // As in the systems' own text styles, large text grows less, so that a word fits on a line.
 const MAX_FONT_SCALES_BY_VARIANT = {
   jumbo: 1.2,

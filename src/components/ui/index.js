@@ -17,6 +17,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconTile } from './IconTile';
 export { default as KeyValueRow } from './KeyValueRow';
+export { default as LeadingIcon } from './LeadingIcon';
 export { default as ListCard } from './ListCard';
 export { default as ListRow } from './ListRow';
 export { default as Logo } from './Logo';

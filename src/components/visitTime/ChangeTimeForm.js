@@ -4,6 +4,7 @@ import { useStaffActionMutation } from '../../api/services/staffAppointments';
 import useClinicTime from '../../hooks/useClinicTime';
 import useExpectedVersion from '../../hooks/useExpectedVersion';
 import { getStartTime } from '../../utils/appointments';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { useFormSubmit } from '../form';
 import ChangedVisitNotice from '../frontDesk/ChangedVisitNotice';
 import DetailLine from '../frontDesk/DetailLine';
@@ -74,7 +75,9 @@ const ChangeTimeForm = ({ title, organisation, appointment, action }) => {
                 {scheduledAt
                   ? t('booked', { time: formatVisitTime(scheduledAt) })
                   : t('preferred', {
-                      times: preferredSlots.map(formatVisitTime).join('\n'),
+                      times: preventTimeBreak(
+                        preferredSlots.map(formatVisitTime).join('\n'),
+                      ),
                     })}
               </ThemedText>
               <DetailLine parts={[provider.displayName, location.name]} />

@@ -5,6 +5,7 @@ import VisitActionSheet from '../../components/appointments/VisitActionSheet';
 import VisitList from '../../components/appointments/VisitList';
 import { Screen, TabHeader } from '../../components/layout';
 import { Button, IconButton, SegmentedControl } from '../../components/ui';
+import useIsExtraNarrowLayout from '../../hooks/useIsExtraNarrowLayout';
 import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 
 const SCOPES = ['upcoming', 'past'];
@@ -13,6 +14,9 @@ const AppointmentListScreen = ({ navigation, route }) => {
   const { t } = useTranslation('appointments');
   const { scope = 'upcoming', highlightedId } = route.params ?? {};
   const isNarrow = useIsNarrowLayout();
+  const isExtraNarrow = useIsExtraNarrowLayout();
+  // In an extra narrow layout the button wraps under the title, where its label fits again.
+  const isRequestIconOnly = isNarrow && !isExtraNarrow;
   const query = useAppointmentsQuery(scope);
   const { startAction, sheetProps } = useVisitActions();
   const openRequestForm = () => navigation.navigate('RequestVisit');
@@ -31,7 +35,7 @@ const AppointmentListScreen = ({ navigation, route }) => {
           <TabHeader
             title={t('list.title')}
             action={
-              isNarrow ? (
+              isRequestIconOnly ? (
                 <IconButton tone="filled" {...requestProps} />
               ) : (
                 <Button variant="outline" size="pill" {...requestProps} />
