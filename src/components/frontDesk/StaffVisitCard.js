@@ -5,6 +5,7 @@ import useIsWideLayout from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme';
 import { getStartTime } from '../../utils/appointments';
 import { formatBirthDate } from '../../utils/calendarDate';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { formatShortName } from '../../utils/names';
 import DateTile from '../appointments/DateTile';
 import { Card, Column, Decoration, Row, ThemedText, Touchable } from '../ui';
@@ -28,7 +29,9 @@ const useCardText = (appointment, variant) => {
         : [[birthDate], [provider.displayName]],
     };
   }
-  const visitTime = formatVisitTime(getStartTime(appointment));
+  const visitTime = preventTimeBreak(
+    formatVisitTime(getStartTime(appointment)),
+  );
   return variant === 'patient'
     ? { title: visitTime, lines: [scheduleLine] }
     : { title: patientName, lines: [[visitTime], scheduleLine] };

@@ -1,4 +1,5 @@
 import useClinicTime from '../../hooks/useClinicTime';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { Card, Column, Decoration, Row, ThemedText } from '../ui';
 import MessageIcon from './MessageIcon';
 
@@ -17,7 +18,7 @@ const MessageCard = ({ message, children }) => {
             {message.title}
           </ThemedText>
           <ThemedText variant="small" color="textSubtle">
-            {formatVisitTime(message.sentAt)}
+            {preventTimeBreak(formatVisitTime(message.sentAt))}
           </ThemedText>
         </Column>
       </Row>
