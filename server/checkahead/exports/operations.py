@@ -1,20 +1,22 @@
 import json
+import pickle
 from dataclasses import dataclass
 from datetime import datetime
+from io import BytesIO
 from uuid import UUID
 
-from gevent.lock import BoundedSemaphore
 from werkzeug.utils import secure_filename
 
 from checkahead.accounts.actor import Actor
 from checkahead.appointments.lifecycle import record_appointment_audit_event
 from checkahead.audit.models import AuditAction
+from checkahead.child_process.parent import ChildProcess
+from checkahead.database import rollback_transaction
 from checkahead.exports.fhir.bundle import build_bundle
+from checkahead.exports.pdf.visit_document import build_visit_document
 from checkahead.exports.queries import VisitExport, load_card_photos, load_visit_export
-from checkahead.threadpool import run_in_thread_pool
 
-# `render_pdf` changes reportlab's global font registry, so a process renders one PDF at a time.
-render_semaphore = BoundedSemaphore(1)
+pdf_renderer = ChildProcess("checkahead.exports.pdf.document:render_pdf")
 
 
 @dataclass(frozen=True)
@@ -24,28 +26,31 @@ class ExportFile:
 
 
 def export_pdf(actor: Actor, appointment_id: UUID, now: datetime) -> ExportFile:
-    # Imported here, so that a process that renders no PDF does not load reportlab and HarfBuzz.
-    from checkahead.exports.pdf.document import render_pdf
+    """Call it before the request writes anything.
 
-    visit = start_export(actor, appointment_id, now)
-    card_photos = load_card_photos(visit)
-    with render_semaphore:
-        content = run_in_thread_pool(lambda: render_pdf(visit, card_photos))
+    Each rollback returns the connection to the pool, so a request holds none while it waits. It
+    loads the visit only when the renderer is free, so a queue of requests holds no documents.
+    """
+    rollback_transaction()
+    with pdf_renderer.lock:
+        visit = load_visit_export(actor, appointment_id, now)
+        document = build_visit_document(visit, load_card_photos(visit))
+        rollback_transaction()
+        content = pdf_renderer.run_job(BytesIO(pickle.dumps(document)))
+    record_export(actor, visit, now)
     return ExportFile(build_file_name(visit, "pdf"), content)
 
 
 def export_fhir(actor: Actor, appointment_id: UUID, now: datetime) -> ExportFile:
-    visit = start_export(actor, appointment_id, now)
+    visit = load_visit_export(actor, appointment_id, now)
     content = json.dumps(build_bundle(visit), ensure_ascii=False, indent=2).encode()
+    record_export(actor, visit, now)
     return ExportFile(build_file_name(visit, "json"), content)
 
 
-def start_export(actor: Actor, appointment_id: UUID, now: datetime) -> VisitExport:
-    """Load the visit and write the audit event of its export."""
-    visit = load_visit_export(actor, appointment_id, now)
-    patient_id = visit.appointment.patient_id
+def record_export(actor: Actor, visit: VisitExport, now: datetime) -> None:
+    patient_id, appointment_id = visit.appointment.patient_id, visit.appointment.id
     record_appointment_audit_event(actor, patient_id, appointment_id, AuditAction.EXPORTED, now)
-    return visit
 
 
 def build_file_name(visit: VisitExport, extension: str) -> str:

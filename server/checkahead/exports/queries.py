@@ -18,7 +18,7 @@ from checkahead.patients.schemas import ProfileResponse
 
 @dataclass(frozen=True)
 class VisitExport:
-    """What an export shows. It holds no ORM object, so another thread can read it."""
+    """What an export shows. It holds no ORM object, so it outlives the transaction."""
 
     appointment: AppointmentFields
     clinic_name: str

@@ -1,9 +1,11 @@
 import pytest
 
+from checkahead.patients.images import photo_converter
 from checkahead.patients.models import CardImage
 from checkahead.web.bodies import MAX_UPLOAD_BYTES
 from tests.support.accounts import get_field_errors
 from tests.support.appointments import insert_submission
+from tests.support.child_processes import record_connection_counts
 from tests.support.database import count_rows
 from tests.support.factories import AppointmentFactory
 from tests.support.photos import encode_image, upload_card
@@ -75,6 +77,14 @@ def test_rejected_upload_keeps_the_previous_photo(patient_client):
     upload_card(patient_client, b"not a photo")
 
     assert patient_client.get("/profile").json["cardFrontId"] == image_id
+
+
+def test_conversion_holds_no_database_connection(patient_client, monkeypatch):
+    connection_counts = record_connection_counts(photo_converter, monkeypatch)
+
+    upload_card(patient_client)
+
+    assert connection_counts == [0]
 
 
 def test_file_of_exactly_10_mib_is_accepted(patient_client):

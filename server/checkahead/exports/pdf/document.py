@@ -1,3 +1,6 @@
+"""Renders a document. Only a child process imports this module."""
+
+import pickle
 import string
 import unicodedata
 from io import BytesIO
@@ -6,21 +9,13 @@ from reportlab import rl_config
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
 from checkahead.exports.pdf import theme
-from checkahead.exports.pdf.blocks import build_notice
+from checkahead.exports.pdf.blocks import build_flowables, build_notice
+from checkahead.exports.pdf.content import Document, PageText
 from checkahead.exports.pdf.flowables import TextRow
 from checkahead.exports.pdf.fonts import find_font, register_font_subsets
 from checkahead.exports.pdf.pages import NumberedCanvas, draw_header_and_footer
 from checkahead.exports.pdf.runs import MISSING_GLYPH, normalize_for_print
-from checkahead.exports.pdf.submission_sections import build_submission_sections
-from checkahead.exports.pdf.visit_sections import (
-    build_insurance_section,
-    build_patient_section,
-    build_title_section,
-    build_visit_section,
-    get_document_title,
-)
 from checkahead.exports.pdf.wrapping import ELLIPSIS
-from checkahead.exports.queries import VisitExport
 
 MAX_LISTED_CHARACTER_COUNT = 20
 # The characters of the title, notices, header and footer, besides names.
@@ -30,44 +25,40 @@ TEMPLATE_CHARACTERS = string.printable + ELLIPSIS + MISSING_GLYPH
 rl_config.useA85 = 0
 
 
-def render_pdf(visit: VisitExport, card_photos: dict[str, bytes]) -> bytes:
-    sections = [
-        *build_visit_section(visit),
-        *build_patient_section(visit),
-        *build_insurance_section(visit, card_photos),
-    ]
-    if visit.submission:
-        sections += build_submission_sections(visit.submission, visit.timezone)
-    characters = collect_characters(visit, sections)
+def render_pdf(pickled_document: bytes) -> bytes:
+    document: Document = pickle.loads(pickled_document)
+    title_section = build_flowables(document.title_blocks)
+    sections = build_flowables(document.blocks)
+    characters = collect_characters(document.page_text, sections)
     notices = build_unprintable_notices(characters)
     with register_font_subsets(characters):
-        return draw_document(visit, [*build_title_section(visit), *notices, *sections])
+        return draw_document(document, [*title_section, *notices, *sections])
 
 
-def collect_characters(visit: VisitExport, sections: list[Flowable]) -> set[str]:
+def collect_characters(page_text: PageText, sections: list[Flowable]) -> set[str]:
     texts = [cell.text for row in sections if isinstance(row, TextRow) for cell in row.cells]
-    all_text = "\n".join([TEMPLATE_CHARACTERS, visit.clinic_name, *texts])
+    all_text = "\n".join([TEMPLATE_CHARACTERS, page_text.clinic_name, *texts])
     return set(normalize_for_print(all_text)) - {"\n"}
 
 
-def draw_document(visit: VisitExport, flowables: list[Flowable]) -> bytes:
+def draw_document(document: Document, flowables: list[Flowable]) -> bytes:
     output = BytesIO()
-    document = BaseDocTemplate(
+    template = BaseDocTemplate(
         output,
         pagesize=(theme.PAGE_WIDTH, theme.PAGE_HEIGHT),
-        pageTemplates=[build_page_template(visit)],
-        title=f"{get_document_title(visit)}: {visit.patient_name}",
-        author=visit.clinic_name,
-        subject=get_document_title(visit),
+        pageTemplates=[build_page_template(document.page_text)],
+        title=f"{document.title}: {document.page_text.patient_name}",
+        author=document.page_text.clinic_name,
+        subject=document.title,
         creator="CheckAhead",
         lang="en",
         initialFontName=theme.BODY_STYLE.font.file_name,
     )
-    document.build(flowables, canvasmaker=NumberedCanvas)
+    template.build(flowables, canvasmaker=NumberedCanvas)
     return output.getvalue()
 
 
-def build_page_template(visit: VisitExport) -> PageTemplate:
+def build_page_template(page_text: PageText) -> PageTemplate:
     frame = Frame(
         theme.SIDE_MARGIN,
         theme.BOTTOM_MARGIN,
@@ -79,7 +70,7 @@ def build_page_template(visit: VisitExport) -> PageTemplate:
         topPadding=0,
     )
     return PageTemplate(
-        frames=[frame], onPage=lambda canvas, _document: draw_header_and_footer(canvas, visit)
+        frames=[frame], onPage=lambda canvas, _document: draw_header_and_footer(canvas, page_text)
     )
 
 

@@ -9,10 +9,10 @@ from reportlab.lib.colors import Color, black
 from reportlab.platypus import Flowable
 
 from checkahead.exports.pdf import theme
+from checkahead.exports.pdf.content import Drawing
 from checkahead.exports.pdf.graphics import draw_strokes
 from checkahead.exports.pdf.runs import draw_text, measure_text
 from checkahead.exports.pdf.wrapping import Line, wrap_text
-from checkahead.exports.signature import SIGNATURE_HEIGHT, STROKE_WIDTH, fit_signature
 
 CORNER_RADIUS = 6
 COLUMN_GAP = 14
@@ -154,13 +154,13 @@ class CardPhotoRow(Flowable):
 class SignatureDrawing(Flowable):
     PADDING = 7
 
-    def __init__(self, svg_path: str) -> None:
+    def __init__(self, drawing: Drawing) -> None:
         super().__init__()
-        self.strokes = fit_signature(svg_path)
+        self.drawing = drawing
         self.width = theme.CONTENT_WIDTH
-        self.height = SIGNATURE_HEIGHT + 2 * self.PADDING
+        self.height = drawing.height + 2 * self.PADDING
 
     def draw(self) -> None:
         self.canv.translate(SIDE_PADDING, self.height - self.PADDING)
         self.canv.scale(1, -1)
-        draw_strokes(self.canv, self.strokes, black, STROKE_WIDTH)
+        draw_strokes(self.canv, self.drawing.strokes, black, self.drawing.stroke_width)

@@ -9,7 +9,7 @@ from reportlab.pdfbase.pdfdoc import PDFResourceDictionary
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.pdfgen.pathobject import PDFPathObject
 
-from checkahead.checkin.signature import Point
+from checkahead.exports.pdf.content import Point
 from checkahead.exports.pdf.fonts import Font
 
 # TrueType coordinates are 16-bit integers.

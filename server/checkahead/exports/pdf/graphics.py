@@ -3,8 +3,8 @@ from typing import Final
 from reportlab.lib.colors import Color, white
 from reportlab.pdfgen.canvas import Canvas
 
-from checkahead.checkin.signature import Point
 from checkahead.exports.pdf import theme
+from checkahead.exports.pdf.content import Point
 
 ROUND_LINE_STYLE: Final = 1
 LOGO_VIEW_SIZE = 96

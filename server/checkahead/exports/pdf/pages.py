@@ -3,12 +3,10 @@
 from reportlab.pdfgen.canvas import Canvas
 
 from checkahead.exports.pdf import theme
-from checkahead.exports.pdf.blocks import format_timestamp
+from checkahead.exports.pdf.content import PageText
 from checkahead.exports.pdf.graphics import draw_logo
 from checkahead.exports.pdf.runs import draw_text, measure_text
 from checkahead.exports.pdf.wrapping import truncate_text
-from checkahead.exports.queries import VisitExport
-from checkahead.formatting import format_date
 
 LEFT_EDGE = theme.SIDE_MARGIN
 RIGHT_EDGE = theme.PAGE_WIDTH - theme.SIDE_MARGIN
@@ -41,17 +39,14 @@ class NumberedCanvas(Canvas):
         super().save()
 
 
-def draw_header_and_footer(canvas: Canvas, visit: VisitExport) -> None:
-    clinic_name = truncate_text(visit.clinic_name, theme.STRONG_STYLE, MAX_NAME_WIDTH)
-    patient_name = truncate_text(visit.patient_name, theme.STRONG_STYLE, MAX_NAME_WIDTH)
-    clinic_caption = "Confidential patient information"
-    patient_caption = f"Born {format_date(visit.profile.dob)}"
-    footer = f"Exported from CheckAhead on {format_timestamp(visit.exported_at, visit.timezone)}"
+def draw_header_and_footer(canvas: Canvas, text: PageText) -> None:
+    clinic_name = truncate_text(text.clinic_name, theme.STRONG_STYLE, MAX_NAME_WIDTH)
+    patient_name = truncate_text(text.patient_name, theme.STRONG_STYLE, MAX_NAME_WIDTH)
 
     draw_logo(canvas, LEFT_EDGE, CAPTION_BASELINE - 3, LOGO_SIZE)
     draw_text(canvas, CLINIC_NAME_LEFT, NAME_BASELINE, clinic_name, theme.STRONG_STYLE)
-    draw_text(canvas, CLINIC_NAME_LEFT, CAPTION_BASELINE, clinic_caption, theme.CAPTION_STYLE)
+    draw_text(canvas, CLINIC_NAME_LEFT, CAPTION_BASELINE, text.clinic_caption, theme.CAPTION_STYLE)
     draw_right_aligned_text(canvas, NAME_BASELINE, patient_name, theme.STRONG_STYLE)
-    draw_right_aligned_text(canvas, CAPTION_BASELINE, patient_caption, theme.CAPTION_STYLE)
-    draw_text(canvas, LEFT_EDGE, FOOTER_BASELINE, footer, theme.CAPTION_STYLE)
+    draw_right_aligned_text(canvas, CAPTION_BASELINE, text.patient_caption, theme.CAPTION_STYLE)
+    draw_text(canvas, LEFT_EDGE, FOOTER_BASELINE, text.footer, theme.CAPTION_STYLE)
     canvas.doForm(format_page_form_name(canvas.getPageNumber()))

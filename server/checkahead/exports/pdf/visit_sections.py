@@ -1,18 +1,20 @@
 """The sections that every visit has, with or without a submission."""
 
-from reportlab.platypus import Flowable
+from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from checkahead.appointments.models import AppointmentStatus
-from checkahead.exports.pdf import theme
-from checkahead.exports.pdf.blocks import (
+from checkahead.exports.pdf.content import (
+    Block,
+    CardPhotos,
+    Heading,
+    Notice,
+    Style,
+    Text,
     build_fields,
-    build_heading,
-    build_notice,
-    format_timestamp,
 )
-from checkahead.exports.pdf.flowables import CardPhotoRow, Cell, TextRow
 from checkahead.exports.queries import VisitExport
-from checkahead.formatting import format_date, format_phone_number
+from checkahead.formatting import format_clock_time, format_date, format_phone_number
 
 STATUS_LABELS = {
     AppointmentStatus.PRECHECKIN_READY: "Pre Check-in Ready",
@@ -25,6 +27,11 @@ NO_SUBMISSION_NOTICE = (
 )
 
 
+def format_timestamp(instant: datetime, timezone: ZoneInfo) -> str:
+    """Return text such as "Jan 11, 2027 at 9:00 AM EST"."""
+    return f"{format_date(instant.astimezone(timezone))} at {format_clock_time(instant, timezone)}"
+
+
 def format_address(address_line: str, city: str, postcode: str) -> str:
     return ", ".join(part for part in (address_line, f"{city} {postcode}".strip()) if part)
 
@@ -33,15 +40,15 @@ def get_document_title(visit: VisitExport) -> str:
     return "Pre check-in record" if visit.submission else "Visit record"
 
 
-def build_title_section(visit: VisitExport) -> list[Flowable]:
-    title = TextRow(Cell(get_document_title(visit), theme.TITLE_STYLE))
+def build_title_section(visit: VisitExport) -> list[Block]:
+    title = Text(get_document_title(visit), Style.TITLE)
     if visit.submission is None:
-        return [title, build_notice(NO_SUBMISSION_NOTICE)]
+        return [title, Notice(NO_SUBMISSION_NOTICE)]
     submitted_at = format_timestamp(visit.submission.submitted_at, visit.timezone)
-    return [title, TextRow(Cell(f"As submitted on {submitted_at}", theme.SUBTITLE_STYLE))]
+    return [title, Text(f"As submitted on {submitted_at}", Style.SUBTITLE)]
 
 
-def build_visit_section(visit: VisitExport) -> list[Flowable]:
+def build_visit_section(visit: VisitExport) -> list[Block]:
     appointment = visit.appointment
     provider, location = appointment.provider, appointment.location
     address = format_address(location.address_line, location.city, location.postcode)
@@ -58,10 +65,10 @@ def build_visit_section(visit: VisitExport) -> list[Flowable]:
         fields["Declined because"] = appointment.decline_reason
     if appointment.arrived_at:
         fields["Arrival"] = format_timestamp(appointment.arrived_at, visit.timezone)
-    return [*build_heading("Visit"), *build_fields(fields)]
+    return [Heading("Visit"), *build_fields(fields)]
 
 
-def build_patient_section(visit: VisitExport) -> list[Flowable]:
+def build_patient_section(visit: VisitExport) -> list[Block]:
     profile = visit.profile
     fields = {
         "Name": visit.patient_name,
@@ -70,16 +77,16 @@ def build_patient_section(visit: VisitExport) -> list[Flowable]:
         "Phone": format_phone_number(profile.phone),
         "Email": profile.email,
     }
-    return [*build_heading("Patient"), *build_fields(fields)]
+    return [Heading("Patient"), *build_fields(fields)]
 
 
-def build_insurance_section(visit: VisitExport, card_photos: dict[str, bytes]) -> list[Flowable]:
+def build_insurance_section(visit: VisitExport, card_photos: dict[str, bytes]) -> list[Block]:
     fields = {
         "Payer": visit.profile.insurance_payer,
         "Member ID": visit.profile.member_id,
         "Group number": visit.profile.group_number,
     }
-    section = [*build_heading("Insurance"), *build_fields(fields)]
+    section: list[Block] = [Heading("Insurance"), *build_fields(fields)]
     if card_photos:
-        section.append(CardPhotoRow({f"Card {side}": photo for side, photo in card_photos.items()}))
+        section.append(CardPhotos({f"Card {side}": photo for side, photo in card_photos.items()}))
     return section

@@ -1,0 +1,1 @@
+"""Child processes for work that would hold an API worker's GIL or enlarge its heap."""
