@@ -147,6 +147,19 @@ def test_name_is_printed_as_text(exports, save_profile, last_name):
     assert f"Name Ada {last_name} Date of birth" in exports.get_pdf_text()
 
 
+def test_text_after_a_shaped_word_is_visible_and_unscaled(exports, save_profile):
+    save_profile(insurancePayer="The محمد Mutual")
+    last_operands = {}
+
+    for operands, operator in exports.get_pdf_pages()[0].get_contents().operations:
+        last_operands[operator] = operands
+        if operands == [" Mutual"]:
+            break
+
+    # The text, its rendering mode and its horizontal scale.
+    assert [last_operands[name] for name in (b"Tj", b"Tr", b"Tz")] == [[" Mutual"], [0], [100]]
+
+
 def test_next_export_gets_its_own_glyphs(exports, save_profile):
     save_profile(lastName="李")
     exports.download_file("pdf")

@@ -1,6 +1,12 @@
 import pytest
 
-from checkahead.exports.pdf.runs import measure_text, normalize_for_print, split_into_runs
+from checkahead.exports.pdf.runs import (
+    ShapedRun,
+    measure_runs,
+    measure_text,
+    normalize_for_print,
+    split_into_runs,
+)
 from checkahead.exports.pdf.theme import BODY_STYLE
 from checkahead.exports.pdf.wrapping import truncate_text, wrap_text
 
@@ -68,6 +74,21 @@ def test_devanagari_vowel_sign_moves_before_its_consonant():
 
 def test_arabic_digits_keep_their_order_beside_letters():
     assert split_into_runs("٥٠٠ملغ", BODY_STYLE)[-1].text == "٥٠٠"
+
+
+@pytest.mark.parametrize(
+    "text", ["Ada", "Nguyễn “Шевченко”", "AVq\u0301", "李 محمد", "A🥜"]
+)
+def test_measured_width_is_the_drawn_width(text):
+    drawn_width = measure_runs(split_into_runs(text, BODY_STYLE))
+
+    assert measure_text(text, BODY_STYLE) == pytest.approx(drawn_width)
+
+
+def test_combining_mark_on_a_latin_letter_is_shaped():
+    [run] = split_into_runs("q\u0301", BODY_STYLE)
+
+    assert isinstance(run, ShapedRun)
 
 
 def test_invisible_characters_are_not_printed():

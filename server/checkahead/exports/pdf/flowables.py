@@ -11,7 +11,13 @@ from reportlab.platypus import Flowable
 from checkahead.exports.pdf import theme
 from checkahead.exports.pdf.content import Drawing
 from checkahead.exports.pdf.graphics import draw_strokes
-from checkahead.exports.pdf.runs import draw_text, measure_text
+from checkahead.exports.pdf.runs import (
+    draw_runs,
+    draw_text,
+    measure_runs,
+    open_text_object,
+    split_into_runs,
+)
 from checkahead.exports.pdf.wrapping import Line, wrap_text
 
 CORNER_RADIUS = 6
@@ -103,18 +109,20 @@ class TextRow(Flowable):
             canvas.setStrokeColor(theme.SEPARATOR_COLOR)
             canvas.setLineWidth(0.5)
             canvas.line(SIDE_PADDING, 0, SIDE_PADDING + INNER_WIDTH, 0)
-        first_baseline = self.height - self.padding - 0.75 * self.line_height
         for column in self.columns:
-            for line_index, line in enumerate(column.lines):
-                baseline = first_baseline - line_index * self.line_height
-                x = self.get_line_start(column, line)
-                draw_text(canvas, x, baseline, line.text, column.style, line.direction)
+            self.draw_column(column)
 
-    def get_line_start(self, column: Column, line: Line) -> float:
-        """A right-to-left paragraph is aligned right. A value stays next to its label."""
-        if line.direction == "R" and len(self.columns) == 1:
-            return column.x + INNER_WIDTH - measure_text(line.text, column.style)
-        return column.x
+    def draw_column(self, column: Column) -> None:
+        first_baseline = self.height - self.padding - 0.75 * self.line_height
+        with open_text_object(self.canv, column.style) as text_object:
+            for line_index, line in enumerate(column.lines):
+                runs = split_into_runs(line.text, column.style, line.direction)
+                x = column.x
+                # A right-to-left paragraph is aligned right. A value stays next to its label.
+                if line.direction == "R" and len(self.columns) == 1:
+                    x += INNER_WIDTH - measure_runs(runs)
+                baseline = first_baseline - line_index * self.line_height
+                draw_runs(self.canv, text_object, x, baseline, runs)
 
 
 class CardPhotoRow(Flowable):

@@ -1,6 +1,6 @@
 """The bundled fonts, and the choice of a font for each character. Each is read on first use."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from functools import cached_property, lru_cache
@@ -26,6 +26,10 @@ class Font:
         blob = uharfbuzz.Blob.from_file_path(FONT_DIRECTORY / self.file_name)
         return uharfbuzz.Font(uharfbuzz.Face(blob))
 
+    @cached_property
+    def units_per_em(self) -> int:
+        return int(self.harfbuzz_font.face.upem)
+
     def build_subset(self, characters: set[str]) -> TTFont:
         subset_input = uharfbuzz.SubsetInput()
         subset_input.unicode_set.update({ord(character) for character in characters})
@@ -35,6 +39,18 @@ class Font:
 
     def has_glyph(self, character: str) -> bool:
         return bool(self.harfbuzz_font.get_nominal_glyph(ord(character)))
+
+    def read_advance(self, character: str) -> int:
+        """Return the unshaped width of `character`, in font units."""
+        glyph_id = self.harfbuzz_font.get_nominal_glyph(ord(character))
+        return int(self.harfbuzz_font.get_glyph_h_advance(glyph_id)) if glyph_id else 0
+
+    @cached_property
+    def get_cached_advance(self) -> Callable[[str], int]:
+        return lru_cache(maxsize=4096)(self.read_advance)
+
+    def measure_unshaped_text(self, text: str, size: float) -> float:
+        return sum(map(self.get_cached_advance, text)) * size / self.units_per_em
 
 
 REGULAR_FONT = Font("Inter-Regular.ttf")
@@ -67,13 +83,6 @@ FALLBACK_FONTS = (
 def find_font(character: str, preferred_font: Font = REGULAR_FONT) -> Font | None:
     fonts = (preferred_font, *FALLBACK_FONTS)
     return next((font for font in fonts if font.has_glyph(character)), None)
-
-
-@lru_cache(maxsize=4096)
-def get_character_advance(character: str, font: Font) -> int:
-    """Return the unshaped width of `character`, in font units."""
-    glyph_id = font.harfbuzz_font.get_nominal_glyph(ord(character))
-    return int(font.harfbuzz_font.get_glyph_h_advance(glyph_id)) if glyph_id else 0
 
 
 @contextmanager

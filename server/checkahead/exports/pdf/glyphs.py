@@ -5,6 +5,7 @@
 
 from typing import Final
 
+import uharfbuzz
 from reportlab.pdfbase.pdfdoc import PDFResourceDictionary
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.pdfgen.pathobject import PDFPathObject
@@ -51,18 +52,33 @@ def get_cubic_control_point(end_point: Point, quadratic_control: Point) -> Point
     return (end_x + 2 * control_x) / 3, (end_y + 2 * control_y) / 3
 
 
-def draw_glyph(canvas: Canvas, font: Font, glyph_id: int, origin: Point) -> None:
-    """Fill the glyph at `origin`, in font units. The document stores each outline once."""
-    form_name = f"{font.file_name}.{glyph_id}"
-    if not canvas.hasForm(form_name):
-        limit = MAX_GLYPH_COORDINATE
-        canvas.beginForm(form_name, -limit, -limit, limit, limit)
-        path = canvas.beginPath()
-        font.harfbuzz_font.draw_glyph_with_pen(glyph_id, OutlinePen(path))
-        canvas.drawPath(path, stroke=0, fill=1, fillMode=NONZERO_WINDING_FILL)
-        # By default a form lists every font of the document, and viewers load them at each use.
-        canvas.endForm(Resources=PDFResourceDictionary())
-    canvas.saveState()
-    canvas.translate(*origin)
-    canvas.doForm(form_name)
-    canvas.restoreState()
+def define_glyph_form(canvas: Canvas, form_name: str, font: Font, glyph_id: int) -> None:
+    limit = MAX_GLYPH_COORDINATE
+    canvas.beginForm(form_name, -limit, -limit, limit, limit)
+    path = canvas.beginPath()
+    font.harfbuzz_font.draw_glyph_with_pen(glyph_id, OutlinePen(path))
+    canvas.drawPath(path, stroke=0, fill=1, fillMode=NONZERO_WINDING_FILL)
+    # By default a form lists every font of the document, and viewers load them at each use.
+    canvas.endForm(Resources=PDFResourceDictionary())
+
+
+def draw_glyphs(
+    canvas: Canvas, font: Font, buffer: uharfbuzz.Buffer, origin: Point, scale: float
+) -> None:
+    """Fill the glyphs of a shaped buffer. The document stores each outline once.
+
+    The operators q, cm and Q are those of the canvas's saveState, transform and restoreState,
+    which are too slow to call for each glyph.
+    """
+    x, y = origin
+    canvas.addLiteral(f"q {scale:f} 0 0 {scale:f} {x:.4f} {y:.4f} cm")
+    advance = 0
+    for info, position in zip(buffer.glyph_infos, buffer.glyph_positions, strict=True):
+        form_name = f"{font.file_name}.{info.codepoint}"
+        if not canvas.hasForm(form_name):
+            define_glyph_form(canvas, form_name, font, info.codepoint)
+        canvas.addLiteral(f"q 1 0 0 1 {advance + position.x_offset} {position.y_offset} cm")
+        canvas.doForm(form_name)
+        canvas.addLiteral("Q")
+        advance += position.x_advance
+    canvas.addLiteral("Q")

@@ -16,6 +16,7 @@ MAX_NAME_WIDTH = 228
 NAME_BASELINE = theme.PAGE_HEIGHT - 50
 CAPTION_BASELINE = NAME_BASELINE - 12
 FOOTER_BASELINE = 38
+COMMON_FORM_NAME = "headerAndFooter"
 
 
 def draw_right_aligned_text(canvas: Canvas, y: float, text: str, style: theme.TextStyle) -> None:
@@ -40,6 +41,15 @@ class NumberedCanvas(Canvas):
 
 
 def draw_header_and_footer(canvas: Canvas, text: PageText) -> None:
+    if not canvas.hasForm(COMMON_FORM_NAME):
+        canvas.beginForm(COMMON_FORM_NAME)
+        draw_common_parts(canvas, text)
+        canvas.endForm()
+    canvas.doForm(COMMON_FORM_NAME)
+    canvas.doForm(format_page_form_name(canvas.getPageNumber()))
+
+
+def draw_common_parts(canvas: Canvas, text: PageText) -> None:
     clinic_name = truncate_text(text.clinic_name, theme.STRONG_STYLE, MAX_NAME_WIDTH)
     patient_name = truncate_text(text.patient_name, theme.STRONG_STYLE, MAX_NAME_WIDTH)
 
@@ -49,4 +59,3 @@ def draw_header_and_footer(canvas: Canvas, text: PageText) -> None:
     draw_right_aligned_text(canvas, NAME_BASELINE, patient_name, theme.STRONG_STYLE)
     draw_right_aligned_text(canvas, CAPTION_BASELINE, text.patient_caption, theme.CAPTION_STYLE)
     draw_text(canvas, LEFT_EDGE, FOOTER_BASELINE, text.footer, theme.CAPTION_STYLE)
-    canvas.doForm(format_page_form_name(canvas.getPageNumber()))

@@ -4,21 +4,25 @@ reportlab's Paragraph is not used: it parses its text as markup and has no font 
 """
 
 import unicodedata
-from dataclasses import dataclass
-from functools import cached_property
-from itertools import groupby
+from collections.abc import Iterator
+from contextlib import contextmanager
+from functools import lru_cache, partial
+from itertools import groupby, repeat
 from typing import Final
 
 import regex
 import uharfbuzz
 from bidi import get_display
 from reportlab.pdfgen.canvas import Canvas
+from reportlab.pdfgen.textobject import PDFTextObject
 
-from checkahead.exports.pdf.fonts import Font, find_font, get_character_advance
-from checkahead.exports.pdf.glyphs import draw_glyph
+from checkahead.exports.pdf.fonts import Font, find_font
+from checkahead.exports.pdf.glyphs import draw_glyphs
 from checkahead.exports.pdf.theme import TextStyle
 
 MISSING_GLYPH = "□"
+JOINERS = "\u200c\u200d"
+VISIBLE_TEXT_MODE: Final = 0
 INVISIBLE_TEXT_MODE: Final = 3
 
 # Direction marks, variation selectors and the like. The two joiners stay: they affect shaping.
@@ -29,73 +33,58 @@ WHITE_SPACE_PATTERN = regex.compile(r"\s")
 COMBINING_PATTERN = regex.compile(r"[\p{M}\p{Join_Control}]")
 RIGHT_TO_LEFT_PATTERN = regex.compile(r"[\p{Bidi_Class=R}\p{Bidi_Class=AL}]")
 # A character with its adjacent joiners, which must be shaped in that character's font.
-JOINED_CHARACTER_PATTERN = regex.compile(r"\p{Join_Control}*(\P{Join_Control})\p{Join_Control}*")
+JOINED_CHARACTER_PATTERN = regex.compile(r"\p{Join_Control}*\P{Join_Control}\p{Join_Control}*")
 
 
-@dataclass
 class TextRun:
     """Consecutive characters in one font, drawn as PDF text."""
 
-    text: str
-    font: Font
-    size: float
+    def __init__(self, text: str, font: Font, size: float) -> None:
+        self.text = text
+        self.font = font
+        self.size = size
+        self.width = font.measure_unshaped_text(text, size)
 
-    @property
-    def points_per_font_unit(self) -> float:
-        return float(self.size / self.font.harfbuzz_font.face.upem)
-
-    @property
-    def width(self) -> float:
-        advance = sum(get_character_advance(character, self.font) for character in self.text)
-        return advance * self.points_per_font_unit
-
-    def draw(self, canvas: Canvas, x: float, y: float) -> None:
-        canvas.setFont(self.font.file_name, self.size)
-        canvas.drawString(x, y, self.text)
+    def draw(self, canvas: Canvas, text_object: PDFTextObject, x: float, y: float) -> None:
+        text_object.setTextOrigin(x, y)
+        text_object.setFont(self.font.file_name, self.size)
+        # Unlike textOut and drawString, textLine does not measure the text again.
+        text_object.textLine(self.text)
 
 
 class ShapedRun(TextRun):
     """Drawn as the outlines that HarfBuzz selects, with invisible text for search and copy."""
 
-    @cached_property
-    def buffer(self) -> uharfbuzz.Buffer:
-        # `text` is in visual order, and HarfBuzz takes logical order.
-        is_right_to_left = RIGHT_TO_LEFT_PATTERN.search(self.text)
-        sequences = COMBINING_SEQUENCE_PATTERN.findall(self.text)
-        buffer = uharfbuzz.Buffer()
-        buffer.add_str("".join(reversed(sequences)) if is_right_to_left else self.text)
-        buffer.guess_segment_properties()
-        buffer.direction = "rtl" if is_right_to_left else "ltr"
-        uharfbuzz.shape(self.font.harfbuzz_font, buffer)
-        return buffer
+    def __init__(self, text: str, font: Font, size: float) -> None:
+        super().__init__(text, font, size)
+        self.unshaped_width = self.width
+        self.points_per_font_unit = size / font.units_per_em
+        self.buffer = shape_text(text, font)
+        advance = sum(position.x_advance for position in self.buffer.glyph_positions)
+        self.width = advance * self.points_per_font_unit
 
-    @property
-    def width(self) -> float:
-        advance: int = sum(position.x_advance for position in self.buffer.glyph_positions)
-        return advance * self.points_per_font_unit
-
-    def draw(self, canvas: Canvas, x: float, y: float) -> None:
-        canvas.saveState()
-        canvas.translate(x, y)
-        self.draw_invisible_text(canvas)
-        canvas.scale(self.points_per_font_unit, self.points_per_font_unit)
-        advance = 0
-        for info, position in zip(
-            self.buffer.glyph_infos, self.buffer.glyph_positions, strict=True
-        ):
-            origin = (advance + position.x_offset, position.y_offset)
-            draw_glyph(canvas, self.font, info.codepoint, origin)
-            advance += position.x_advance
-        canvas.restoreState()
-
-    def draw_invisible_text(self, canvas: Canvas) -> None:
-        text_object = canvas.beginText()
-        text_object.setFont(self.font.file_name, self.size)
+    def draw(self, canvas: Canvas, text_object: PDFTextObject, x: float, y: float) -> None:
+        draw_glyphs(canvas, self.font, self.buffer, (x, y), self.points_per_font_unit)
         text_object.setTextRenderMode(INVISIBLE_TEXT_MODE)
-        if unshaped_width := super().width:
-            text_object.setHorizScale(100 * self.width / unshaped_width)
-        text_object.textOut(self.text)
-        canvas.drawText(text_object)
+        if self.unshaped_width:
+            text_object.setHorizScale(100 * self.width / self.unshaped_width)
+        super().draw(canvas, text_object, x, y)
+        text_object.setHorizScale(100)
+        text_object.setTextRenderMode(VISIBLE_TEXT_MODE)
+
+
+def shape_text(visual_text: str, font: Font) -> uharfbuzz.Buffer:
+    buffer = uharfbuzz.Buffer()
+    if RIGHT_TO_LEFT_PATTERN.search(visual_text):
+        # HarfBuzz takes logical order.
+        buffer.add_str("".join(reversed(COMBINING_SEQUENCE_PATTERN.findall(visual_text))))
+        buffer.direction = "rtl"
+    else:
+        buffer.add_str(visual_text)
+        buffer.direction = "ltr"
+    buffer.guess_segment_properties()
+    uharfbuzz.shape(font.harfbuzz_font, buffer)
+    return buffer
 
 
 def normalize_for_print(text: str) -> str:
@@ -104,21 +93,33 @@ def normalize_for_print(text: str) -> str:
     return "\n".join(WHITE_SPACE_PATTERN.sub(" ", line) for line in lines)
 
 
+@lru_cache(maxsize=4096)
+def is_simple_character(character: str, font: Font) -> bool:
+    return font.has_glyph(character) and not COMBINING_PATTERN.match(character)
+
+
+def is_simple_text(text: str, font: Font) -> bool:
+    """Report whether `font` can draw all of `text` without shaping."""
+    return text.isascii() or all(map(is_simple_character, set(text), repeat(font)))
+
+
+@lru_cache(maxsize=4096)
+def get_run_key(preferred_font: Font, joined_character: str) -> tuple[Font | None, bool]:
+    character = joined_character.strip(JOINERS)
+    font = find_font(character, preferred_font)
+    # Arabic digits share a font with Arabic letters, but run from left to right.
+    return font, bool(font and font.needs_shaping and character.isdigit())
+
+
 def split_into_runs(line: str, style: TextStyle, direction: str | None = None) -> list[TextRun]:
     """Return the runs of `line` from left to right. `direction` is its paragraph's: "L" or "R"."""
-
-    def get_run_key(match: regex.Match[str]) -> tuple[Font | None, bool]:
-        character = match[1]
-        font = find_font(character, style.font)
-        # Arabic digits share a font with Arabic letters, but run from left to right.
-        return font, bool(font and font.needs_shaping and character.isdigit())
-
     visual_line = str(get_display(line, base_dir=direction))
-    if visual_line.isascii():
+    if is_simple_text(visual_line, style.font):
         return [TextRun(visual_line, style.font, style.size)]
     runs: list[TextRun] = []
-    for (font, _), matches in groupby(JOINED_CHARACTER_PATTERN.finditer(visual_line), get_run_key):
-        characters = [match[0] for match in matches]
+    joined_characters = JOINED_CHARACTER_PATTERN.findall(visual_line)
+    for (font, _), group in groupby(joined_characters, partial(get_run_key, style.font)):
+        characters = list(group)
         text = "".join(characters)
         if font is None:
             runs.append(TextRun(MISSING_GLYPH * len(characters), style.font, style.size))
@@ -129,14 +130,33 @@ def split_into_runs(line: str, style: TextStyle, direction: str | None = None) -
     return runs
 
 
+def measure_runs(runs: list[TextRun]) -> float:
+    return sum(run.width for run in runs)
+
+
 def measure_text(text: str, style: TextStyle) -> float:
-    return sum(run.width for run in split_into_runs(text, style))
+    if is_simple_text(text, style.font):
+        return style.font.measure_unshaped_text(text, style.size)
+    return measure_runs(split_into_runs(text, style))
 
 
-def draw_text(
-    canvas: Canvas, x: float, y: float, line: str, style: TextStyle, direction: str | None = None
-) -> None:
+@contextmanager
+def open_text_object(canvas: Canvas, style: TextStyle) -> Iterator[PDFTextObject]:
+    """A text object takes longer to create than a run takes to draw, so many runs share one."""
     canvas.setFillColor(style.color)
-    for run in split_into_runs(line, style, direction):
-        run.draw(canvas, x, y)
+    text_object = canvas.beginText()
+    yield text_object
+    canvas.drawText(text_object)
+
+
+def draw_runs(
+    canvas: Canvas, text_object: PDFTextObject, x: float, y: float, runs: list[TextRun]
+) -> None:
+    for run in runs:
+        run.draw(canvas, text_object, x, y)
         x += run.width
+
+
+def draw_text(canvas: Canvas, x: float, y: float, line: str, style: TextStyle) -> None:
+    with open_text_object(canvas, style) as text_object:
+        draw_runs(canvas, text_object, x, y, split_into_runs(line, style))

@@ -41,15 +41,18 @@ def wrap_paragraph(
     paragraph: str, measure_segment: Callable[[str], float], max_width: float
 ) -> Iterator[str]:
     """Yield at least one line. A word wider than `max_width` breaks between graphemes."""
+    space_width = measure_segment(" ")
     line, line_width = "", 0.0
     for word in WORD_PATTERN.findall(paragraph):
         is_too_wide = measure_segment(word.rstrip()) > max_width
         for segment in GRAPHEME_PATTERN.findall(word) if is_too_wide else [word]:
-            if line and line_width + measure_segment(segment.rstrip()) > max_width:
+            visible_text = segment.rstrip()
+            visible_width = measure_segment(visible_text)
+            if line and line_width + visible_width > max_width:
                 yield line
                 line, line_width = "", 0.0
             line += segment
-            line_width += measure_segment(segment)
+            line_width += visible_width + space_width * (len(segment) - len(visible_text))
     yield line
 
 
