@@ -1,6 +1,8 @@
 import logging
+import os
 import pickle
 import sys
+import time
 from contextlib import suppress
 from pathlib import Path
 from typing import IO, cast
@@ -14,6 +16,10 @@ from checkahead.child_process.protocol import JobError, Reply, write_input
 SERVER_DIRECTORY = Path(__file__).parents[2]
 JOB_TIMEOUT_SECONDS = 60
 IDLE_TIMEOUT_SECONDS = 300
+# A longer job leaves the child's heap much larger, and a new child starts in a part of this time.
+LONG_JOB_SECONDS = 2
+# glibc returns each freed block of this size to the system. By default it keeps those up to 32 MB.
+MALLOC_ENVIRONMENT = {"MALLOC_MMAP_THRESHOLD_": str(1024 * 1024)}
 
 logger = logging.getLogger(__name__)
 
@@ -22,7 +28,7 @@ class ChildProcess:
     """Runs a function from bytes to bytes in a child process, one job at a time.
 
     `handler_name` is "module:function", so only the child imports it. The first job starts the
-    child. It is reused until it fails or has been idle for IDLE_TIMEOUT_SECONDS.
+    child. It is reused until it crashes, runs a long job or reaches the idle timeout.
     """
 
     def __init__(self, handler_name: str) -> None:
@@ -59,9 +65,12 @@ class ChildProcess:
             self.stop()
             self.process = start_child(self.handler_name)
         timeout_error = TimeoutError(f"{self.handler_name} ran for {JOB_TIMEOUT_SECONDS} s")
+        start_time = time.monotonic()
         with gevent.Timeout(JOB_TIMEOUT_SECONDS, timeout_error):
             write_input(cast(IO[bytes], self.process.stdin), input_file)
             reply: Reply = pickle.load(cast(IO[bytes], self.process.stdout))
+        if time.monotonic() - start_time > LONG_JOB_SECONDS:
+            self.stop()
         return reply
 
     def stop(self) -> int | None:
@@ -80,6 +89,7 @@ def start_child(handler_name: str) -> Popen[bytes]:
     return Popen(
         [sys.executable, "-m", "checkahead.child_process.child", handler_name],
         cwd=SERVER_DIRECTORY,
+        env=os.environ | MALLOC_ENVIRONMENT,
         stdin=PIPE,
         stdout=PIPE,
         # The warnings and tracebacks of libraries can quote health data.

@@ -76,9 +76,7 @@ def test_arabic_digits_keep_their_order_beside_letters():
     assert split_into_runs("٥٠٠ملغ", BODY_STYLE)[-1].text == "٥٠٠"
 
 
-@pytest.mark.parametrize(
-    "text", ["Ada", "Nguyễn “Шевченко”", "AVq\u0301", "李 محمد", "A🥜"]
-)
+@pytest.mark.parametrize("text", ["Ada", "Nguyễn “Шевченко”", "AVq\u0301", "李 محمد", "A🥜"])
 def test_measured_width_is_the_drawn_width(text):
     drawn_width = measure_runs(split_into_runs(text, BODY_STYLE))
 
