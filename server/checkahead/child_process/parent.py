@@ -16,7 +16,7 @@ from checkahead.child_process.protocol import JobError, Reply, write_input
 SERVER_DIRECTORY = Path(__file__).parents[2]
 JOB_TIMEOUT_SECONDS = 60
 IDLE_TIMEOUT_SECONDS = 300
-# A longer job leaves the child's heap much larger, and a new child starts in a part of this time.
+# A longer job leaves a large heap behind, and costs much more than the start of a new child.
 LONG_JOB_SECONDS = 2
 # glibc returns each freed block of this size to the system. By default it keeps those up to 32 MB.
 MALLOC_ENVIRONMENT = {"MALLOC_MMAP_THRESHOLD_": str(1024 * 1024)}
