@@ -1,7 +1,7 @@
 """Insurance card photos."""
 
 from datetime import datetime
-from typing import Literal
+from typing import IO, Literal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists, or_, select
@@ -23,8 +23,8 @@ CardSide = Literal["front", "back"]
 CARD_FIELD_NAMES = {"front": "card_front_id", "back": "card_back_id"}
 
 
-def save_card_photo(actor: Actor, side: CardSide, content: bytes, now: datetime) -> None:
-    image = CardImage(patient_id=actor.user_id, content=normalize_photo(content), created_at=now)
+def save_card_photo(actor: Actor, side: CardSide, photo: IO[bytes], now: datetime) -> None:
+    image = CardImage(patient_id=actor.user_id, content=normalize_photo(photo), created_at=now)
     user = lock_user(actor.user_id)
     db.session.add(image)
     db.session.flush()

@@ -15,7 +15,7 @@ from checkahead.patients.schemas import (
     ProfileRequest,
     ProfileResponse,
 )
-from checkahead.web.bodies import read_uploaded_file
+from checkahead.web.bodies import receive_uploaded_file
 from checkahead.web.routing import ApiBlueprint
 
 INSURANCE_CARD_RULE = "/profile/insurance-card/<any(front, back):side>"
@@ -38,7 +38,7 @@ def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> Profile
 @blueprint.operation("PUT", INSURANCE_CARD_RULE, Access.PATIENT, consumes="multipart/form-data")
 def upload_card_photo(actor: Actor, side: cards.CardSide, now: datetime) -> ProfileResponse:
     """Replace one side's photo: JPEG, PNG, WebP or AVIF, up to 10 MiB and 50 megapixels."""
-    cards.save_card_photo(actor, side, read_uploaded_file(), now)
+    cards.save_card_photo(actor, side, receive_uploaded_file(), now)
     return queries.get_profile(actor.user_id)
 
 

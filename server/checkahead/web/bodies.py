@@ -1,5 +1,8 @@
 """Reading a request body within its size limit."""
 
+from io import SEEK_END
+from typing import IO
+
 from flask import request
 from werkzeug.exceptions import RequestEntityTooLarge
 
@@ -20,15 +23,16 @@ def read_json_body() -> bytes:
     return content
 
 
-def read_uploaded_file() -> bytes:
+def receive_uploaded_file() -> IO[bytes]:
     """Return the multipart body's `file` part. Call it before the request writes anything."""
     # An upload can take a minute on a mobile network, and must not hold a database connection.
     rollback_transaction()
     request.max_content_length = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
     upload = request.files.get("file")
-    content = upload.stream.read() if upload is not None else b""
-    if not content:
+    # Werkzeug keeps a large part in a temporary file. Reading it would enlarge the worker.
+    if upload is None or upload.stream.seek(0, SEEK_END) == 0:
         raise InvalidInputError({"file": "No photo arrived. Please choose it again."})
-    if len(content) > MAX_UPLOAD_BYTES:
+    if upload.stream.tell() > MAX_UPLOAD_BYTES:
         raise RequestEntityTooLarge()
-    return content
+    upload.stream.seek(0)
+    return upload.stream

@@ -40,5 +40,5 @@ def add_card_photos(patient: Actor, now: datetime) -> None:
         "Group": profile.group_number,
     }
     back = {"Member services": "(800) 555-0110", "Nurse line": "(800) 555-0111"}
-    save_card_photo(patient, "front", draw_card(profile.insurance_payer, front), now)
-    save_card_photo(patient, "back", draw_card("Questions about your plan", back), now)
+    save_card_photo(patient, "front", BytesIO(draw_card(profile.insurance_payer, front)), now)
+    save_card_photo(patient, "back", BytesIO(draw_card("Questions about your plan", back)), now)

@@ -12,12 +12,12 @@ HEIC_HEADER = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
 
 
 def open_normalized(content):
-    return Image.open(BytesIO(normalize_photo(content)), formats=["JPEG"])
+    return Image.open(BytesIO(normalize_photo(BytesIO(content))), formats=["JPEG"])
 
 
 def get_rejection_message(content):
     with pytest.raises(InvalidInputError) as rejection:
-        normalize_photo(content)
+        normalize_photo(BytesIO(content))
     return rejection.value.fields["file"]
 
 
