@@ -15,6 +15,7 @@ import { createClinicByCli } from './support/cli';
 import {
   getListItem,
   openClinic,
+  openLocationEditor,
   openProvider,
   pickTime,
 } from './support/clinic';
@@ -121,9 +122,8 @@ test('a location that stops taking bookings is no longer offered to patients', a
   clinic,
   patient,
 }) => {
-  const page = await openClinic(openDevice, clinic);
-  await getListItem(page, 'Locations').click();
-  await getListItem(page, clinic.location.name).click();
+  const page = await openDevice({ account: clinic.staff });
+  await openLocationEditor(page, clinic.location);
 
   await page.getByRole('switch', { name: 'Takes new bookings' }).click();
   await pressButton(page, 'Save');

@@ -13,6 +13,13 @@ export const openClinic = async (openDevice, clinic) => {
 export const getListItem = (page, title) =>
   page.getByRole('button', { name: new RegExp(`^${title}`) });
 
+/** Starts on any staff tab. */
+export const openLocationEditor = async (page, location) => {
+  await openTab(page, 'Clinic');
+  await getListItem(page, 'Locations').click();
+  await getListItem(page, location.name).click();
+};
+
 export const openProvider = async (openDevice, clinic) => {
   const page = await openClinic(openDevice, clinic);
   await getListItem(page, 'Providers').click();

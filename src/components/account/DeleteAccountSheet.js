@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccountMutation } from '../../api/services/auth';
 import { FormErrorNotice, FormTextField, useFormSubmit } from '../form';
-import { BottomSheet, Button, ThemedText } from '../ui';
+import { BottomSheet, Button, ReadOnlyContext, ThemedText } from '../ui';
 
 const DeleteAccountSheet = ({ isOpen, onClose }) => {
   const { t } = useTranslation('account');
@@ -33,15 +33,17 @@ const DeleteAccountSheet = ({ isOpen, onClose }) => {
       }
     >
       <ThemedText color="textSubtle">{t('delete.confirmMessage')}</ThemedText>
-      <FormTextField
-        form={form}
-        name="password"
-        isRequired
-        isPassword
-        label={t('auth:password')}
-        autoComplete="current-password"
-        returnKeyType="done"
-      />
+      <ReadOnlyContext value={mutation.isPending}>
+        <FormTextField
+          form={form}
+          name="password"
+          isRequired
+          isPassword
+          label={t('auth:password')}
+          autoComplete="current-password"
+          returnKeyType="done"
+        />
+      </ReadOnlyContext>
       <FormErrorNotice form={form} />
     </BottomSheet>
   );

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormErrorNotice, FormTextField, useFormSubmit } from '../form';
-import { Button, Column } from '../ui';
+import { Button, Column, ReadOnlyContext } from '../ui';
 
 /** Submits `{ username, password }` to `mutation`. `isPublicDevice` turns autofill off. */
 const SignInForm = ({
@@ -18,30 +18,32 @@ const SignInForm = ({
 
   return (
     <Column gap="lg">
-      <FormTextField
-        form={form}
-        name="username"
-        nextField="password"
-        isRequired
-        label={t('username')}
-        icon="account-outline"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete={isPublicDevice ? 'off' : 'username'}
-        onChange={onEdit}
-      />
-      <FormTextField
-        form={form}
-        name="password"
-        isRequired
-        isPassword
-        label={t('password')}
-        icon="lock-outline"
-        autoComplete={isPublicDevice ? 'off' : 'current-password'}
-        onChange={onEdit}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <ReadOnlyContext value={mutation.isPending}>
+        <FormTextField
+          form={form}
+          name="username"
+          nextField="password"
+          isRequired
+          label={t('username')}
+          icon="account-outline"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete={isPublicDevice ? 'off' : 'username'}
+          onChange={onEdit}
+        />
+        <FormTextField
+          form={form}
+          name="password"
+          isRequired
+          isPassword
+          label={t('password')}
+          icon="lock-outline"
+          autoComplete={isPublicDevice ? 'off' : 'current-password'}
+          onChange={onEdit}
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
+      </ReadOnlyContext>
       <FormErrorNotice form={form} />
       <Button
         label={t('signIn.submit')}

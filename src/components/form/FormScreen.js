@@ -4,7 +4,10 @@ import { Button } from '../ui';
 import DiscardChangesGuard from './DiscardChangesGuard';
 import FormErrorNotice from './FormErrorNotice';
 
-/** A screen that holds one `form`. Its submit button stays in view, and Back asks before discarding. */
+/**
+ * A screen that holds one `form`. Its submit button stays in view, and Back asks before discarding.
+ * `isChecking` is from useConflictCheck.
+ */
 const FormScreen = ({
   title,
   subtitle,
@@ -13,23 +16,22 @@ const FormScreen = ({
   submitLabel,
   footerNote,
   isDiscardAllowed = false,
+  isChecking = false,
   onSubmit,
   children,
 }) => {
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
+  const isSaving = isChecking || mutation.isPending;
   return (
     <Screen
       width="form"
+      isReadOnly={isSaving}
       header={<StackHeader title={title} subtitle={subtitle} />}
       footer={
         <>
           {footerNote}
           <FormErrorNotice form={form} />
-          <Button
-            label={submitLabel}
-            isBusy={isSubmitting || mutation.isPending}
-            onPress={onSubmit}
-          />
+          <Button label={submitLabel} isBusy={isSaving} onPress={onSubmit} />
         </>
       }
     >

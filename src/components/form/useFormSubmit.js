@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { usePlatform } from '../../platform/PlatformContext';
 
@@ -7,13 +7,9 @@ const applyRejection = (form, { message, fields }) => {
   if (fieldNames.length === 0) {
     form.setError('root.server', { message });
   }
-  fieldNames.forEach((name, index) => {
+  fieldNames.forEach(name => {
     const errorPath = form.getValues(name) === undefined ? 'root.server' : name;
-    form.setError(
-      errorPath,
-      { message: fields[name] },
-      { shouldFocus: index === 0 },
-    );
+    form.setError(errorPath, { message: fields[name] });
   });
 };
 
@@ -38,10 +34,20 @@ const useFormSubmit = (
     return subscription.unsubscribe;
   }, [form, withdrawRetry]);
 
+  // A read-only input refuses the focus, so this waits for the render that ends the save.
+  const [fieldNameToFocus, setFieldNameToFocus] = useState();
+  useEffect(() => {
+    if (fieldNameToFocus && !mutation.isPending) {
+      form.setFocus(fieldNameToFocus);
+      setFieldNameToFocus(undefined);
+    }
+  }, [form, fieldNameToFocus, mutation.isPending]);
+
   const handleError = error => {
     haptics.trigger('error');
     if (error.kind === 'rejected') {
       applyRejection(form, error);
+      setFieldNameToFocus(Object.keys(error.fields)[0]);
     }
   };
 

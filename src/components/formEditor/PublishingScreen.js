@@ -34,6 +34,7 @@ const PublishingScreen = ({
     <Screen
       {...screenProps}
       width={isSplitLayout ? 'split' : 'content'}
+      isReadOnly={mutation.isPending}
       header={
         <StackHeader
           title={t(`${formType}.${publishedForm ? 'editTitle' : 'newTitle'}`)}

@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import useLinkClinicForm from '../account/useLinkClinicForm';
 import CodeField from '../auth/CodeField';
 import { FormErrorNotice } from '../form';
-import { Button, Card, IconTile, Row, ThemedText } from '../ui';
+import {
+  Button,
+  Card,
+  IconTile,
+  ReadOnlyContext,
+  Row,
+  ThemedText,
+} from '../ui';
 
 const LinkClinicWidget = () => {
   const { t } = useTranslation('home');
@@ -16,7 +23,9 @@ const LinkClinicWidget = () => {
           {t('linkTitle')}
         </ThemedText>
       </Row>
-      <CodeField {...codeFieldProps} />
+      <ReadOnlyContext value={mutation.isPending}>
+        <CodeField {...codeFieldProps} />
+      </ReadOnlyContext>
       <FormErrorNotice form={form} />
       <Button
         label={t('account:link.submit')}

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useStartKioskMutation } from '../../api/services/kiosk';
 import { useOrganisationQuery } from '../../api/services/organisation';
 import { QueryContent } from '../feedback';
-import { BottomSheet, Button, Column, FieldMessage, ListRow } from '../ui';
+import {
+  BottomSheet,
+  Button,
+  Column,
+  FieldMessage,
+  ListRow,
+  ReadOnlyContext,
+} from '../ui';
 import KioskLocationField from './KioskLocationField';
 
 const EXPLANATION_ICONS = { scanning: 'qrcode-scan', signOut: 'lock-outline' };
@@ -67,11 +74,13 @@ const StartKioskSheet = ({ isOpen, onClose }) => {
       <QueryContent query={organisationQuery}>
         {() =>
           locations.length > 0 && (
-            <KioskLocationField
-              locations={locations}
-              value={locationId}
-              onChange={setChosenLocationId}
-            />
+            <ReadOnlyContext value={mutation.isPending}>
+              <KioskLocationField
+                locations={locations}
+                value={locationId}
+                onChange={setChosenLocationId}
+              />
+            </ReadOnlyContext>
           )
         }
       </QueryContent>

@@ -8,6 +8,7 @@ import {
 import usePinnedBars from '../../hooks/usePinnedBars';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
 import OfflineNotice from '../feedback/OfflineNotice';
+import ReadOnlyContext from '../ui/ReadOnlyContext';
 import useContentInsets from './useContentInsets';
 import useRefreshControl from './useRefreshControl';
 import useToastOffset from './useToastOffset';
@@ -23,6 +24,7 @@ import useToastOffset from './useToastOffset';
  * @param {boolean} [props.hasDarkBackdrop] Makes the status bar light in both themes.
  * @param {'content' | 'form'} [props.width]
  * @param {boolean} [props.isScrollable] False gives `children`, such as a PagedList, the whole area.
+ * @param {boolean} [props.isReadOnly] `children` and `footer` accept no input, but still scroll.
  * @param {object} [props.scrollViewProps] For `ref`, `scrollEnabled` and the like.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
  * @param {{ updatedAt?: number, detail?: string } | false} [props.offlineNotice] False hides it.
@@ -34,6 +36,7 @@ const Screen = ({
   hasDarkBackdrop = false,
   width,
   isScrollable = true,
+  isReadOnly = false,
   scrollViewProps,
   onRefresh,
   offlineNotice,
@@ -69,7 +72,7 @@ const Screen = ({
       }
       onLayout={bars.onFooterLayout}
     >
-      {footer}
+      <ReadOnlyContext value={isReadOnly}>{footer}</ReadOnlyContext>
     </View>
   );
 
@@ -101,7 +104,7 @@ const Screen = ({
         >
           {!bars.arePinned && headerBar}
           <View style={isScrollable ? contentStyle : listStyle}>
-            {children}
+            <ReadOnlyContext value={isReadOnly}>{children}</ReadOnlyContext>
           </View>
           {!bars.arePinned && footerBar}
         </ScrollView>

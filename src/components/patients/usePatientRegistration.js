@@ -44,7 +44,7 @@ const usePatientRegistration = () => {
   const sheet = useSheetSelection(choice =>
     choice === NEW_PATIENT ? registerPatient() : selectPatient(choice),
   );
-  const submitForm = useConflictCheck(form, matchesQuery, {
+  const { isChecking, checkAndSubmit } = useConflictCheck(form, matchesQuery, {
     onConflict: sheet.open,
     submitForm: registerPatient,
   });
@@ -55,7 +55,8 @@ const usePatientRegistration = () => {
     patientId,
     matchingPatients: matchesQuery.data?.items ?? [],
     selectPatient,
-    submitForm,
+    isChecking,
+    submitForm: checkAndSubmit,
     duplicateSheetProps: {
       ...sheet.sheetProps,
       onSelect: sheet.select,

@@ -59,6 +59,7 @@ const ProfileStep = ({ wizard }) => {
     <StepScreen
       wizard={wizard}
       subtitle={t('profile.subtitle')}
+      isReadOnly={saveMutation.isPending}
       footer={
         <>
           <FormErrorNotice form={form} />

@@ -41,18 +41,6 @@ export const pickProfileChanges = (form, values) => ({
   ...pickChangedValues(values, form.formState.defaultValues),
 });
 
-/** Shows `savedProfile` in `form`, except in the fields edited since `sentChanges` were sent. */
-export const applySavedProfile = (form, savedProfile, sentChanges) => {
-  const sentValues = { ...form.formState.defaultValues, ...sentChanges };
-  const laterEdits = Object.entries(form.getValues()).filter(
-    ([name, value]) => value !== sentValues[name],
-  );
-  resetProfileForm(form, savedProfile);
-  laterEdits.forEach(([name, value]) =>
-    form.setValue(name, value, { shouldDirty: true }),
-  );
-};
-
 /**
  * The form of ProfileFields. It is empty without a `profile`, and a refetched `profile` changes
  * only the fields that the user has not edited. `isStaffEntry` adds the field `dob`.

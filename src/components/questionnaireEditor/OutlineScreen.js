@@ -61,7 +61,7 @@ const OutlineScreen = ({ publisher }) => {
         <IconButton
           icon="plus"
           label={t('outline.addAtEnd')}
-          isDisabled={isAtLimit}
+          isDisabled={isAtLimit || publisher.mutation.isPending}
           onPress={typeSheet.open}
         />
       }

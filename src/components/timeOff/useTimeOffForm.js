@@ -59,7 +59,7 @@ const useTimeOffForm = (providerId, { onSuccess }) => {
   const sheet = useSheetSelection(cancelVisits =>
     cancelVisits ? submitAndCancelVisits() : submitAndKeepVisits(),
   );
-  const submitForm = useConflictCheck(form, visitsQuery, {
+  const { isChecking, checkAndSubmit } = useConflictCheck(form, visitsQuery, {
     onConflict: sheet.open,
     submitForm: submitAndKeepVisits,
   });
@@ -68,7 +68,8 @@ const useTimeOffForm = (providerId, { onSuccess }) => {
     form,
     mutation,
     visitsQuery,
-    submitForm,
+    isChecking,
+    submitForm: checkAndSubmit,
     cancelSheetProps: { ...sheet.sheetProps, onSelect: sheet.select },
   };
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
+import ReadOnlyContext from './ReadOnlyContext';
 import RejectionNotice from './RejectionNotice';
 import ThemedText from './ThemedText';
 
@@ -48,7 +49,9 @@ const ConfirmSheet = ({
       {Boolean(message) && (
         <ThemedText color="textSubtle">{message}</ThemedText>
       )}
-      {children}
+      <ReadOnlyContext value={Boolean(mutation?.isPending)}>
+        {children}
+      </ReadOnlyContext>
       <RejectionNotice error={mutation?.error} />
     </BottomSheet>
   );

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View, useWindowDimensions } from 'react-native';
 import { spacing, textVariants } from '../../theme';
+import ReadOnlyContext from './ReadOnlyContext';
 import ThemedText from './ThemedText';
 import useInputStyles from './useInputStyles';
 
@@ -8,6 +9,7 @@ import useInputStyles from './useInputStyles';
 const DatePartInput = ({ caption, width, isInvalid, ...inputProps }) => {
   const inputStyles = useInputStyles();
   const { fontScale } = useWindowDimensions();
+  const isReadOnly = useContext(ReadOnlyContext);
   const [isFocused, setIsFocused] = useState(false);
   const captionHeight = spacing.sm + textVariants.small.lineHeight * fontScale;
 
@@ -32,6 +34,7 @@ const DatePartInput = ({ caption, width, isInvalid, ...inputProps }) => {
       <TextInput
         inputMode="numeric"
         selectTextOnFocus
+        editable={!isReadOnly}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

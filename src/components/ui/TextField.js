@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { spacing, textVariants, useTheme } from '../../theme';
@@ -8,6 +8,7 @@ import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import ReadOnlyContext from './ReadOnlyContext';
 import useInputStyles from './useInputStyles';
 
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false };
@@ -37,6 +38,7 @@ const TextField = ({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const inputStyles = useInputStyles();
+  const isReadOnly = useContext(ReadOnlyContext);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
 
@@ -78,6 +80,7 @@ const TextField = ({
         )}
         <TextInput
           aria-label={label}
+          editable={!isReadOnly}
           multiline={Boolean(lineCount)}
           secureTextEntry={isPassword && !isPasswordShown}
           placeholderTextColor={colors.textPlaceholder}

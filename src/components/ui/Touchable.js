@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { PRESSED_OPACITY, sizes } from '../../theme';
+import ReadOnlyContext from './ReadOnlyContext';
 
 /** A Pressable with the app's pressed state and minimum target size. `as` replaces the Pressable. */
 const Touchable = ({
@@ -7,13 +9,17 @@ const Touchable = ({
   role = 'button',
   style,
   ...pressableProps
-}) => (
-  <Component
-    role={role}
-    {...pressableProps}
-    style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-  />
-);
+}) => {
+  const isReadOnly = useContext(ReadOnlyContext);
+  return (
+    <Component
+      role={role}
+      {...pressableProps}
+      {...(isReadOnly && { disabled: true })}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },

@@ -28,6 +28,7 @@ export { default as OptionButton } from './OptionButton';
 export { default as OptionSheet } from './OptionSheet';
 export { default as PickerField } from './PickerField';
 export { default as ProgressBar } from './ProgressBar';
+export { default as ReadOnlyContext } from './ReadOnlyContext';
 export { default as RejectionNotice } from './RejectionNotice';
 export { default as Row } from './Row';
 export { default as SectionTitle } from './SectionTitle';

@@ -12,7 +12,6 @@ import ProfileFields from '../../components/profile/ProfileFields';
 import ProfileSaveBar from '../../components/profile/ProfileSaveBar';
 import ProfileSummaryCard from '../../components/profile/ProfileSummaryCard';
 import useProfileForm, {
-  applySavedProfile,
   pickProfileChanges,
   resetProfileForm,
 } from '../../components/profile/useProfileForm';
@@ -30,8 +29,8 @@ const MyProfileScreen = () => {
 
   const submitForm = useFormSubmit(form, saveMutation, {
     buildVariables: values => pickProfileChanges(form, values),
-    onSuccess: (savedProfile, sentChanges) => {
-      applySavedProfile(form, savedProfile, sentChanges);
+    onSuccess: savedProfile => {
+      resetProfileForm(form, savedProfile);
       showSuccessToast(t('saved'));
     },
   });
@@ -44,6 +43,7 @@ const MyProfileScreen = () => {
   return (
     <Screen
       width="form"
+      isReadOnly={saveMutation.isPending}
       header={<TabHeader title={t('title')} action={<AccountButton />} />}
       footer={
         form.formState.isDirty && (

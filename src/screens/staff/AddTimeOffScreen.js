@@ -20,8 +20,14 @@ const AddTimeOffScreen = ({ navigation, route }) => {
     }
   };
 
-  const { form, mutation, visitsQuery, submitForm, cancelSheetProps } =
-    useTimeOffForm(provider.id, { onSuccess: handleSuccess });
+  const {
+    form,
+    mutation,
+    visitsQuery,
+    isChecking,
+    submitForm,
+    cancelSheetProps,
+  } = useTimeOffForm(provider.id, { onSuccess: handleSuccess });
 
   return (
     <FormScreen
@@ -30,6 +36,7 @@ const AddTimeOffScreen = ({ navigation, route }) => {
       form={form}
       mutation={mutation}
       submitLabel={t('submit')}
+      isChecking={isChecking}
       onSubmit={submitForm}
     >
       <TimeOffFields form={form} />

@@ -27,6 +27,7 @@ const RegisterPatientScreen = ({ navigation, route }) => {
       mutation={registration.mutation}
       submitLabel={t('register.submit')}
       isDiscardAllowed={Boolean(patientId)}
+      isChecking={registration.isChecking}
       onSubmit={registration.submitForm}
     >
       <ProfileFields
