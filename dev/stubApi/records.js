@@ -26,7 +26,7 @@ const ORGANISATION = {
   id: randomUUID(),
   name: 'Riverside Family Health',
   timezone: 'America/Los_Angeles',
-  locations: [{ ...LOCATION, active: true }],
+  locations: [{ ...LOCATION, active: true, version: 1 }],
   providers: [{ ...PROVIDER, visitMinutes: 30, locationIds: [LOCATION.id] }],
 };
 
@@ -110,6 +110,7 @@ const createRecords = () => {
       cardFrontId: null,
       cardBackId: null,
       updatedAt: now,
+      version: 1,
     },
     appointments: [
       buildAppointment({

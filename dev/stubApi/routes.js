@@ -110,8 +110,11 @@ const ROUTES = {
   'POST /org/link': { handle: () => ORGANISATION },
   'GET /profile': { handle: ({ records }) => records.profile },
   'PUT /profile': {
-    handle: ({ records, body }) =>
-      Object.assign(records.profile, body, { updatedAt: getTimestamp() }),
+    handle: ({ records, body: { expectedVersion, ...fields } }) =>
+      Object.assign(records.profile, fields, {
+        updatedAt: getTimestamp(),
+        version: records.profile.version + 1,
+      }),
   },
   'GET /slots': { handle: listSlots },
   'GET /appointments': { handle: listAppointments },

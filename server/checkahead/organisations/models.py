@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from checkahead.database import Base, UuidPrimaryKey
+from checkahead.versions import RecordVersion
 
 
 class Organisation(Base):
@@ -30,3 +31,4 @@ class Location(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     active: Mapped[bool] = mapped_column(default=True)
+    version: Mapped[RecordVersion]

@@ -16,6 +16,7 @@ from checkahead.errors import ConflictError, NotFoundError
 from checkahead.organisations.models import Location, Organisation
 from checkahead.organisations.schemas import LocationRequest, NewOrganisation
 from checkahead.realtime.events import Event, publish_event
+from checkahead.versions import check_version
 
 INVALID_INVITE_CODE_MESSAGE = (
     f"We couldn't find that code. Check its {CODE_LENGTH} letters and numbers, "
@@ -68,7 +69,8 @@ def link_patient(actor: Actor, organisation: Organisation, now: datetime) -> Act
 
 
 def create_location(actor: Actor, body: LocationRequest) -> Location:
-    location = Location(org_id=actor.org_id, **dict(body))
+    values = body.model_dump(by_alias=False, exclude={"expected_version"})
+    location = Location(org_id=actor.org_id, **values)
     db.session.add(location)
     db.session.flush()
     publish_event(Event.CLINIC_CHANGED, actor.org_id, org_id=actor.org_id)
@@ -76,11 +78,16 @@ def create_location(actor: Actor, body: LocationRequest) -> Location:
 
 
 def update_location(actor: Actor, location_id: UUID, body: LocationRequest) -> Location:
-    location = db.session.scalar(select(Location).filter_by(id=location_id, org_id=actor.org_id))
+    statement = select(Location).filter_by(id=location_id, org_id=actor.org_id)
+    location = db.session.scalar(statement.with_for_update(key_share=True))
     if location is None:
         raise NotFoundError("location")
-    for field_name in body.model_fields_set:
+    for field_name in body.model_fields_set - {"expected_version"}:
         setattr(location, field_name, getattr(body, field_name))
+    if not db.session.is_modified(location):
+        return location
+    check_version(body.expected_version, location.version)
+    location.version += 1
     db.session.flush()
     publish_event(Event.CLINIC_CHANGED, actor.org_id, org_id=actor.org_id)
     return location

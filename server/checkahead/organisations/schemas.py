@@ -4,6 +4,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
+from checkahead.appointments.schemas import VersionedRequest
 from checkahead.codes import Code
 from checkahead.web.contact_fields import PhoneNumber
 from checkahead.web.pagination import Page
@@ -29,7 +30,7 @@ class LinkOrganisationRequest(ApiModel):
     invite_code: Code
 
 
-class LocationRequest(ApiModel):
+class LocationRequest(VersionedRequest):
     """An update that omits `active` or `postcode` leaves it unchanged."""
 
     name: RequiredLine
@@ -52,6 +53,7 @@ class LocationResponse(ResponseModel):
     lat: float
     lng: float
     active: bool
+    version: int
 
 
 class LocationPage(Page[LocationResponse]):

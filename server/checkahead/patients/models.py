@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Text
+from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from checkahead.database import Base, UuidPrimaryKey
+from checkahead.versions import RecordVersion
 
 
 class Profile(Base):
@@ -33,6 +34,7 @@ class Profile(Base):
     card_front_id: Mapped[UUID | None] = mapped_column(ForeignKey("card_images.id"), index=True)
     card_back_id: Mapped[UUID | None] = mapped_column(ForeignKey("card_images.id"), index=True)
     updated_at: Mapped[datetime]
+    version: Mapped[RecordVersion] = mapped_column(onupdate=text("version + 1"))
 
 
 class ProfileChange(Base):

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import delete, exists, select
+from sqlalchemy.orm.attributes import flag_modified
 
 from checkahead.accounts.actor import Actor, Role
 from checkahead.accounts.models import User
@@ -16,12 +17,13 @@ from checkahead.database import db
 from checkahead.patients.models import CardImage, Profile, ProfileChange
 from checkahead.patients.queries import get_patient_record, get_profile, lock_clinic_patient
 from checkahead.patients.schemas import (
+    CurrentProfileResponse,
     PatientRecordRequest,
     PatientRecordResponse,
     ProfileRequest,
-    ProfileResponse,
 )
 from checkahead.realtime.events import Event, publish_event
+from checkahead.versions import check_version
 
 USER_FIELD_NAMES = {"first_name", "middle_name", "last_name", "dob"}
 
@@ -61,9 +63,9 @@ def delete_patient(patient_id: UUID) -> None:
     db.session.execute(delete(User).filter_by(id=patient_id))
 
 
-def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> ProfileResponse:
+def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> CurrentProfileResponse:
     user = lock_user(actor.user_id)
-    if apply_own_changes(user, body.get_provided_values(), now):
+    if apply_own_changes(user, body.get_provided_values(), now, body.expected_version):
         record_patient_change(actor, user, AuditAction.CHANGED, AuditResource.PROFILE, now)
     return get_profile(user.id)
 
@@ -87,18 +89,20 @@ def update_patient_record(
     actor: Actor, patient_id: UUID, body: PatientRecordRequest, now: datetime
 ) -> PatientRecordResponse:
     user = lock_clinic_patient(actor, patient_id)
-    if not apply_changes(user, body.get_provided_values(), now):
+    if not apply_changes(user, body.get_provided_values(), now, body.expected_version):
         return view_patient_record(actor, patient_id, now)
     record_patient_change(actor, user, AuditAction.CHANGED, AuditResource.PROFILE, now)
     return get_patient_record(actor, patient_id)
 
 
-def apply_own_changes(user: User, values: dict[str, object], now: datetime) -> dict[str, object]:
+def apply_own_changes(
+    user: User, values: dict[str, object], now: datetime, expected_version: int | None = None
+) -> dict[str, object]:
     """Call `apply_changes`, and record for staff which fields the patient changed.
 
     Until the patient's first arrival, a value for an empty field is a first entry and not a change.
     """
-    previous_values = apply_changes(user, values, now)
+    previous_values = apply_changes(user, values, now, expected_version)
     is_returning = has_attended_visit(user.id)
     field_names = [name for name, value in previous_values.items() if value or is_returning]
     if field_names:
@@ -114,7 +118,9 @@ def has_attended_visit(patient_id: UUID) -> bool:
     return db.session.execute(select(has_arrival)).scalar_one()
 
 
-def apply_changes(user: User, values: dict[str, object], now: datetime) -> dict[str, object]:
+def apply_changes(
+    user: User, values: dict[str, object], now: datetime, expected_version: int | None = None
+) -> dict[str, object]:
     """Store `values` on `user` and its profile. Return the replaced values by camelCase name."""
     profile = db.session.get_one(Profile, user.id)
     previous_values = {}
@@ -124,8 +130,11 @@ def apply_changes(user: User, values: dict[str, object], now: datetime) -> dict[
             previous_values[to_camel(field_name)] = getattr(row, field_name)
             setattr(row, field_name, value)
     if previous_values:
+        check_version(expected_version, profile.version)
         user.search_name = build_search_name(user.first_name, user.middle_name, user.last_name)
         profile.updated_at = now
+        # Each UPDATE increments the version, so one is due also when `updated_at` was `now` before.
+        flag_modified(profile, "updated_at")
         db.session.flush()
     return previous_values
 

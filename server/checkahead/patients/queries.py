@@ -7,7 +7,7 @@ from checkahead.accounts.models import Credentials, User
 from checkahead.database import db
 from checkahead.errors import NotFoundError
 from checkahead.patients.models import Profile
-from checkahead.patients.schemas import PatientRecordResponse, ProfileResponse
+from checkahead.patients.schemas import CurrentProfileResponse, PatientRecordResponse
 from checkahead.push.models import Device
 
 IS_CLINIC_PATIENT = (User.org_id == bindparam("org_id")) & (User.role == Role.PATIENT)
@@ -37,9 +37,9 @@ LOCK_CLINIC_PATIENT = (
 )
 
 
-def get_profile(patient_id: UUID) -> ProfileResponse:
+def get_profile(patient_id: UUID) -> CurrentProfileResponse:
     row = db.session.connection().execute(SELECT_PROFILE, {"patient_id": patient_id}).one()
-    return ProfileResponse.model_validate(row)
+    return CurrentProfileResponse.model_validate(row)
 
 
 def get_patient_record(actor: Actor, patient_id: UUID) -> PatientRecordResponse:

@@ -7,13 +7,13 @@ from flask import Response
 from checkahead.accounts.actor import Access, Actor
 from checkahead.patients import cards, operations, queries, search
 from checkahead.patients.schemas import (
+    CurrentProfileResponse,
     PatientMatchQuery,
     PatientPage,
     PatientRecordRequest,
     PatientRecordResponse,
     PatientSearchQuery,
     ProfileRequest,
-    ProfileResponse,
 )
 from checkahead.web.bodies import receive_uploaded_file
 from checkahead.web.routing import ApiBlueprint
@@ -24,26 +24,26 @@ blueprint = ApiBlueprint("patients")
 
 
 @blueprint.operation("GET", "/profile", Access.PATIENT)
-def get_profile(actor: Actor) -> ProfileResponse:
+def get_profile(actor: Actor) -> CurrentProfileResponse:
     """Return the patient's own profile. A field that was not given is an empty string."""
     return queries.get_profile(actor.user_id)
 
 
 @blueprint.operation("PUT", "/profile", Access.PATIENT)
-def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> ProfileResponse:
+def update_profile(actor: Actor, body: ProfileRequest, now: datetime) -> CurrentProfileResponse:
     """Change the patient's name, contact details and insurance."""
     return operations.update_profile(actor, body, now)
 
 
 @blueprint.operation("PUT", INSURANCE_CARD_RULE, Access.PATIENT, consumes="multipart/form-data")
-def upload_card_photo(actor: Actor, side: cards.CardSide, now: datetime) -> ProfileResponse:
+def upload_card_photo(actor: Actor, side: cards.CardSide, now: datetime) -> CurrentProfileResponse:
     """Replace one side's photo: JPEG, PNG, WebP or AVIF, up to 10 MiB and 50 megapixels."""
     cards.save_card_photo(actor, side, receive_uploaded_file(), now)
     return queries.get_profile(actor.user_id)
 
 
 @blueprint.operation("DELETE", INSURANCE_CARD_RULE, Access.PATIENT)
-def remove_card_photo(actor: Actor, side: cards.CardSide, now: datetime) -> ProfileResponse:
+def remove_card_photo(actor: Actor, side: cards.CardSide, now: datetime) -> CurrentProfileResponse:
     """Remove one side's photo from the profile. Earlier submissions keep it."""
     cards.remove_card_photo(actor, side, now)
     return queries.get_profile(actor.user_id)

@@ -6,12 +6,13 @@ from pydantic import Field
 
 from checkahead.accounts.fields import BirthDate, RequiredName
 from checkahead.accounts.schemas import PersonNames
+from checkahead.appointments.schemas import VersionedRequest
 from checkahead.web.contact_fields import Email, PhoneNumber
 from checkahead.web.pagination import Page, PageQuery
 from checkahead.web.schemas import NULL_AS_EMPTY, CalendarDate, Line, ResponseModel
 
 
-class ProfileRequest(PersonNames):
+class ProfileRequest(PersonNames, VersionedRequest):
     """An empty string or null clears an optional field. An omitted field is left unchanged."""
 
     address_line: Annotated[Line, Field(max_length=200), NULL_AS_EMPTY] = ""
@@ -24,7 +25,7 @@ class ProfileRequest(PersonNames):
     group_number: Annotated[Line, Field(max_length=50), NULL_AS_EMPTY] = ""
 
     def get_provided_values(self) -> dict[str, object]:
-        return self.model_dump(by_alias=False, exclude_unset=True)
+        return self.model_dump(by_alias=False, exclude_unset=True, exclude={"expected_version"})
 
 
 class PatientRecordRequest(ProfileRequest):
@@ -59,7 +60,13 @@ class ProfileResponse(ResponseModel):
     updated_at: datetime
 
 
-class PatientRecordResponse(ProfileResponse):
+class CurrentProfileResponse(ProfileResponse):
+    """The editable profile. Its copy in a submission has no `version`."""
+
+    version: int
+
+
+class PatientRecordResponse(CurrentProfileResponse):
     id: UUID
     has_account: bool
     username: str | None

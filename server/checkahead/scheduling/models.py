@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from checkahead.database import Base, UuidPrimaryKey
+from checkahead.versions import RecordVersion
 
 
 class Provider(Base):
@@ -16,6 +17,7 @@ class Provider(Base):
     specialty: Mapped[str]
     visit_minutes: Mapped[int]
     active: Mapped[bool] = mapped_column(default=True)
+    version: Mapped[RecordVersion]
 
 
 class WeeklyHours(Base):

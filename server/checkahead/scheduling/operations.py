@@ -1,6 +1,7 @@
 """Changes to providers, their weekly hours and their time off."""
 
 from datetime import datetime
+from operator import itemgetter
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -21,11 +22,18 @@ from checkahead.scheduling.models import Provider, TimeOff, WeeklyHours
 from checkahead.scheduling.queries import (
     IS_BOOKED_DURING_INTERVAL,
     build_time_off_response,
+    get_provider_response,
     list_time_off_visits,
     load_provider,
     load_time_off,
 )
-from checkahead.scheduling.schemas import CreatedTimeOff, ProviderRequest, TimeOffRequest
+from checkahead.scheduling.schemas import (
+    CreatedTimeOff,
+    ProviderRequest,
+    StaffProviderResponse,
+    TimeOffRequest,
+)
+from checkahead.versions import check_version
 from checkahead.web.pagination import PageQuery
 
 
@@ -38,7 +46,19 @@ def create_provider(actor: Actor, body: ProviderRequest) -> Provider:
 def update_provider(actor: Actor, provider_id: UUID, body: ProviderRequest) -> None:
     """Replace the provider's details and hours. Booked visits keep their times and lengths."""
     lock_schedule(actor)
-    save_provider(load_provider(actor, provider_id), body)
+    if is_provider_unchanged(get_provider_response(actor, provider_id), body):
+        return
+    provider = load_provider(actor, provider_id)
+    check_version(body.expected_version, provider.version)
+    provider.version += 1
+    save_provider(provider, body)
+
+
+def is_provider_unchanged(saved: StaffProviderResponse, body: ProviderRequest) -> bool:
+    """Compare every field, and ignore the order of `body.weekly_hours`."""
+    values = body.model_dump(exclude={"expected_version"})
+    values["weeklyHours"].sort(key=itemgetter("weekday", "startTime"))
+    return values == saved.model_dump(exclude={"id", "version"})
 
 
 def save_provider(provider: Provider, body: ProviderRequest) -> None:

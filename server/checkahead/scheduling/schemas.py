@@ -14,7 +14,7 @@ from pydantic import (
     field_validator,
 )
 
-from checkahead.appointments.schemas import StaffAppointmentResponse
+from checkahead.appointments.schemas import StaffAppointmentResponse, VersionedRequest
 from checkahead.web.pagination import Page, PageQuery
 from checkahead.web.schemas import NULL_AS_EMPTY, ApiModel, CalendarDate, Line, ResponseModel, Text
 
@@ -98,7 +98,7 @@ def reject_overlapping_intervals(intervals: list[WeeklyInterval]) -> list[Weekly
     return intervals
 
 
-class ProviderRequest(ApiModel):
+class ProviderRequest(VersionedRequest):
     display_name: Annotated[Line, Field(min_length=1, max_length=100)]
     specialty: Annotated[Line, Field(max_length=100), NULL_AS_EMPTY] = ""
     visit_minutes: int = Field(ge=5, le=480)
@@ -119,6 +119,7 @@ class StaffProviderResponse(ResponseModel):
     visit_minutes: int
     active: bool
     weekly_hours: list[WeeklyIntervalResponse]
+    version: int
 
 
 class StaffProviderPage(Page[StaffProviderResponse]):

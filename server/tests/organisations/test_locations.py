@@ -19,7 +19,7 @@ LOCATION_BODY = {
 def test_created_location_is_offered_to_patients(staff_client, patient_client):
     assert staff_client.post("/staff/locations", json=LOCATION_BODY).status_code == 201
 
-    expected = LOCATION_BODY | {"id": ANY, "phone": "2025550177", "active": True}
+    expected = LOCATION_BODY | {"id": ANY, "phone": "2025550177", "active": True, "version": 1}
     assert patient_client.get("/org").json["locations"] == [expected]
 
 

@@ -35,7 +35,7 @@ def test_created_provider_can_be_read_back(staff_client, build_hours):
 
     response = staff_client.get(f"/staff/providers/{provider_id}")
 
-    assert response.json == build_provider_body(*hours, id=provider_id)
+    assert response.json == build_provider_body(*hours, id=provider_id, version=1)
 
 
 def test_update_replaces_details_and_hours(staff_client, provider, build_hours):
@@ -43,7 +43,7 @@ def test_update_replaces_details_and_hours(staff_client, provider, build_hours):
 
     response = staff_client.put(f"/staff/providers/{provider.id}", json=body)
 
-    assert response.json == body | {"id": str(provider.id)}
+    assert response.json == body | {"id": str(provider.id), "version": 2}
 
 
 def test_update_leaves_booked_visits_unchanged(staff_client, provider, create_visit):
@@ -131,3 +131,15 @@ def test_provider_is_hidden_from_other_organisations(other_staff_client, provide
     assert other_staff_client.get("/staff/providers").json["items"] == []
     assert other_staff_client.get(url).status_code == 404
     assert other_staff_client.put(url, json=build_provider_body()).status_code == 404
+
+
+@pytest.mark.parametrize(("weekdays", "expected_version"), [([1, 0], 1), ([0, 2], 2)])
+def test_version_follows_the_hours_and_not_their_order(
+    staff_client, build_hours, weekdays, expected_version
+):
+    provider_id = post_provider(staff_client, build_hours(), build_hours(weekday=1)).json["id"]
+    body = build_provider_body(*(build_hours(weekday=weekday) for weekday in weekdays))
+
+    response = staff_client.put(f"/staff/providers/{provider_id}", json=body)
+
+    assert response.json["version"] == expected_version

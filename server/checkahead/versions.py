@@ -1,0 +1,19 @@
+"""Optimistic concurrency control for profiles, providers and locations."""
+
+from typing import Annotated
+
+from sqlalchemy.orm import mapped_column
+
+from checkahead.errors import ConflictError
+
+RecordVersion = Annotated[int, mapped_column(server_default="1")]
+
+
+def check_version(expected_version: int | None, current_version: int) -> None:
+    """Raise ConflictError for an outdated `expected_version`. The caller holds the record's lock.
+
+    Call it only for a request that changes a value, so that the repeat of a request succeeds.
+    """
+    if expected_version not in (None, current_version):
+        message = "Someone else just changed these details. Check them and save again."
+        raise ConflictError("version_mismatch", message)
