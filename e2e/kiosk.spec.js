@@ -17,12 +17,19 @@ import {
   showCode,
 } from './support/kiosk';
 import { decodeScreenBarcode, getBarcode } from './support/precheckin';
+import { dropNextWriteResponse } from './support/requests';
 
 const SCAN_URL = '**/checkin/scan';
 
 const submitUnlockForm = async (kiosk, account) => {
   await pressButton(kiosk, 'Leave kiosk mode');
   await submitSignIn(kiosk, account);
+};
+
+const scanWithLostResponse = async (kiosk, code) => {
+  await dropNextWriteResponse(kiosk, '/checkin/scan');
+  await showCode(kiosk, code);
+  await expectScanResult(kiosk, "You're offline");
 };
 
 test("the barcode on a patient's screen checks in once", async ({
@@ -77,18 +84,30 @@ test('scanning again after a lost response shows Arrived', async ({
 }) => {
   const code = await issueCode(clinic, patient);
   const kiosk = await openKiosk(openDevice, clinic);
-  await kiosk.route(
-    SCAN_URL,
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
-  await showCode(kiosk, code);
-  await expectScanResult(kiosk, "You're offline");
+  await scanWithLostResponse(kiosk, code);
   await expectScanning(kiosk);
 
   await showCode(kiosk, code);
 
   await expectScanResult(kiosk, 'Arrived');
+});
+
+test('a lost response is recovered after a restart, and only once', async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  const code = await issueCode(clinic, patient);
+  const kiosk = await openKiosk(openDevice, clinic);
+  await scanWithLostResponse(kiosk, code);
+
+  for (const expectedResult of ['Arrived', INVALID_CODE_TEXT]) {
+    await restartApp(kiosk);
+    await expectScanning(kiosk);
+    await showCode(kiosk, code);
+
+    await expectScanResult(kiosk, expectedResult);
+  }
 });
 
 test('Back after a scan stays in the kiosk', async ({

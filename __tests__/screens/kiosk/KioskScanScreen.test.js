@@ -146,6 +146,36 @@ describe('repeated frames', () => {
     expect(retryKey).toBe(firstKey);
     expect(secondKey).not.toBe(firstKey);
   });
+
+  it.each([
+    ['an arrival', ARRIVAL, 0],
+    ['15 minutes without an answer', new ApiError('timeout'), 15 * 60 * 1000],
+  ])(
+    'uses a new idempotency key after %s',
+    async (_description, scanResponse, elapsedMs) => {
+      const { showCode, listScanRequests } = await renderKiosk({
+        scanResponse,
+      });
+      await showCode('code');
+      await advanceTime(10000);
+      jest.setSystemTime(Date.now() + elapsedMs);
+
+      await showCode('code');
+
+      expect(new Set(listIdempotencyKeys(listScanRequests())).size).toBe(2);
+    },
+  );
+
+  it('checks a patient in when its storage is full', async () => {
+    const { device, showCode } = await renderKiosk();
+    jest
+      .spyOn(device.platform.cacheStorage, 'setItem')
+      .mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await showCode('code');
+
+    expect(screen.getByText('Arrived')).toBeOnTheScreen();
+  });
 });
 
 describe('camera', () => {

@@ -1,27 +1,25 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { generateRandomHex } from '../../utils/random';
+import useEncryptedStorage from '../../session/useEncryptedStorage';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
-
-// The scans that the server may have committed without the app getting the response. Repeating one
-// with its key replays "Arrived", also after other patients have scanned in between.
-const unresolvedKeysByCode = new Map();
+import { removeUnresolvedScan, storeUnresolvedScan } from '../unresolvedScans';
 
 export const isInvalidCodeError = error => error.status === 422;
 
-const sendScan = async code => {
-  const key = unresolvedKeysByCode.get(code) ?? generateRandomHex(16);
-  unresolvedKeysByCode.delete(code);
+const sendScan = async (storage, code) => {
+  const key = await storeUnresolvedScan(storage, code);
   try {
-    return await sendRequest({
+    const arrival = await sendRequest({
       method: 'POST',
       url: '/checkin/scan',
       data: { token: code },
       headers: { 'Idempotency-Key': key },
     });
+    await removeUnresolvedScan(storage, code);
+    return arrival;
   } catch (error) {
-    if (!isInvalidCodeError(error)) {
-      unresolvedKeysByCode.set(code, key);
+    if (isInvalidCodeError(error)) {
+      await removeUnresolvedScan(storage, code);
     }
     throw error;
   }
@@ -30,8 +28,9 @@ const sendScan = async code => {
 /** Variables: the text of the QR code. Data: {@link import('../schema').ScanResponse}. */
 export const useScanMutation = () => {
   const queryClient = useQueryClient();
+  const storage = useEncryptedStorage();
   return useMutation({
-    mutationFn: sendScan,
+    mutationFn: code => sendScan(storage, code),
     onSuccess: () => {
       queryClient.invalidateQueries({ queryKey: queryKeys.appointments });
     },
