@@ -23,6 +23,18 @@ export class ApiError extends Error {
   }
 }
 
+/** Someone else changed the edited fields. Each conflict is `{ name, savedValue, description }`. */
+export class EditConflictError extends ApiError {
+  constructor(conflicts) {
+    super('rejected', {
+      message: i18next.t('editConflict.toast'),
+      status: 409,
+    });
+    this.name = 'EditConflictError';
+    this.conflicts = conflicts;
+  }
+}
+
 /** @returns {Promise<import('./schema').ErrorResponse | null>} */
 const readErrorBody = async ({ data, config }) =>
   config.responseType === 'blob'

@@ -18,6 +18,8 @@ import useWriteFailureToast from './useWriteFailureToast';
  *   Gets each 4xx rejection, also one whose `error` a later call has replaced.
  * @param {() => boolean} [options.isObsolete] When it returns true, a failure shows no toast.
  * @param {typeof sendRequest} [options.resendRequest] Sends the repeat of an unresolved request.
+ * @param {(variables: any, send: (variables: any) => Promise<any>) => Promise<any>} [options.runRequests]
+ *   For a write that can take several requests. `send` builds and sends one.
  * @param {Array} [options.mutationKey] Identifies the write to `useIsMutating`.
  */
 const useApiMutation = ({
@@ -27,6 +29,7 @@ const useApiMutation = ({
   onRejection,
   isObsolete,
   resendRequest = sendRequest,
+  runRequests = (variables, send) => send(variables),
   mutationKey,
 }) => {
   const queryClient = useQueryClient();
@@ -59,7 +62,7 @@ const useApiMutation = ({
 
   const { mutateAsync, ...mutation } = useMutation({
     mutationKey,
-    mutationFn: sendWithIdempotencyKey,
+    mutationFn: variables => runRequests(variables, sendWithIdempotencyKey),
     onMutate: () => ({ token: getSession()?.token }),
     onSuccess: (data, variables, { token }) =>
       token === getSession()?.token && onSuccess?.(data, variables),

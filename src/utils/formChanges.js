@@ -1,7 +1,8 @@
-/** Returns the entries of `values` that differ from `initialValues`. */
+/** Returns the entries of `values` whose content differs from that in `initialValues`. */
 export const pickChangedValues = (values, initialValues) =>
   Object.fromEntries(
     Object.entries(values).filter(
-      ([name, value]) => value !== initialValues[name],
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(initialValues[name]),
     ),
   );

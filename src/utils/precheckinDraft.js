@@ -11,7 +11,8 @@ const UNDOABLE_STATUSES = ['Arrived', 'NoShow'];
  * @property {string | null} reopenedPageKey An earlier page that was opened with Edit or Change.
  * @property {Record<string, { revision?: string | number, isComplete: boolean }>} pageStates
  *   Keyed by page. `revision` is the one that was completed last.
- * @property {Record<string, string>} profileEdits Changed profile fields that are not saved yet.
+ * @property {Record<string, { value: string, baseValue: string }>} profileEdits
+ *   Changed profile fields that are not saved yet, each with the saved value that it replaces.
  * @property {Record<string, object>} answers What the patient entered, keyed by questionnaire ID.
  * @property {Record<string, number[]>} questionHashes
  *   The questions of each questionnaire when it was completed last.

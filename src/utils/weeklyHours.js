@@ -27,6 +27,35 @@ export const formatTimeRange = ({ startTime, endTime }) =>
     end: formatWallClockTime(endTime),
   });
 
+/**
+ * Returns a label or null for each of a day's `intervals`. A run of intervals at one location names
+ * it once, after the last of them. `locations` are the clinic's active ones.
+ */
+export const listLocationLabels = (intervals, locations) =>
+  intervals.map(({ locationId }, index) => {
+    if (intervals[index + 1]?.locationId === locationId) {
+      return null;
+    }
+    const location = locations.find(({ id }) => id === locationId);
+    if (!location) {
+      return i18next.t('clinic:hours.inactiveLocation');
+    }
+    return locations.length > 1 ? location.name : null;
+  });
+
+/** Returns a day's `intervals` as one line of text. */
+export const formatDayIntervals = (intervals, locations) => {
+  const ranges = listLocationLabels(intervals, locations).map(
+    (location, index) => {
+      const range = formatTimeRange(intervals[index]);
+      return location
+        ? i18next.t('clinic:hours.rangeAtLocation', { range, location })
+        : range;
+    },
+  );
+  return ranges.join(', ') || i18next.t('clinic:hours.notWorking');
+};
+
 export const listDayIntervals = (weeklyHours, weekday) =>
   weeklyHours.filter(interval => interval.weekday === weekday);
 
@@ -37,15 +66,6 @@ export const replaceDayIntervals = (weeklyHours, weekdays, intervals) =>
       ? intervals.map(interval => ({ ...interval, weekday }))
       : listDayIntervals(weeklyHours, weekday),
   );
-
-/** Takes each weekday from `editedHours` if it differs from `initialHours`, else from `savedHours`. */
-export const mergeWeeklyHours = (editedHours, initialHours, savedHours) =>
-  WEEKDAYS.flatMap(weekday => {
-    const serializeDay = hours =>
-      JSON.stringify(listDayIntervals(hours, weekday));
-    const isEdited = serializeDay(editedHours) !== serializeDay(initialHours);
-    return listDayIntervals(isEdited ? editedHours : savedHours, weekday);
-  });
 
 /** Returns the intervals of the nearest earlier working day, or office hours at `locationId`. */
 export const suggestDayIntervals = (weeklyHours, weekday, locationId) => {

@@ -3,6 +3,7 @@ import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
 import usePagedQuery from '../usePagedQuery';
+import useRecordMutation from '../useRecordMutation';
 
 const DETAILS_KEY = [...queryKeys.clinic, 'details'];
 const KIOSKS_KEY = [...queryKeys.clinic, 'kiosks'];
@@ -44,12 +45,25 @@ export const useLocationsQuery = () =>
     url: LOCATIONS_URL,
   });
 
-/** Variables: {@link import('../schema').LocationRequest}. Without `locationId` it adds one. */
+/** Locations are read as a list only, and are never deleted. */
+const fetchLocation = async (locationId, cursor) => {
+  const { items, nextCursor } = await sendRequest({
+    url: LOCATIONS_URL,
+    params: { cursor },
+  });
+  const location = items.find(({ id }) => id === locationId);
+  return location || !nextCursor
+    ? location
+    : fetchLocation(locationId, nextCursor);
+};
+
+/** Body: {@link import('../schema').LocationRequest}. Without `locationId` it adds one. */
 export const useSaveLocationMutation = locationId =>
-  useApiMutation({
+  useRecordMutation({
     buildRequest: data =>
       locationId
         ? { method: 'PUT', url: `${LOCATIONS_URL}/${locationId}`, data }
         : { url: LOCATIONS_URL, data },
+    fetchRecord: () => fetchLocation(locationId),
     invalidates: [queryKeys.clinic, queryKeys.slots, queryKeys.appointments],
   });

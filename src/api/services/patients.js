@@ -8,10 +8,14 @@ import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
 import usePagedQuery from '../usePagedQuery';
+import useRecordMutation from '../useRecordMutation';
 
 const ROOT_URL = '/staff/patients';
 const LIST_KEY = [...queryKeys.patients, 'list'];
 const getRecordKey = patientId => [...queryKeys.patients, 'record', patientId];
+
+const fetchPatient = patientId =>
+  sendRequest({ url: `${ROOT_URL}/${patientId}` });
 
 /** Data: {@link import('../schema').PatientPage}. The previous results stay while new ones load. */
 export const usePatientSearchQuery = searchText =>
@@ -42,7 +46,7 @@ export const useMatchingPatientsQuery = ({ firstName, lastName, dob }) => {
 export const usePatientQuery = patientId =>
   useQuery({
     queryKey: getRecordKey(patientId),
-    queryFn: () => sendRequest({ url: `${ROOT_URL}/${patientId}` }),
+    queryFn: () => fetchPatient(patientId),
     // Each staff view is audited, so the record leaves the cache with its last screen.
     gcTime: 0,
     meta: { isAffectedBy: event => event.id === patientId },
@@ -71,18 +75,20 @@ export const useRegisterPatientMutation = () =>
     invalidates: [LIST_KEY],
   });
 
-/** Variables: {@link import('../schema').PatientRecordRequest}. */
+/** Body: {@link import('../schema').PatientRecordRequest}. */
 export const useCorrectPatientMutation = patientId => {
   const queryClient = useQueryClient();
-  return useApiMutation({
+  const cachePatient = patient =>
+    queryClient.setQueryData(getRecordKey(patientId), patient);
+  return useRecordMutation({
     buildRequest: data => ({
       method: 'PUT',
       url: `${ROOT_URL}/${patientId}`,
       data,
     }),
+    fetchRecord: () => fetchPatient(patientId).then(cachePatient),
     invalidates: [LIST_KEY, queryKeys.appointments],
-    onSuccess: patient =>
-      queryClient.setQueryData(getRecordKey(patientId), patient),
+    onSuccess: cachePatient,
   });
 };
 

@@ -5,6 +5,7 @@ import { sendRequest } from '../client';
 import { PERSISTED_QUERY_OPTIONS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
+import useRecordMutation from '../useRecordMutation';
 
 /** A photo can take longer than the default timeout on a slow connection. */
 const UPLOAD_TIMEOUT_MS = 60000;
@@ -13,27 +14,35 @@ const UPLOAD_MUTATION_KEY = ['cardUpload'];
 
 const getCardUrl = side => `/profile/insurance-card/${side}`;
 
-/** Data: {@link import('../schema').ProfileResponse}. */
+const fetchProfile = () => sendRequest({ url: '/profile' });
+
+/** Data: {@link import('../schema').CurrentProfileResponse}. */
 export const useProfileQuery = () =>
   useQuery({
     queryKey: queryKeys.profile,
-    queryFn: () => sendRequest({ url: '/profile' }),
+    queryFn: fetchProfile,
     ...PERSISTED_QUERY_OPTIONS,
   });
 
-const useProfileMutation = (buildRequest, mutationKey) => {
+/** The options that put a write's response into the cache. */
+const useProfileCacheOptions = () => {
   const queryClient = useQueryClient();
-  return useApiMutation({
-    buildRequest,
-    mutationKey,
+  return {
     invalidates: [queryKeys.profile, queryKeys.sessionUser],
     onSuccess: profile => queryClient.setQueryData(queryKeys.profile, profile),
-  });
+  };
 };
 
-/** Variables: {@link import('../schema').ProfileRequest}. */
+/** Body: {@link import('../schema').ProfileRequest}. */
 export const useSaveProfileMutation = () =>
-  useProfileMutation(data => ({ method: 'PUT', url: '/profile', data }));
+  useRecordMutation({
+    ...useProfileCacheOptions(),
+    buildRequest: data => ({ method: 'PUT', url: '/profile', data }),
+    fetchRecord: fetchProfile,
+  });
+
+const useCardMutation = (buildRequest, mutationKey) =>
+  useApiMutation({ ...useProfileCacheOptions(), buildRequest, mutationKey });
 
 /**
  * `side` is 'front' or 'back'. Variables: the photo picker's `file`. The result also has
@@ -41,7 +50,7 @@ export const useSaveProfileMutation = () =>
  */
 export const useUploadCardMutation = side => {
   const [uploadedFraction, setUploadedFraction] = useState(0);
-  const mutation = useProfileMutation(file => {
+  const mutation = useCardMutation(file => {
     const data = new FormData();
     data.append('file', file);
     setUploadedFraction(0);
@@ -62,7 +71,7 @@ export const useIsUploadingCard = () =>
   useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
 
 export const useRemoveCardMutation = side =>
-  useProfileMutation(() => ({ method: 'DELETE', url: getCardUrl(side) }));
+  useCardMutation(() => ({ method: 'DELETE', url: getCardUrl(side) }));
 
 /**
  * Data: the photo as a data URI. It stays in memory, whereas the phone's image loader would write

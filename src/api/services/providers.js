@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { sendRequest } from '../client';
 import { queryKeys } from '../queryKeys';
-import useApiMutation from '../useApiMutation';
 import usePagedQuery from '../usePagedQuery';
+import useRecordMutation from '../useRecordMutation';
 
 const ROOT_URL = '/staff/providers';
 const getDetailKey = providerId => [
@@ -10,6 +10,9 @@ const getDetailKey = providerId => [
   'provider',
   providerId,
 ];
+
+const fetchProvider = providerId =>
+  sendRequest({ url: `${ROOT_URL}/${providerId}` });
 
 /** Data: {@link import('../schema').StaffProviderPage}, with inactive providers too. */
 export const useProvidersQuery = () =>
@@ -22,18 +25,19 @@ export const useProvidersQuery = () =>
 export const useProviderQuery = providerId =>
   useQuery({
     queryKey: getDetailKey(providerId),
-    queryFn: () => sendRequest({ url: `${ROOT_URL}/${providerId}` }),
+    queryFn: () => fetchProvider(providerId),
     enabled: Boolean(providerId),
   });
 
-/** Variables: {@link import('../schema').ProviderRequest}. Without `providerId` it adds one. */
+/** Body: {@link import('../schema').ProviderRequest}. Without `providerId` it adds one. */
 export const useSaveProviderMutation = providerId => {
   const queryClient = useQueryClient();
-  return useApiMutation({
+  return useRecordMutation({
     buildRequest: data =>
       providerId
         ? { method: 'PUT', url: `${ROOT_URL}/${providerId}`, data }
         : { url: ROOT_URL, data },
+    fetchRecord: () => fetchProvider(providerId),
     invalidates: [queryKeys.clinic, queryKeys.slots, queryKeys.appointments],
     onSuccess: provider =>
       queryClient.setQueryData(getDetailKey(provider.id), provider),

@@ -2,15 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useSuccessToast from '../../hooks/useSuccessToast';
 import FormScreen from './FormScreen';
-import useFormSubmit from './useFormSubmit';
+import useRecordSubmit from './useRecordSubmit';
 
-/** A FormScreen whose Save button runs `mutation`, then goes back and shows `successMessage`. */
-const EditorScreen = ({ buildVariables, successMessage, ...screenProps }) => {
+/**
+ * A FormScreen whose Save button runs `mutation`, then goes back and shows `successMessage`.
+ * `record` and `adapter` go to useRecordSubmit.
+ */
+const EditorScreen = ({ record, adapter, successMessage, ...screenProps }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSuccessToast = useSuccessToast();
-  const submitForm = useFormSubmit(screenProps.form, screenProps.mutation, {
-    buildVariables,
+  const { form, mutation } = screenProps;
+  const { submitForm } = useRecordSubmit(form, mutation, {
+    record,
+    adapter,
     onSuccess: () => {
       showSuccessToast(successMessage);
       navigation.goBack();

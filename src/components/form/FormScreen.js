@@ -1,8 +1,8 @@
 import { useFormState } from 'react-hook-form';
 import { Screen, StackHeader } from '../layout';
-import { Button } from '../ui';
 import DiscardChangesGuard from './DiscardChangesGuard';
 import FormErrorNotice from './FormErrorNotice';
+import FormSubmitButton from './FormSubmitButton';
 
 /**
  * A screen that holds one `form`. Its submit button stays in view, and Back asks before discarding.
@@ -31,7 +31,12 @@ const FormScreen = ({
         <>
           {footerNote}
           <FormErrorNotice form={form} />
-          <Button label={submitLabel} isBusy={isSaving} onPress={onSubmit} />
+          <FormSubmitButton
+            form={form}
+            label={submitLabel}
+            isBusy={isSaving}
+            onPress={onSubmit}
+          />
         </>
       }
     >

@@ -13,6 +13,13 @@ const applyRejection = (form, { message, fields }) => {
   });
 };
 
+const applyConflicts = (form, conflicts) =>
+  form.setError('root.conflict', {
+    types: Object.fromEntries(
+      conflicts.map(({ name, description }) => [name, description]),
+    ),
+  });
+
 /**
  * Returns the handler that validates `form` and runs `mutation`. The server's field errors appear
  * on their fields, and its other rejections in FormErrorNotice.
@@ -20,7 +27,7 @@ const applyRejection = (form, { message, fields }) => {
 const useFormSubmit = (
   form,
   mutation,
-  { buildVariables = values => values, onSuccess } = {},
+  { buildVariables = values => values, onSuccess, onError } = {},
 ) => {
   const { haptics } = usePlatform();
 
@@ -45,7 +52,10 @@ const useFormSubmit = (
 
   const handleError = error => {
     haptics.trigger('error');
-    if (error.kind === 'rejected') {
+    onError?.(error);
+    if (error.conflicts) {
+      applyConflicts(form, error.conflicts);
+    } else if (error.kind === 'rejected') {
       applyRejection(form, error);
       setFieldNameToFocus(Object.keys(error.fields)[0]);
     }

@@ -1,6 +1,12 @@
+import i18next from '../../i18n';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates';
-import { pickChangedValues } from '../../utils/formChanges';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
+import describeActiveValue from '../clinic/describeActiveValue';
+
+const LABEL_KEYS = {
+  name: 'clinic:locations.name',
+  coordinates: 'clinic:map.coordinates',
+};
 
 /** The form is empty without a `location`. */
 export const buildLocationFormValues = location => ({
@@ -13,11 +19,22 @@ export const buildLocationFormValues = location => ({
   active: location?.active ?? true,
 });
 
-/** Applies the user's edits to `savedLocation`, which a colleague may have changed meanwhile. */
-export const buildLocationRequest = (values, initialValues, savedLocation) => {
-  const { coordinates, ...fields } = {
-    ...buildLocationFormValues(savedLocation),
-    ...pickChangedValues(values, initialValues),
-  };
+const buildBody = (savedValues, edits) => {
+  const { coordinates, ...fields } = { ...savedValues, ...edits };
   return { ...fields, ...parseCoordinates(coordinates).coordinates };
+};
+
+const describeValue = (name, value) =>
+  name === 'active'
+    ? describeActiveValue(value)
+    : {
+        label: i18next.t(LABEL_KEYS[name] ?? `profile:fields.${name}`),
+        text: value,
+      };
+
+/** @type {import('../form/useRecordSubmit').RecordAdapter} */
+export const locationAdapter = {
+  buildFormValues: buildLocationFormValues,
+  buildBody,
+  describeValue,
 };

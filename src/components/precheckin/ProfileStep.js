@@ -4,25 +4,35 @@ import {
   useIsUploadingCard,
   useSaveProfileMutation,
 } from '../../api/services/profile';
-import { FormErrorNotice, useFormSubmit } from '../form';
+import { FormErrorNotice, FormSubmitButton, useRecordSubmit } from '../form';
 import InsuranceCardEditor from '../profile/InsuranceCardEditor';
 import ProfileFields from '../profile/ProfileFields';
-import useProfileForm, { pickProfileChanges } from '../profile/useProfileForm';
+import useProfileForm, { profileAdapter } from '../profile/useProfileForm';
 import { SingleTapButton } from '../ui';
 import StepScreen from './StepScreen';
 
 /** Fills `form` with the draft's unsaved edits, and stores each new edit in the draft. */
-const useDraftEdits = (form, { draft, editPage }) => {
+const useDraftEdits = (
+  form,
+  { draft, editPage },
+  { getBaseValue, setBaseValue },
+) => {
   const restoreEdits = useEffectEvent(() => {
-    for (const [name, value] of Object.entries(draft.profileEdits)) {
+    for (const [name, { value, baseValue }] of Object.entries(
+      draft.profileEdits,
+    )) {
       form.setValue(name, value, { shouldDirty: true });
+      setBaseValue(name, baseValue);
     }
   });
 
   const saveEdit = useEffectEvent((name, value) =>
     editPage(
       ({ profileEdits }) => ({
-        profileEdits: { ...profileEdits, [name]: value },
+        profileEdits: {
+          ...profileEdits,
+          [name]: { value, baseValue: getBaseValue(name) },
+        },
       }),
       name,
     ),
@@ -45,15 +55,16 @@ const ProfileStep = ({ wizard }) => {
   // The submission copies the profile, so it would miss a photo that is still uploading.
   const isUploadingCard = useIsUploadingCard();
   const completePage = () => wizard.completePage({ profileEdits: {} });
-  const saveAndContinue = useFormSubmit(form, saveMutation, {
-    buildVariables: values => pickProfileChanges(form, values),
+  const recordSubmit = useRecordSubmit(form, saveMutation, {
+    record: wizard.profile,
+    adapter: profileAdapter,
     onSuccess: completePage,
   });
   const { isDirty } = form.formState;
   const continueLabel = t(
     isDirty ? 'profile.saveAndContinue' : 'common:actions.continue',
   );
-  useDraftEdits(form, wizard);
+  useDraftEdits(form, wizard, recordSubmit);
 
   return (
     <StepScreen
@@ -63,10 +74,12 @@ const ProfileStep = ({ wizard }) => {
       footer={
         <>
           <FormErrorNotice form={form} />
-          <SingleTapButton
+          <FormSubmitButton
+            form={form}
+            as={SingleTapButton}
             label={isUploadingCard ? t('profile.uploadingCard') : continueLabel}
             isBusy={saveMutation.isPending || isUploadingCard}
-            onPress={isDirty ? saveAndContinue : completePage}
+            onPress={isDirty ? recordSubmit.submitForm : completePage}
           />
         </>
       }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormErrorNotice } from '../form';
+import { FormErrorNotice, FormSubmitButton } from '../form';
 import { Button, EqualColumns } from '../ui';
 
 const ProfileSaveBar = ({ form, isSaving, onSave, onDiscard }) => {
@@ -14,7 +14,8 @@ const ProfileSaveBar = ({ form, isSaving, onSave, onDiscard }) => {
           size="compact"
           onPress={onDiscard}
         />
-        <Button
+        <FormSubmitButton
+          form={form}
           label={t('actions.save')}
           size="compact"
           isBusy={isSaving}

@@ -1,5 +1,7 @@
 import { useForm } from 'react-hook-form';
-import { pickChangedValues } from '../../utils/formChanges';
+import i18next from '../../i18n';
+import { formatCalendarDate } from '../../utils/calendarDate';
+import { normalizeBirthDate } from '../../utils/dateInput';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 
 const FIELD_NAMES = [
@@ -15,6 +17,7 @@ const FIELD_NAMES = [
   'memberId',
   'groupNumber',
 ];
+const STAFF_FIELD_NAMES = [...FIELD_NAMES, 'dob'];
 
 const buildFormValues = (profile, fieldNames) => {
   const values = Object.fromEntries(
@@ -31,15 +34,41 @@ export const resetProfileForm = (form, profile) =>
     keepFieldsRef: true,
   });
 
-/**
- * Returns the edited `values`, with the names, which the API requires. It leaves omitted fields
- * unchanged, which keeps an edit that someone else made meanwhile.
- */
-export const pickProfileChanges = (form, values) => ({
-  firstName: values.firstName,
-  lastName: values.lastName,
-  ...pickChangedValues(values, form.formState.defaultValues),
+const describeValue = (name, value) => ({
+  label: i18next.t(
+    name === 'middleName'
+      ? 'profile:middleNameLabel'
+      : `profile:fields.${name}`,
+  ),
+  text: name === 'dob' ? formatCalendarDate(value) : value,
 });
+
+/**
+ * The API requires the names, and leaves omitted fields unchanged.
+ *
+ * @type {import('../form/useRecordSubmit').RecordAdapter}
+ */
+export const profileAdapter = {
+  buildFormValues: profile => buildFormValues(profile, FIELD_NAMES),
+  buildBody: ({ firstName, lastName }, edits) => ({
+    firstName,
+    lastName,
+    ...edits,
+  }),
+  describeValue,
+};
+
+/**
+ * A correction by staff also requires `dob`.
+ *
+ * @type {import('../form/useRecordSubmit').RecordAdapter}
+ */
+export const patientRecordAdapter = {
+  buildFormValues: patient => buildFormValues(patient, STAFF_FIELD_NAMES),
+  buildBody: ({ firstName, lastName, dob }, edits) =>
+    normalizeBirthDate({ firstName, lastName, dob, ...edits }),
+  describeValue,
+};
 
 /**
  * The form of ProfileFields. It is empty without a `profile`, and a refetched `profile` changes
@@ -49,7 +78,7 @@ const useProfileForm = (profile, { isStaffEntry = false } = {}) =>
   useForm({
     values: buildFormValues(
       profile,
-      isStaffEntry ? [...FIELD_NAMES, 'dob'] : FIELD_NAMES,
+      isStaffEntry ? STAFF_FIELD_NAMES : FIELD_NAMES,
     ),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });

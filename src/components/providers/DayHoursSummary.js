@@ -1,24 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatTimeRange, formatWeekday } from '../../utils/weeklyHours';
+import {
+  formatTimeRange,
+  formatWeekday,
+  listLocationLabels,
+} from '../../utils/weeklyHours';
 import { Column, Row, ThemedText } from '../ui';
 
 /** A weekday beside its `intervals`. `locations` are the clinic's active ones. */
 const DayHoursSummary = ({ weekday, intervals, locations }) => {
   const { t } = useTranslation('clinic', { keyPrefix: 'hours' });
-
-  // A run of intervals at one location names it once, after the last of them.
-  const getLocationLabel = ({ locationId }, index) => {
-    if (intervals[index + 1]?.locationId === locationId) {
-      return null;
-    }
-    const location = locations.find(({ id }) => id === locationId);
-    if (!location) {
-      return t('inactiveLocation');
-    }
-    return locations.length > 1 ? location.name : null;
-  };
-  const locationLabels = intervals.map(getLocationLabel);
+  const locationLabels = listLocationLabels(intervals, locations);
 
   return (
     <Row wrap justify="space-between" align="flex-start">

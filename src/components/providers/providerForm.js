@@ -1,8 +1,15 @@
-import { pickChangedValues } from '../../utils/formChanges';
+import i18next from '../../i18n';
 import { parseNumberInput } from '../../utils/numberInput';
-import { mergeWeeklyHours } from '../../utils/weeklyHours';
+import {
+  WEEKDAYS,
+  formatDayIntervals,
+  formatWeekday,
+  listDayIntervals,
+} from '../../utils/weeklyHours';
+import describeActiveValue from '../clinic/describeActiveValue';
 
 const DEFAULT_VISIT_MINUTES = 30;
+const DAY_VALUE_NAMES = WEEKDAYS.map(weekday => `weekday${weekday}`);
 
 /** Reads "30" and "30 min". Returns null when `text` is not a number. */
 export const parseMinutes = text =>
@@ -17,20 +24,50 @@ export const buildProviderFormValues = provider => ({
   weeklyHours: provider?.weeklyHours ?? [],
 });
 
-/** Applies the user's edits to `savedProvider`, which a colleague may have changed meanwhile. */
-export const buildProviderRequest = (values, initialValues, savedProvider) => {
-  const savedValues = buildProviderFormValues(savedProvider);
-  const fields = {
-    ...savedValues,
-    ...pickChangedValues(values, initialValues),
-  };
+/** Each weekday is a value of its own, so that edits of different days merge. */
+const flattenValues = ({ weeklyHours, ...details }) => ({
+  ...details,
+  ...Object.fromEntries(
+    DAY_VALUE_NAMES.map((name, weekday) => [
+      name,
+      listDayIntervals(weeklyHours, weekday),
+    ]),
+  ),
+});
+
+const buildBody = (savedValues, edits) => {
+  const values = { ...savedValues, ...edits };
   return {
-    ...fields,
-    visitMinutes: parseMinutes(fields.visitMinutes),
-    weeklyHours: mergeWeeklyHours(
-      values.weeklyHours,
-      initialValues.weeklyHours,
-      savedValues.weeklyHours,
-    ),
+    displayName: values.displayName,
+    specialty: values.specialty,
+    visitMinutes: parseMinutes(values.visitMinutes),
+    active: values.active,
+    weeklyHours: DAY_VALUE_NAMES.flatMap(name => values[name]),
   };
 };
+
+const describeValue = (name, value, locations) => {
+  if (name === 'active') {
+    return describeActiveValue(value);
+  }
+  if (DAY_VALUE_NAMES.includes(name)) {
+    return {
+      label: formatWeekday(DAY_VALUE_NAMES.indexOf(name)),
+      text: formatDayIntervals(value, locations),
+    };
+  }
+  const labelKey = name === 'displayName' ? 'name' : name;
+  return { label: i18next.t(`clinic:providers.${labelKey}`), text: value };
+};
+
+/**
+ * `locations` are the clinic's active ones.
+ *
+ * @returns {import('../form/useRecordSubmit').RecordAdapter}
+ */
+export const createProviderAdapter = locations => ({
+  buildFormValues: buildProviderFormValues,
+  flattenValues,
+  buildBody,
+  describeValue: (name, value) => describeValue(name, value, locations),
+});

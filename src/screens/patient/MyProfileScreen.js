@@ -5,14 +5,14 @@ import {
 } from '../../api/services/profile';
 import AccountButton from '../../components/account/AccountButton';
 import { QueryContent } from '../../components/feedback';
-import { DiscardChangesSheet, useFormSubmit } from '../../components/form';
+import { DiscardChangesSheet, useRecordSubmit } from '../../components/form';
 import { Screen, TabHeader } from '../../components/layout';
 import InsuranceCardEditor from '../../components/profile/InsuranceCardEditor';
 import ProfileFields from '../../components/profile/ProfileFields';
 import ProfileSaveBar from '../../components/profile/ProfileSaveBar';
 import ProfileSummaryCard from '../../components/profile/ProfileSummaryCard';
 import useProfileForm, {
-  pickProfileChanges,
+  profileAdapter,
   resetProfileForm,
 } from '../../components/profile/useProfileForm';
 import { FieldMessage } from '../../components/ui';
@@ -27,8 +27,9 @@ const MyProfileScreen = () => {
   const saveMutation = useSaveProfileMutation();
   const discardSheet = useDisclosure();
 
-  const submitForm = useFormSubmit(form, saveMutation, {
-    buildVariables: values => pickProfileChanges(form, values),
+  const { submitForm } = useRecordSubmit(form, saveMutation, {
+    record: query.data,
+    adapter: profileAdapter,
     onSuccess: savedProfile => {
       resetProfileForm(form, savedProfile);
       showSuccessToast(t('saved'));

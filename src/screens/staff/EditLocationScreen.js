@@ -9,7 +9,7 @@ import { EditorScreen } from '../../components/form';
 import LocationFields from '../../components/locations/LocationFields';
 import {
   buildLocationFormValues,
-  buildLocationRequest,
+  locationAdapter,
 } from '../../components/locations/locationForm';
 
 /** Edits the route's `location`, or adds one. */
@@ -19,8 +19,7 @@ const EditLocationScreen = ({ route }) => {
   const savedLocation =
     useLocationsQuery().data?.items.find(({ id }) => id === location?.id) ??
     location;
-  const defaultValues = buildLocationFormValues(location);
-  const form = useForm({ defaultValues });
+  const form = useForm({ defaultValues: buildLocationFormValues(location) });
   const mutation = useSaveLocationMutation(location?.id);
 
   return (
@@ -28,9 +27,8 @@ const EditLocationScreen = ({ route }) => {
       title={t(location ? 'locations.edit' : 'locations.new')}
       form={form}
       mutation={mutation}
-      buildVariables={values =>
-        buildLocationRequest(values, defaultValues, savedLocation)
-      }
+      record={savedLocation}
+      adapter={locationAdapter}
       successMessage={t('locations.saved')}
     >
       <LocationFields form={form} />

@@ -6,9 +6,8 @@ import {
 import { EditorScreen } from '../../components/form';
 import ProfileFields from '../../components/profile/ProfileFields';
 import useProfileForm, {
-  pickProfileChanges,
+  patientRecordAdapter,
 } from '../../components/profile/useProfileForm';
-import { normalizeBirthDate } from '../../utils/dateInput';
 
 /** Opens above the patient's page, which has loaded the record. */
 const EditPatientScreen = ({ route }) => {
@@ -18,18 +17,13 @@ const EditPatientScreen = ({ route }) => {
   const form = useProfileForm(patient, { isStaffEntry: true });
   const mutation = useCorrectPatientMutation(patientId);
 
-  const buildVariables = values =>
-    normalizeBirthDate({
-      ...pickProfileChanges(form, values),
-      dob: values.dob,
-    });
-
   return (
     <EditorScreen
       title={t('edit.title')}
       form={form}
       mutation={mutation}
-      buildVariables={buildVariables}
+      record={patient}
+      adapter={patientRecordAdapter}
       successMessage={t('edit.success')}
     >
       <ProfileFields form={form} isStaffEntry />

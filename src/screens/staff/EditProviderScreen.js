@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useOrganisationQuery } from '../../api/services/organisation';
 import {
   useProviderQuery,
   useSaveProviderMutation,
@@ -9,7 +10,7 @@ import { EditorScreen } from '../../components/form';
 import ProviderFields from '../../components/providers/ProviderFields';
 import {
   buildProviderFormValues,
-  buildProviderRequest,
+  createProviderAdapter,
 } from '../../components/providers/providerForm';
 import WeeklyHoursErrorNotice from '../../components/providers/WeeklyHoursErrorNotice';
 
@@ -18,8 +19,8 @@ const EditProviderScreen = ({ route }) => {
   const { t } = useTranslation('clinic');
   const provider = route.params?.provider;
   const savedProvider = useProviderQuery(provider?.id).data ?? provider;
-  const defaultValues = buildProviderFormValues(provider);
-  const form = useForm({ defaultValues });
+  const locations = useOrganisationQuery().data?.locations ?? [];
+  const form = useForm({ defaultValues: buildProviderFormValues(provider) });
   const mutation = useSaveProviderMutation(provider?.id);
 
   return (
@@ -27,9 +28,8 @@ const EditProviderScreen = ({ route }) => {
       title={t(provider ? 'providers.edit' : 'providers.new')}
       form={form}
       mutation={mutation}
-      buildVariables={values =>
-        buildProviderRequest(values, defaultValues, savedProvider)
-      }
+      record={savedProvider}
+      adapter={createProviderAdapter(locations)}
       successMessage={t('providers.saved')}
       footerNote={<WeeklyHoursErrorNotice form={form} />}
     >
