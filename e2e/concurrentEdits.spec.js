@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   restartApp,
+  setDeviceState,
 } from './support/app';
 import {
   getListItem,
@@ -183,4 +184,22 @@ test("without live updates, a colleague's change to another field is kept", asyn
     name: 'Main Clinic',
     city: 'Oakland',
   });
+});
+
+test('a conflict comes into view on a small phone with large text', async ({
+  openDevice,
+  clinic,
+}) => {
+  const page = await editLocationCity(openDevice, clinic);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setDeviceState(page, { fontScale: 2 });
+  await updateLocation(clinic, { city: 'Dover' });
+
+  await pressButton(page, 'Save');
+
+  await expect(getText(page, 'City: Dover')).toBeVisible();
+  await expect(getText(page, 'Edit location')).not.toBeInViewport();
+  await expect(
+    getText(page, 'Changed while you were editing'),
+  ).toBeInViewport();
 });

@@ -23,29 +23,32 @@ const FormScreen = ({
   const { isDirty } = useFormState({ control: form.control });
   const isSaving = isChecking || mutation.isPending;
   return (
-    <Screen
-      width="form"
-      isReadOnly={isSaving}
-      header={<StackHeader title={title} subtitle={subtitle} />}
-      footer={
-        <>
-          {footerNote}
-          <FormErrorNotice form={form} />
-          <FormSubmitButton
-            form={form}
-            label={submitLabel}
-            isBusy={isSaving}
-            onPress={onSubmit}
-          />
-        </>
-      }
-    >
-      {children}
+    <>
+      <Screen
+        width="form"
+        isSaving={isSaving}
+        header={<StackHeader title={title} subtitle={subtitle} />}
+        footer={
+          <>
+            {footerNote}
+            <FormErrorNotice form={form} />
+            <FormSubmitButton
+              form={form}
+              label={submitLabel}
+              isBusy={isSaving}
+              onPress={onSubmit}
+            />
+          </>
+        }
+      >
+        {children}
+      </Screen>
+      {/* Outside Screen, so that its sheet takes input during a check. */}
       <DiscardChangesGuard
         isDirty={isDirty && !isDiscardAllowed}
         mutation={mutation}
       />
-    </Screen>
+    </>
   );
 };
 

@@ -34,7 +34,7 @@ const PublishingScreen = ({
     <Screen
       {...screenProps}
       width={isSplitLayout ? 'split' : 'content'}
-      isReadOnly={mutation.isPending}
+      isSaving={mutation.isPending}
       header={
         <StackHeader
           title={t(`${formType}.${publishedForm ? 'editTitle' : 'newTitle'}`)}

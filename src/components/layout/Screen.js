@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,6 +11,7 @@ import { createThemedStyles, spacing, useTheme } from '../../theme';
 import OfflineNotice from '../feedback/OfflineNotice';
 import ReadOnlyContext from '../ui/ReadOnlyContext';
 import useContentInsets from './useContentInsets';
+import useFooterReveal from './useFooterReveal';
 import useRefreshControl from './useRefreshControl';
 import useToastOffset from './useToastOffset';
 
@@ -24,7 +26,7 @@ import useToastOffset from './useToastOffset';
  * @param {boolean} [props.hasDarkBackdrop] Makes the status bar light in both themes.
  * @param {'content' | 'form'} [props.width]
  * @param {boolean} [props.isScrollable] False gives `children`, such as a PagedList, the whole area.
- * @param {boolean} [props.isReadOnly] `children` and `footer` accept no input, but still scroll.
+ * @param {boolean} [props.isSaving] `children` and `footer` accept no input, but still scroll.
  * @param {object} [props.scrollViewProps] For `ref`, `scrollEnabled` and the like.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
  * @param {{ updatedAt?: number, detail?: string } | false} [props.offlineNotice] False hides it.
@@ -36,7 +38,7 @@ const Screen = ({
   hasDarkBackdrop = false,
   width,
   isScrollable = true,
-  isReadOnly = false,
+  isSaving = false,
   scrollViewProps,
   onRefresh,
   offlineNotice,
@@ -49,6 +51,9 @@ const Screen = ({
   const refreshControl = useRefreshControl(onRefresh);
   const bars = usePinnedBars(insets.bottom);
   const isFixed = !isScrollable && bars.arePinned;
+  const ownScrollViewRef = useRef(null);
+  const scrollViewRef = scrollViewProps?.ref ?? ownScrollViewRef;
+  const onFooterLayout = useFooterReveal(scrollViewRef, bars, isSaving);
   useToastOffset(bars, insets);
 
   const gutter = { paddingHorizontal: insets.horizontal };
@@ -70,9 +75,9 @@ const Screen = ({
       style={
         footer && [styles.footer, gutter, { paddingBottom: insets.bottom }]
       }
-      onLayout={bars.onFooterLayout}
+      onLayout={onFooterLayout}
     >
-      <ReadOnlyContext value={isReadOnly}>{footer}</ReadOnlyContext>
+      <ReadOnlyContext value={isSaving}>{footer}</ReadOnlyContext>
     </View>
   );
 
@@ -100,11 +105,12 @@ const Screen = ({
           scrollsToTop={!isFixed}
           refreshControl={refreshControl}
           {...scrollViewProps}
+          ref={scrollViewRef}
           contentContainerStyle={isFixed ? styles.fill : styles.scrolled}
         >
           {!bars.arePinned && headerBar}
           <View style={isScrollable ? contentStyle : listStyle}>
-            <ReadOnlyContext value={isReadOnly}>{children}</ReadOnlyContext>
+            <ReadOnlyContext value={isSaving}>{children}</ReadOnlyContext>
           </View>
           {!bars.arePinned && footerBar}
         </ScrollView>

@@ -70,7 +70,7 @@ const ProfileStep = ({ wizard }) => {
     <StepScreen
       wizard={wizard}
       subtitle={t('profile.subtitle')}
-      isReadOnly={saveMutation.isPending}
+      isSaving={saveMutation.isPending}
       footer={
         <>
           <FormErrorNotice form={form} />

@@ -56,6 +56,12 @@ const describeValue = (name, value, locations) => {
       text: formatDayIntervals(value, locations),
     };
   }
+  if (name === 'visitMinutes') {
+    return {
+      label: i18next.t('clinic:providers.visitMinutes'),
+      text: i18next.t('clinic:providers.minuteCount', { minutes: value }),
+    };
+  }
   const labelKey = name === 'displayName' ? 'name' : name;
   return { label: i18next.t(`clinic:providers.${labelKey}`), text: value };
 };

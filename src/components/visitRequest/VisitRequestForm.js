@@ -57,7 +57,7 @@ const VisitRequestForm = ({
   return (
     <Screen
       width="form"
-      isReadOnly={mutation.isPending}
+      isSaving={mutation.isPending}
       header={header}
       scrollViewProps={{ ref: scrollViewRef }}
       footer={

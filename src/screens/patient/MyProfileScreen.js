@@ -44,7 +44,7 @@ const MyProfileScreen = () => {
   return (
     <Screen
       width="form"
-      isReadOnly={saveMutation.isPending}
+      isSaving={saveMutation.isPending}
       header={<TabHeader title={t('title')} action={<AccountButton />} />}
       footer={
         form.formState.isDirty && (
