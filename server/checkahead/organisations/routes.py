@@ -31,13 +31,13 @@ def link_organisation(
     return queries.get_organisation(linked_actor.org_id)
 
 
-@blueprint.operation("GET", "/org", Access.PATIENT_OR_STAFF)
+@blueprint.operation("GET", "/org", Access.PATIENT_OR_STAFF, read_only=True)
 def get_organisation(actor: Actor) -> OrganisationResponse:
     """Return the user's organisation, with its active locations and providers."""
     return queries.get_organisation(actor.org_id)
 
 
-@blueprint.operation("GET", "/staff/clinic", Access.STAFF)
+@blueprint.operation("GET", "/staff/clinic", Access.STAFF, read_only=True)
 def get_clinic(actor: Actor) -> ClinicResponse:
     """Return the organisation with its invite code."""
     return queries.get_clinic(actor)
@@ -49,7 +49,7 @@ def rotate_invite_code(actor: Actor) -> ClinicResponse:
     return ClinicResponse.model_validate(operations.rotate_invite_code(actor))
 
 
-@blueprint.operation("GET", "/staff/locations", Access.STAFF)
+@blueprint.operation("GET", "/staff/locations", Access.STAFF, read_only=True)
 def list_locations(actor: Actor, query: PageQuery) -> LocationPage:
     """List active and inactive locations by name."""
     return queries.list_locations(actor, query)

@@ -23,7 +23,7 @@ INSURANCE_CARD_RULE = "/profile/insurance-card/<any(front, back):side>"
 blueprint = ApiBlueprint("patients")
 
 
-@blueprint.operation("GET", "/profile", Access.PATIENT)
+@blueprint.operation("GET", "/profile", Access.PATIENT, read_only=True)
 def get_profile(actor: Actor) -> CurrentProfileResponse:
     """Return the patient's own profile. A field that was not given is an empty string."""
     return queries.get_profile(actor.user_id)
@@ -57,13 +57,13 @@ def get_card_image(actor: Actor, image_id: UUID, now: datetime) -> Response:
     return Response(cards.view_card_image(actor, image_id, now), mimetype="image/jpeg")
 
 
-@blueprint.operation("GET", "/staff/patients", Access.STAFF)
+@blueprint.operation("GET", "/staff/patients", Access.STAFF, read_only=True)
 def search_patients(actor: Actor, query: PatientSearchQuery) -> PatientPage:
     """List patients by last name. `query` takes name words, a birth date or phone digits."""
     return search.search_patients(actor, query)
 
 
-@blueprint.operation("GET", "/staff/patients/matches", Access.STAFF)
+@blueprint.operation("GET", "/staff/patients/matches", Access.STAFF, read_only=True)
 def list_matching_patients(actor: Actor, query: PatientMatchQuery) -> PatientPage:
     """List patients with this name and birth date, to warn of a duplicate before registration."""
     return search.list_matching_patients(actor, query)

@@ -26,13 +26,13 @@ PROVIDER_PATH = "/staff/providers/<uuid:provider_id>"
 TIME_OFF_PATH = "/staff/time-off/<uuid:time_off_id>"
 
 
-@blueprint.operation("GET", "/slots", Access.PATIENT_OR_STAFF)
+@blueprint.operation("GET", "/slots", Access.PATIENT_OR_STAFF, read_only=True)
 def list_slots(actor: Actor, query: SlotQuery, now: datetime) -> SlotList:
     """List a provider's free start times at a location, up to 90 days ahead."""
     return SlotList(items=list_free_slots(actor, query, now))
 
 
-@blueprint.operation("GET", "/staff/providers", Access.STAFF)
+@blueprint.operation("GET", "/staff/providers", Access.STAFF, read_only=True)
 def list_providers(actor: Actor, query: PageQuery) -> StaffProviderPage:
     """List active and inactive providers by name."""
     return queries.list_providers(actor, query)
@@ -45,7 +45,7 @@ def create_provider(actor: Actor, body: ProviderRequest) -> StaffProviderRespons
     return queries.get_provider_response(actor, provider.id)
 
 
-@blueprint.operation("GET", PROVIDER_PATH, Access.STAFF)
+@blueprint.operation("GET", PROVIDER_PATH, Access.STAFF, read_only=True)
 def get_provider(actor: Actor, provider_id: UUID) -> StaffProviderResponse:
     """Return a provider with weekly hours."""
     return queries.get_provider_response(actor, provider_id)
@@ -60,7 +60,7 @@ def update_provider(
     return queries.get_provider_response(actor, provider_id)
 
 
-@blueprint.operation("GET", f"{PROVIDER_PATH}/overlapping-visits", Access.STAFF)
+@blueprint.operation("GET", f"{PROVIDER_PATH}/overlapping-visits", Access.STAFF, read_only=True)
 def list_overlapping_visits(
     actor: Actor, provider_id: UUID, query: OverlappingVisitsQuery, now: datetime
 ) -> AffectedVisitPage:
@@ -68,7 +68,7 @@ def list_overlapping_visits(
     return queries.list_overlapping_visits(actor, provider_id, query, now)
 
 
-@blueprint.operation("GET", f"{PROVIDER_PATH}/time-off", Access.STAFF)
+@blueprint.operation("GET", f"{PROVIDER_PATH}/time-off", Access.STAFF, read_only=True)
 def list_time_off(actor: Actor, provider_id: UUID, query: PageQuery, now: datetime) -> TimeOffPage:
     """List a provider's time off until it ends, or for 7 more days if it cancelled visits."""
     return queries.list_time_off(actor, provider_id, query, now)
@@ -82,7 +82,7 @@ def create_time_off(
     return operations.create_time_off(actor, provider_id, body, now)
 
 
-@blueprint.operation("GET", f"{TIME_OFF_PATH}/visits", Access.STAFF)
+@blueprint.operation("GET", f"{TIME_OFF_PATH}/visits", Access.STAFF, read_only=True)
 def list_time_off_visits(
     actor: Actor, time_off_id: UUID, query: PageQuery, now: datetime
 ) -> AffectedVisitPage:
