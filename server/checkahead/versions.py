@@ -1,12 +1,18 @@
-"""Optimistic concurrency control for profiles, providers and locations."""
+"""Optimistic concurrency control: a write names the version of the record that it changes."""
 
 from typing import Annotated
 
+from pydantic import Field
 from sqlalchemy.orm import mapped_column
 
 from checkahead.errors import ConflictError
+from checkahead.web.schemas import ApiModel
 
 RecordVersion = Annotated[int, mapped_column(server_default="1")]
+
+
+class VersionedRequest(ApiModel):
+    expected_version: Annotated[int, Field(ge=0, le=2**31)] | None = None
 
 
 def check_version(expected_version: int | None, current_version: int) -> None:

@@ -11,8 +11,8 @@ from checkahead.appointments.schemas import (
     AppointmentRequest,
     AppointmentResponse,
     RescheduleRequest,
-    VersionedRequest,
 )
+from checkahead.versions import VersionedRequest
 from checkahead.web.routing import ApiBlueprint
 
 blueprint = ApiBlueprint("appointments")

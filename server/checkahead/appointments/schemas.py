@@ -7,6 +7,7 @@ from pydantic import AfterValidator, BeforeValidator, Field
 
 from checkahead.appointments.models import AppointmentStatus
 from checkahead.appointments.transitions import AppointmentAction
+from checkahead.versions import VersionedRequest
 from checkahead.web.pagination import Page, PageQuery
 from checkahead.web.schemas import ApiModel, CalendarDate, Instant, ResponseModel, Text
 
@@ -32,10 +33,6 @@ StatusList = Annotated[
     Field(max_length=len(AppointmentStatus)),
     BeforeValidator(split_comma_separated, json_schema_input_type=str),
 ]
-
-
-class VersionedRequest(ApiModel):
-    expected_version: Annotated[int, Field(ge=0, le=2**31)] | None = None
 
 
 class AppointmentRequest(ApiModel):

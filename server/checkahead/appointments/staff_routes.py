@@ -14,9 +14,9 @@ from checkahead.appointments.schemas import (
     StaffAppointmentPage,
     StaffAppointmentResponse,
     StaffBookingRequest,
-    VersionedRequest,
 )
 from checkahead.appointments.staff_queries import get_staff_appointment_response
+from checkahead.versions import VersionedRequest
 from checkahead.web.routing import ApiBlueprint
 
 blueprint = ApiBlueprint("staff")

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
-from checkahead.appointments.schemas import VersionedRequest
 from checkahead.appointments.tokens import INVALID_TOKEN_MESSAGE, TOKEN_ALPHABET, TOKEN_LENGTH
 from checkahead.checkin.models import Decision
 from checkahead.forms.questions import (
@@ -16,6 +15,7 @@ from checkahead.forms.questions import (
     UncheckedText,
 )
 from checkahead.patients.schemas import ProfileResponse
+from checkahead.versions import VersionedRequest
 from checkahead.web.pagination import Page
 from checkahead.web.schemas import ApiModel, Line, ResponseModel
 

@@ -4,8 +4,8 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
-from checkahead.appointments.schemas import VersionedRequest
 from checkahead.codes import Code
+from checkahead.versions import VersionedRequest
 from checkahead.web.contact_fields import PhoneNumber
 from checkahead.web.pagination import Page
 from checkahead.web.schemas import NULL_AS_EMPTY, ApiModel, Line, ResponseModel

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from checkahead.accounts.fields import BirthDate, RequiredName
 from checkahead.accounts.schemas import PersonNames
-from checkahead.appointments.schemas import VersionedRequest
+from checkahead.versions import VersionedRequest
 from checkahead.web.contact_fields import Email, PhoneNumber
 from checkahead.web.pagination import Page, PageQuery
 from checkahead.web.schemas import NULL_AS_EMPTY, CalendarDate, Line, ResponseModel

@@ -14,7 +14,8 @@ from pydantic import (
     field_validator,
 )
 
-from checkahead.appointments.schemas import StaffAppointmentResponse, VersionedRequest
+from checkahead.appointments.schemas import StaffAppointmentResponse
+from checkahead.versions import VersionedRequest
 from checkahead.web.pagination import Page, PageQuery
 from checkahead.web.schemas import NULL_AS_EMPTY, ApiModel, CalendarDate, Line, ResponseModel, Text
 
