@@ -38,6 +38,15 @@ it.each([
   },
 );
 
+it.each([
+  ['Asia/Kathmandu', '2027-01-11T18:15:00Z', 'Tue, Jan 12 at 12:00 AM'],
+  ['America/St_Johns', '2027-01-13T03:29:59Z', 'Tue, Jan 12 at 11:59 PM'],
+])('applies the partial-hour offset of %s', (zone, instant, expectedText) => {
+  expect(createClinicTime(zone, zone).formatVisitTime(instant)).toBe(
+    expectedText,
+  );
+});
+
 it("converts a wall-clock time in the clinic's zone to an instant", () => {
   expect(localClinicTime.convertToInstant('2027-03-15', '09:00')).toBe(
     '2027-03-15T13:00:00.000Z',

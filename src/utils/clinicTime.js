@@ -1,11 +1,12 @@
 import { TZDate, tzName, tzOffset } from '@date-fns/tz';
 import i18next from '../i18n';
 import {
-  convertToCalendarDate,
   countDaysBetween,
   formatCalendarDate,
   formatWithPattern,
+  splitUtcTimestamp,
 } from './calendarDate';
+import { MINUTE_MS } from './instants';
 
 const RELATIVE_DAY_KEYS = {
   [-1]: 'time.yesterday',
@@ -18,11 +19,20 @@ const RELATIVE_DAY_KEYS = {
  * A `patternName` is a key of `time.patterns` in the common translations.
  */
 export const createClinicTime = (timeZone, deviceTimeZone) => {
-  const formatInstant = (instant, patternName) =>
-    formatWithPattern(new TZDate(instant, timeZone), patternName);
+  // This takes one Intl call, where formatting a TZDate takes six or more.
+  const splitInstant = instant => {
+    const date = new Date(instant);
+    const offsetMs = Math.round(tzOffset(timeZone, date) * MINUTE_MS);
+    return splitUtcTimestamp(date.getTime() + offsetMs);
+  };
+
+  const formatInstant = (instant, patternName) => {
+    const { calendarDate, wallClockTime } = splitInstant(instant);
+    return formatWithPattern(calendarDate, wallClockTime, patternName);
+  };
 
   const getCalendarDate = (instant = Date.now()) =>
-    convertToCalendarDate(new TZDate(instant, timeZone));
+    splitInstant(instant).calendarDate;
 
   // tzName builds a formatter on each call, which takes milliseconds with the phone's polyfill.
   const zoneLabelsByOffset = {};

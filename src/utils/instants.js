@@ -1,4 +1,4 @@
-const MINUTE_MS = 60000;
+export const MINUTE_MS = 60000;
 
 export const hasPassed = (instant, now) => Date.parse(instant) <= now;
 
