@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
+import TimeTile from '../../../src/components/frontDesk/TimeTile';
 import TodayScreen from '../../../src/screens/staff/TodayScreen';
 import { ORGANISATION } from '../../support/appointments';
 import { pressButton } from '../../support/buttons';
@@ -8,6 +9,13 @@ import { renderScreen } from '../../support/renderScreen';
 import { buildStaffAppointment } from '../../support/staffAppointments';
 import { advanceTime } from '../../support/timers';
 import { STAFF_USER } from '../../support/users';
+
+// Each render of a visit's card renders one TimeTile.
+jest.mock('../../../src/components/frontDesk/TimeTile', () =>
+  jest.fn(
+    jest.requireActual('../../../src/components/frontDesk/TimeTile').default,
+  ),
+);
 
 const buildInstant = time => `2027-01-11T${time}:00-05:00`;
 
@@ -61,6 +69,32 @@ it('marks a visit that closed without an arrival as a no-show, with Undo', async
   await pressButton('Mark no-show: Ada Quinlan');
 
   expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+it("does not render another visit's card again after an arrival", async () => {
+  const otherVisit = {
+    ...VISIT,
+    id: 'appointment-2',
+    scheduledAt: buildInstant('11:00'),
+    patient: { ...VISIT.patient, firstName: 'Ben' },
+  };
+  let visit = VISIT;
+  await renderToday('10:00', () => buildPage([visit, otherVisit]), {
+    'POST /staff/appointments/appointment-1/arrive': () =>
+      (visit = {
+        ...VISIT,
+        status: 'Arrived',
+        arrivedAt: buildInstant('10:00'),
+      }),
+  });
+  await screen.findByText('Ben Quinlan');
+  TimeTile.mockClear();
+
+  await pressButton('Mark arrived: Ada Quinlan');
+  await screen.findByText('Just arrived');
+
+  const instants = TimeTile.mock.calls.map(([props]) => props.instant);
+  expect(instants).toEqual([VISIT.scheduledAt]);
 });
 
 it('points a clinic without bookable hours to its set-up', async () => {

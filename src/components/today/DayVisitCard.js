@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { findDayAction } from '../../utils/frontDesk';
 import StaffVisitCard from '../frontDesk/StaffVisitCard';
@@ -5,15 +6,11 @@ import useIsVisitToday from '../frontDesk/useIsVisitToday';
 import AttendanceNote from './AttendanceNote';
 import DayActionButton from './DayActionButton';
 
-const DayVisitCard = ({ appointment, now, quickActions }) => {
+const DayVisitCard = ({ appointment, now }) => {
   const isNarrowLayout = useIsNarrowLayout();
   const action = findDayAction(appointment, useIsVisitToday(appointment), now);
   const button = action && (
-    <DayActionButton
-      patient={appointment.patient}
-      action={action}
-      {...quickActions.getActionProps(action, appointment)}
-    />
+    <DayActionButton appointment={appointment} action={action} />
   );
 
   return (
@@ -27,4 +24,4 @@ const DayVisitCard = ({ appointment, now, quickActions }) => {
   );
 };
 
-export default DayVisitCard;
+export default memo(DayVisitCard);

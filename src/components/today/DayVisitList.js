@@ -15,7 +15,7 @@ import useEmptyDayMessage from './useEmptyDayMessage';
 const getItemType = item => item.type;
 
 /** The counts and visits of `day`, in sections. */
-const DayVisitList = ({ day, filters, quickActions }) => {
+const DayVisitList = ({ day, filters }) => {
   const { t } = useTranslation('frontDesk');
   const now = useCurrentTime();
   const emptyMessage = useEmptyDayMessage(filters);
@@ -31,11 +31,7 @@ const DayVisitList = ({ day, filters, quickActions }) => {
     item.type === 'title' ? (
       <SectionTitle title={t(`day.sections.${item.id}`)} />
     ) : (
-      <DayVisitCard
-        appointment={item.appointment}
-        now={now}
-        quickActions={quickActions}
-      />
+      <DayVisitCard appointment={item.appointment} now={now} />
     );
 
   return (

@@ -5,6 +5,7 @@ import { Screen, TabHeader } from '../../components/layout';
 import BackToTodayButton from '../../components/today/BackToTodayButton';
 import DayFilterButton from '../../components/today/DayFilterButton';
 import DayVisitList from '../../components/today/DayVisitList';
+import QuickActionsContext from '../../components/today/QuickActionsContext';
 import useDayFilters from '../../components/today/useDayFilters';
 import useSelectedDay from '../../components/today/useSelectedDay';
 import { Row } from '../../components/ui';
@@ -44,7 +45,9 @@ const TodayScreen = () => {
         </>
       }
     >
-      <DayVisitList day={day} filters={filters} quickActions={quickActions} />
+      <QuickActionsContext value={quickActions}>
+        <DayVisitList day={day} filters={filters} />
+      </QuickActionsContext>
     </Screen>
   );
 };
