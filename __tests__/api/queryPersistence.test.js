@@ -70,6 +70,44 @@ it('restores the data of a query whose refetch failed, without the error', async
   });
 });
 
+describe('with a large cache', () => {
+  const buildLargeProfile = fields => ({
+    ...PROFILE,
+    notes: 'Metformin '.repeat(2000),
+    ...fields,
+  });
+
+  beforeEach(async () => {
+    queryClient.setQueryData(QUERY_KEY, buildLargeProfile());
+    await saveCache();
+  });
+
+  it('does not write the data again when a refetch after a restart returns the same', async () => {
+    const options = {
+      ...createPersistOptions(storage),
+      queryClient: createQueryClient(),
+    };
+    await persistQueryClientRestore(options);
+    options.queryClient.setQueryData(QUERY_KEY, buildLargeProfile());
+
+    await persistQueryClientSave(options);
+
+    expect(storage.setItem.mock.lastCall[1]).not.toContain('Metformin');
+  });
+
+  it('restores a small change and its time', async () => {
+    const data = buildLargeProfile({ city: 'Reno, NV' });
+    queryClient.setQueryData(QUERY_KEY, data, { updatedAt: 1234 });
+
+    await saveCache();
+
+    expect(await restoreQueryState(QUERY_KEY)).toMatchObject({
+      data,
+      dataUpdatedAt: 1234,
+    });
+  });
+});
+
 it('repeats a write that failed', async () => {
   storage.setItem.mockRejectedValueOnce(new Error('The disk is full'));
   await saveCache();

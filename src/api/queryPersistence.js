@@ -1,3 +1,5 @@
+import { createIncrementalItem } from '../session/incrementalItem';
+
 const STORAGE_KEY = 'queryCache';
 
 /** A cache that was written with another value is discarded and refetched. */
@@ -31,6 +33,7 @@ export const discardPersistedQueries = storage =>
  * more, which loses a new barcode if the app is closed in that time.
  */
 const createPersister = storage => {
+  const item = createIncrementalItem(storage, STORAGE_KEY);
   let savedRevision = getRevision([]);
 
   return {
@@ -42,17 +45,14 @@ const createPersister = storage => {
       }
       savedRevision = revision;
       try {
-        await storage.setItem(
-          STORAGE_KEY,
-          JSON.stringify({ ...metadata, clientState: { queries } }),
-        );
+        await item.writeValue({ ...metadata, clientState: { queries } });
       } catch {
         // The next event of the query cache repeats the write.
         savedRevision = null;
       }
     },
-    restoreClient: async () => JSON.parse(await storage.getItem(STORAGE_KEY)),
-    removeClient: () => discardPersistedQueries(storage),
+    restoreClient: item.readValue,
+    removeClient: () => item.writeValue(null).catch(() => {}),
   };
 };
 

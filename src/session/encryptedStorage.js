@@ -7,6 +7,7 @@ import {
   utf8ToBytes,
 } from '@noble/ciphers/utils.js';
 import { generateRandomHex } from '../utils/random';
+import { createWriteQueue } from './writeQueue';
 
 const KEY_BYTE_COUNT = 32;
 
@@ -30,28 +31,14 @@ export const createEncryptedStorage = (
   const decryptText = ciphertext =>
     bytesToUtf8(createCipher().decrypt(hexToBytes(ciphertext)));
 
-  // The latest unwritten value of each key. Null stands for a removal.
-  const pendingValues = new Map();
-  let lastWrite = Promise.resolve();
-
-  const writePendingValue = async key => {
-    const value = pendingValues.get(key);
-    pendingValues.delete(key);
-    if (value === undefined || !isWritable()) {
-      return;
+  // A null value stands for a removal.
+  const enqueueWrite = createWriteQueue(async (key, value) => {
+    if (isWritable()) {
+      await (value === null
+        ? storage.removeItem(key)
+        : storage.setItem(key, encryptText(value)));
     }
-    await (value === null
-      ? storage.removeItem(key)
-      : storage.setItem(key, encryptText(value)));
-  };
-
-  // Writes run one at a time, so that an earlier value never replaces a later one.
-  const enqueueWrite = (key, value) => {
-    pendingValues.set(key, value);
-    const write = lastWrite.then(() => writePendingValue(key));
-    lastWrite = write.catch(() => {});
-    return write;
-  };
+  });
 
   return {
     getItem: async key => {

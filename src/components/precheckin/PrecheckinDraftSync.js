@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import i18next from '../../i18n';
+import { createIncrementalItem } from '../../session/incrementalItem';
 import useEncryptedStorage from '../../session/useEncryptedStorage';
 import {
   setDrafts,
@@ -10,10 +11,8 @@ import ObsoleteDraftRemover from './ObsoleteDraftRemover';
 
 const STORAGE_KEY = 'precheckinDrafts';
 
-const writeDrafts = (storage, drafts) =>
-  Object.keys(drafts).length > 0
-    ? storage.setItem(STORAGE_KEY, JSON.stringify(drafts))
-    : storage.removeItem(STORAGE_KEY);
+const writeDrafts = (item, drafts) =>
+  item.writeValue(Object.keys(drafts).length > 0 ? drafts : null);
 
 const reportWriteFailure = () =>
   enqueueToast({
@@ -23,16 +22,17 @@ const reportWriteFailure = () =>
 
 /** Loads the drafts from `storage` and saves each change. Returns the function that stops it. */
 const connectDraftStore = storage => {
+  const item = createIncrementalItem(storage, STORAGE_KEY);
   let isConnected = true;
 
   const unsubscribe = usePrecheckinDraftStore.subscribe((state, previous) => {
     if (previous.drafts) {
-      writeDrafts(storage, state.drafts).catch(reportWriteFailure);
+      writeDrafts(item, state.drafts).catch(reportWriteFailure);
     }
   });
-  storage.getItem(STORAGE_KEY).then(json => {
+  item.readValue().then(drafts => {
     if (isConnected) {
-      setDrafts(JSON.parse(json) ?? {});
+      setDrafts(drafts ?? {});
     }
   });
 
