@@ -70,5 +70,10 @@ def create_credentials(username: str, password_hash: str) -> Credentials:
 
 
 def delete_credentials(user: User) -> None:
+    """Call it after the sessions of `user` are revoked.
+
+    Changing `auth_id` blocks every INSERT that refers to the user, so the other order deadlocks
+    with a request that locks its session and then inserts such a row.
+    """
     db.session.execute(delete(Credentials).where(Credentials.id == user.auth_id))
     user.auth_id = None

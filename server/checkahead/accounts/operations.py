@@ -46,9 +46,9 @@ def sign_in(body: SignInRequest, now: datetime) -> SessionResponse:
 def redeem_access_code(body: RedeemAccessCodeRequest, now: datetime) -> SessionResponse:
     password_hash = hash_password(body.password)
     user = consume_access_code(body, now)
+    revoke_user_sessions(user.id)
     delete_credentials(user)
     user.auth_id = create_credentials(body.username, password_hash).id
-    revoke_user_sessions(user.id)
     # The request has no session, and so no Actor for `record_audit_event`.
     db.session.add(
         AuditEvent(
@@ -88,8 +88,8 @@ def delete_account(actor: Actor, password: str, now: datetime) -> None:
     user = lock_user_by_password(User.id == actor.user_id, password)
     if user is None:
         raise IncorrectPasswordError("password")
-    delete_credentials(user)
     revoke_user_sessions(user.id)
+    delete_credentials(user)
     db.session.execute(delete(AccessCode).filter_by(patient_id=user.id))
     db.session.execute(delete(IdempotencyRecord).filter_by(user_id=user.id))
     if user.org_id is None:

@@ -42,10 +42,10 @@ def reset_staff_password(details: NewCredentials) -> None:
 def deactivate_staff(username: str, now: datetime) -> None:
     """The user row stays, because audit events name it."""
     user = lock_staff_user(username)
-    delete_credentials(user)
-    user.deactivated_at = now
     revoke_user_sessions(user.id)
     delete_sessions((UserSession.user_id == user.id) & (UserSession.role == Role.KIOSK))
+    delete_credentials(user)
+    user.deactivated_at = now
 
 
 def lock_staff_user(username: str) -> User:
