@@ -3,8 +3,9 @@
 from collections.abc import Callable
 from datetime import datetime, timedelta
 
-from flask import Response, request
-from sqlalchemy import delete
+from flask import Response, g, request
+from flask_limiter import RateLimitExceeded
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from checkahead.accounts.actor import Actor
@@ -40,9 +41,10 @@ def run_idempotently(
         raise InvalidInputError({IDEMPOTENCY_HEADER: message})
 
     digest = compute_request_digest(actor, body)
+    g.request_identity = {"user_id": actor.user_id, "key": key, "request_digest": digest}
     try:
         response = run_handler()
-    except ApiError:
+    except (ApiError, RateLimitExceeded):
         # The first request's own change, such as a used token, can make its repeat fail.
         rollback_transaction()
         if db.session.get(IdempotencyRecord, (actor.user_id, key)) is None:
@@ -50,9 +52,7 @@ def run_idempotently(
         return replay_response(actor, key, digest)
 
     record = {
-        "user_id": actor.user_id,
-        "key": key,
-        "request_digest": digest,
+        **g.request_identity,
         "response_status": response.status_code,
         "response_body": response.get_data(),
         "created_at": now,
@@ -61,6 +61,14 @@ def run_idempotently(
         rollback_transaction()
         return replay_response(actor, key, digest)
     return response
+
+
+def is_repeated_request() -> bool:
+    """Return whether a request with the current one's key and body has already succeeded."""
+    if "request_identity" not in g:
+        return False
+    statement = select(IdempotencyRecord.key).filter_by(**g.request_identity)
+    return db.session.scalar(statement) is not None
 
 
 def compute_request_digest(actor: Actor, body: ApiModel | None) -> bytes:

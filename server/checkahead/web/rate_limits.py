@@ -12,6 +12,7 @@ from werkzeug import Response
 from checkahead.config import REDIS_TIMEOUT_OPTIONS, Settings
 from checkahead.errors import ApiError, RateLimitError
 from checkahead.web.error_handlers import handle_api_error
+from checkahead.web.idempotency import is_repeated_request
 
 
 @dataclass(frozen=True)
@@ -98,8 +99,10 @@ def limit_failures(failure_type: type[ApiError], *counters: AttemptCounter) -> I
     try:
         yield
     except failure_type:
-        for counter in counters:
-            counter.increment()
+        # A repeat is no guess. It fails because the first request used its code or password.
+        if not is_repeated_request():
+            for counter in counters:
+                counter.increment()
         raise
     except ApiError:
         check_counters(counters)

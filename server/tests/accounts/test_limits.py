@@ -4,7 +4,7 @@ from functools import partial
 
 import pytest
 
-from tests.support.accounts import SIGN_UP_BODY, issue_access_code
+from tests.support.accounts import NEW_PASSWORD, SIGN_UP_BODY, issue_access_code
 from tests.support.database import run_concurrently
 from tests.support.factories import PASSWORD, CredentialsFactory, PatientFactory
 
@@ -153,3 +153,31 @@ def test_address_is_limited_to_100_wrong_codes(post_from):
     responses = (post_from(ADDRESS, "/auth/redeem", body) for body in bodies)
 
     assert count_statuses(responses) == {422: 100, 429: 1}
+
+
+def post_password_change(client, current_password, key):
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return client.post("/auth/password", json=body, headers={"Idempotency-Key": key})
+
+
+def test_repeats_of_a_password_change_are_not_counted(patient_client):
+    for _ in range(11):
+        post_password_change(patient_client, PASSWORD, "key-1")
+
+    assert post_password_change(patient_client, NEW_PASSWORD, "key-2").status_code == 204
+
+
+def test_wrong_passwords_under_a_used_key_are_counted(patient_client):
+    post_password_change(patient_client, PASSWORD, "key-1")
+    for _ in range(10):
+        post_password_change(patient_client, "wrong", "key-1")
+
+    assert post_password_change(patient_client, NEW_PASSWORD, "key-2").status_code == 429
+
+
+def test_repeat_past_the_limit_returns_the_first_response(patient_client):
+    post_password_change(patient_client, PASSWORD, "key-1")
+    for _ in range(10):
+        post_password_change(patient_client, "wrong", "key-2")
+
+    assert post_password_change(patient_client, PASSWORD, "key-1").status_code == 204
