@@ -31,7 +31,7 @@ def convert_photo(content: bytes) -> bytes:
     except Image.DecompressionBombError:
         raise RejectedInputError(PIXEL_LIMIT_MESSAGE) from None
     # Pillow's decoders share no exception class for malformed data.
-    except (OSError, SyntaxError, ValueError, RuntimeError):
+    except (OSError, SyntaxError, ValueError, RuntimeError, ZeroDivisionError):
         raise RejectedInputError(CORRUPT_FILE_MESSAGE) from None
 
 

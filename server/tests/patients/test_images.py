@@ -129,6 +129,15 @@ def test_truncated_photo_is_reported_as_damaged(image_format):
     assert "damaged" in get_rejection_message(content[: len(content) // 2])
 
 
+def test_avif_sequence_with_a_zero_timescale_is_reported_as_damaged():
+    second_frame = Image.new("RGB", (64, 40))
+    content = bytearray(encode_image(image_format="AVIF", append_images=[second_frame]))
+    timescale_offset = content.index(b"mdhd") + 24
+    content[timescale_offset : timescale_offset + 4] = bytes(4)
+
+    assert "damaged" in get_rejection_message(content)
+
+
 @pytest.mark.parametrize(
     "content",
     [
