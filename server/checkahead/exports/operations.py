@@ -8,7 +8,9 @@ from uuid import UUID
 from werkzeug.utils import secure_filename
 
 from checkahead.accounts.actor import Actor
+from checkahead.accounts.queries import lock_user
 from checkahead.appointments.lifecycle import record_appointment_audit_event
+from checkahead.appointments.queries import load_appointment
 from checkahead.audit.models import AuditAction
 from checkahead.child_process.parent import ChildProcess
 from checkahead.database import rollback_transaction
@@ -33,6 +35,8 @@ def export_pdf(actor: Actor, appointment_id: UUID, now: datetime) -> ExportFile:
     """
     rollback_transaction()
     with pdf_renderer.lock:
+        # A concurrent card upload would otherwise delete a photo that the loaded profile names.
+        lock_user(load_appointment(actor, appointment_id).patient_id)
         visit = load_visit_export(actor, appointment_id, now)
         document = build_visit_document(visit, load_card_photos(visit))
         rollback_transaction()

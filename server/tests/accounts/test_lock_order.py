@@ -2,8 +2,6 @@
 
 from functools import partial
 
-import pytest
-
 from tests.support.accounts import (
     SIGN_UP_BODY,
     create_token_client,

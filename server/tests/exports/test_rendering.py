@@ -1,6 +1,7 @@
 """What a PDF export holds while it waits for its child process, and what a failure leaves."""
 
 from contextlib import contextmanager
+from functools import partial
 
 import gevent
 import pytest
@@ -11,7 +12,7 @@ from checkahead.database import db
 from checkahead.exports import operations
 from checkahead.exports.operations import pdf_renderer
 from tests.support.child_processes import record_connection_counts
-from tests.support.database import count_rows
+from tests.support.database import count_rows, run_interleaved
 from tests.support.photos import upload_card
 
 
@@ -55,6 +56,21 @@ def test_upload_does_not_wait_for_an_export(exports, patient_client):
         response = gevent.spawn(upload_card, patient_client).get()
 
     assert response.status_code == 200
+
+
+def test_photo_removal_waits_for_an_export_that_is_loading(
+    create_visit, patient_client, staff_client
+):
+    upload_card(patient_client)
+    visit = create_visit("2027-01-18 09:00")
+
+    download, removal = run_interleaved(
+        partial(staff_client.get, f"/staff/appointments/{visit.id}/pdf"),
+        "SELECT card_images",
+        partial(patient_client.delete, "/profile/insurance-card/front"),
+    )
+
+    assert (download.status_code, removal.status_code) == (200, 200)
 
 
 def test_failed_rendering_gets_the_api_error(exports, failing_renderer):

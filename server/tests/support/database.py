@@ -65,7 +65,7 @@ def is_waiting_for_lock():
 
 
 def run_interleaved(first_function, statement_prefix, second_function):
-    """Pause `first_function` before a statement until `second_function` waits for a lock.
+    """Pause `first_function` before a statement until `second_function` returns or is blocked.
 
     Return both results. The statement is the first that starts with `statement_prefix`.
     """
@@ -79,7 +79,10 @@ def run_interleaved(first_function, statement_prefix, second_function):
     def pause_before_statement(_connection, _cursor, statement, *_arguments):
         if statement.startswith(statement_prefix) and not futures:
             futures.append(executor.submit(run_second_function))
-            wait_until(is_waiting_for_lock, "second_function waits for a lock")
+            wait_until(
+                lambda: futures[0].done() or is_waiting_for_lock(),
+                "second_function returns or is blocked",
+            )
 
     with ThreadPoolExecutor() as executor, listen_for_statements(pause_before_statement):
         return first_function(), futures[0].result()
