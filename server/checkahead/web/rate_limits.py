@@ -4,15 +4,21 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from hashlib import sha256
+from threading import Lock
+from weakref import WeakValueDictionary
 
 from flask import Flask, g
 from flask_limiter import Limiter, RateLimitExceeded
 from werkzeug import Response
 
 from checkahead.config import REDIS_TIMEOUT_OPTIONS, Settings
+from checkahead.database import rollback_transaction
 from checkahead.errors import ApiError, RateLimitError
 from checkahead.web.error_handlers import handle_api_error
 from checkahead.web.idempotency import is_repeated_request
+
+# An entry lasts while a request holds its lock or waits for it.
+locks_by_counter_key: WeakValueDictionary[str, Lock] = WeakValueDictionary()
 
 
 @dataclass(frozen=True)
@@ -92,22 +98,40 @@ def check_current_counter() -> None:
 def limit_failures(failure_type: type[ApiError], *counters: AttemptCounter) -> Iterator[None]:
     """Count each `failure_type` that the block raises, and refuse the block past a limit.
 
-    Concurrent attempts all pass the first check. The check after the block withholds the outcome
-    of those that finish past the limit, so a burst tests no more guesses than a sequence does.
+    Call it before the request writes anything. Concurrent attempts in different processes all pass
+    the first check. The check after the block withholds the outcome of those that finish past the
+    limit, so a burst tests no more guesses than a sequence does.
     """
-    check_counters(counters)
-    try:
-        yield
-    except failure_type:
-        # A repeat is no guess. It fails because the first request used its code or password.
-        if not is_repeated_request():
-            for counter in counters:
-                counter.increment()
-        raise
-    except ApiError:
+    with serialize_attempts(counters[0]):
         check_counters(counters)
-        raise
-    check_counters(counters)
+        try:
+            yield
+        except failure_type:
+            count_failure(counters)
+            raise
+        except ApiError:
+            check_counters(counters)
+            raise
+        check_counters(counters)
+
+
+@contextmanager
+def serialize_attempts(counter: AttemptCounter) -> Iterator[None]:
+    """Run this process's attempts for one key in sequence.
+
+    Otherwise a whole burst would pass the limit, and queue its password hashes before other users'.
+    """
+    # Waiting attempts must not hold the database connections that the running one needs.
+    rollback_transaction()
+    with locks_by_counter_key.setdefault(counter.key, Lock()):
+        yield
+
+
+def count_failure(counters: tuple[AttemptCounter, ...]) -> None:
+    # A repeat is no guess. It fails because the first request used its code or password.
+    if not is_repeated_request():
+        for counter in counters:
+            counter.increment()
 
 
 def check_counters(counters: tuple[AttemptCounter, ...]) -> None:

@@ -1,6 +1,7 @@
 from collections import Counter
 from datetime import timedelta
 from functools import partial
+from unittest.mock import patch
 
 import pytest
 
@@ -103,6 +104,14 @@ def test_concurrent_burst_tests_only_ten_passwords(sign_in):
     responses = run_concurrently([partial(sign_in, "wrong")] * 30)
 
     assert count_statuses(responses) == {401: 10, 429: 20}
+
+
+def test_concurrent_burst_computes_only_ten_hashes(sign_in):
+    with patch("checkahead.accounts.credentials.check_password_hash") as check_hash:
+        check_hash.return_value = False
+        run_concurrently([partial(sign_in, "wrong")] * 30)
+
+    assert check_hash.call_count == 10
 
 
 def test_address_is_limited_to_300_sign_ups(post_from):
