@@ -36,6 +36,7 @@ def app(database_url):
 @pytest.fixture(scope="module")
 def deployment(app, database_url, redis, push_service, log_directory):
     environment = build_environment(database_url, redis.url, push_service.url)
+    environment["TRUSTED_PROXY_COUNT"] = "1"
     with run_deployment(environment, log_directory, replica_count=2) as deployment:
         yield deployment
 

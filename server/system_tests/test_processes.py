@@ -88,6 +88,19 @@ def test_sign_in_limit_holds_across_processes(deployment):
     assert [response.status_code for response in responses] == [401] * 10 + [429] * 2
 
 
+def test_sign_in_limit_counts_the_address_from_the_proxy(deployment):
+    def fail_sign_in(api, address):
+        body = {"username": "behind.proxy", "password": "wrong password 1"}
+        headers = {"X-Forwarded-For": address}
+        return httpx.post(f"{api.url}/auth/signin", json=body, headers=headers).status_code
+
+    for _ in range(10):
+        fail_sign_in(deployment.apis[0], "192.0.2.1")
+
+    assert fail_sign_in(deployment.apis[1], "192.0.2.1") == 429
+    assert fail_sign_in(deployment.apis[1], "192.0.2.2") == 401
+
+
 def test_logs_are_json_without_tokens_or_message_text(
     deployment, staff_client, patient, subscription
 ):
