@@ -14,6 +14,7 @@ import {
   openLocationEditor,
   openProvider,
   pickTime,
+  updateLocation,
 } from './support/clinic';
 import { getOfflineNotice, getToast } from './support/feedback';
 import { expect, test } from './support/fixtures';
@@ -32,9 +33,6 @@ const correctPatient = (clinic, patient, fields) =>
     dob: '1956-03-14',
     ...fields,
   });
-
-const updateLocation = ({ staff, location }, fields) =>
-  staff.api.put(`/staff/locations/${location.id}`, { ...location, ...fields });
 
 const getLocation = async ({ staff }) =>
   (await staff.api.get('/staff/locations')).items[0];
@@ -130,6 +128,23 @@ test('saving again after a lost response is no conflict', async ({
   await pressButton(page, 'Save');
 
   await expect(getText(page, 'Profile saved')).toBeVisible();
+});
+
+test('the original value can be restored after a lost response', async ({
+  openDevice,
+  clinic,
+}) => {
+  const { location } = clinic;
+  const page = await editLocationCity(openDevice, clinic);
+  await dropNextWriteResponse(page, `/staff/locations/${location.id}`);
+  await pressButton(page, 'Save');
+  await expect(getToast(page, "You're offline")).toBeVisible();
+
+  await fillFields(page, { City: location.city });
+  await pressButton(page, 'Save');
+
+  await expect(getText(page, 'Location saved')).toBeVisible();
+  expect((await getLocation(clinic)).city).toBe(location.city);
 });
 
 test("staff see a colleague's hours for the same weekday, and can replace them", async ({

@@ -52,6 +52,18 @@ it('sends no write while the device is offline', async () => {
   expect(stubApi.listRequests('PUT /profile')).toEqual([]);
 });
 
+it.each([true, false])(
+  'sets isOutcomeUnknown of a failed write to isDeviceOnline=%s',
+  async isDeviceOnline => {
+    useConnectionStore.setState({ isDeviceOnline });
+    await stubApi.stop();
+
+    await expect(
+      sendRequest({ method: 'PUT', url: '/profile' }),
+    ).rejects.toMatchObject({ isOutcomeUnknown: isDeviceOnline });
+  },
+);
+
 it('marks the server unreachable when the connection fails', async () => {
   await stubApi.stop();
 

@@ -35,3 +35,6 @@ export const pickTime = async (page, label, wallClockTime) => {
     .click();
   await pickValue(page, wallClockTime);
 };
+
+export const updateLocation = ({ staff, location }, fields) =>
+  staff.api.put(`/staff/locations/${location.id}`, { ...location, ...fields });

@@ -34,7 +34,7 @@ export const sendRequest = async ({
   ...config
 }) => {
   if (method !== 'GET' && !useConnectionStore.getState().isDeviceOnline) {
-    throw new ApiError('offline');
+    throw new ApiError('offline', { wasSent: false });
   }
   const deadline = Date.now() + timeout;
   try {

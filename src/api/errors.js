@@ -11,15 +11,17 @@ const ERROR_KINDS_BY_PROXY_STATUS = {
 /**
  * A failed request. `message` is text for the user. `kind` is 'offline', 'timeout', 'server', or
  * 'rejected' for a 4xx response, which also sets `status`, `code` and `fields`.
+ * With `isOutcomeUnknown`, the server may have committed the request.
  */
 export class ApiError extends Error {
-  constructor(kind, { message, status, code, fields } = {}) {
+  constructor(kind, { message, status, code, fields, wasSent = true } = {}) {
     super(message ?? i18next.t(`errors.${kind}`));
     this.name = 'ApiError';
     this.kind = kind;
     this.status = status;
     this.code = code;
     this.fields = fields ?? {};
+    this.isOutcomeUnknown = wasSent && kind !== 'rejected';
   }
 }
 

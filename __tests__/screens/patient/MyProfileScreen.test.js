@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { ApiError } from '../../../src/api/errors';
 import MyProfileScreen from '../../../src/screens/patient/MyProfileScreen';
 import { PROFILE } from '../../support/profile';
 import { renderScreen } from '../../support/renderScreen';
@@ -66,3 +67,20 @@ it('offers the settings when the camera is denied', async () => {
 
   expect(device.store.getState().openedLinks).toEqual(['app-settings:']);
 });
+
+it.each(['Save', 'Retry'])(
+  'removes %s when an edit is discarded after a timeout',
+  async buttonLabel => {
+    await renderProfile({ 'PUT /profile': new ApiError('timeout') });
+    await userEvent.paste(await screen.findByLabelText('City'), 'Oakland');
+    await pressFirstButton('Save');
+    await screen.findByText('Retry');
+
+    await pressFirstButton('Discard');
+    await screen.findByText('Discard your changes?');
+    await pressFirstButton('Discard');
+    await screen.findByDisplayValue(PROFILE.city);
+
+    expect(screen.queryByText(buttonLabel)).not.toBeOnTheScreen();
+  },
+);

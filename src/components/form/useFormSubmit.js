@@ -50,9 +50,9 @@ const useFormSubmit = (
     }
   }, [form, fieldNameToFocus, mutation.isPending]);
 
-  const handleError = error => {
+  const handleError = (error, variables) => {
     haptics.trigger('error');
-    onError?.(error);
+    onError?.(error, variables);
     if (error.conflicts) {
       applyConflicts(form, error.conflicts);
     } else if (error.kind === 'rejected') {

@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { pickChangedValues } from '../../utils/formChanges';
 import useFormSubmit from './useFormSubmit';
+import useUnresolvedEdits from './useUnresolvedEdits';
 
 /**
  * Converts between one kind of record and its form.
@@ -19,7 +20,8 @@ const keepValues = values => values;
 
 /**
  * useFormSubmit for a useRecordMutation `mutation`. An edit conflicts when the saved value differs
- * from both the edit and its base value, which is the saved value that the user last saw there.
+ * from the edit, from the user's own unresolved edits, and from its base value, which is the saved
+ * value that the user last saw there.
  *
  * @param {object} options
  * @param {object} [options.record] The latest known state. It is absent for a new record.
@@ -30,6 +32,8 @@ const useRecordSubmit = (form, mutation, { record, adapter, onSuccess }) => {
   const { flattenValues = keepValues } = adapter;
   const { defaultValues, isDirty } = useFormState({ control: form.control });
   const baseValuesRef = useRef(flattenValues(defaultValues));
+  const { addUnresolvedEdits, listUnresolvedEdits, clearUnresolvedEdits } =
+    useUnresolvedEdits(form);
 
   // A reset shows the new default values, except in the fields that keep an edit.
   useEffect(() => {
@@ -67,14 +71,21 @@ const useRecordSubmit = (form, mutation, { record, adapter, onSuccess }) => {
   const buildVariables = formValues => {
     const values = flattenValues(formValues);
     const baseValues = baseValuesRef.current;
+    const unresolvedEdits = listUnresolvedEdits();
     const edits = {
       ...pickChangedValues(values, flattenValues(defaultValues)),
       ...pickChangedValues(values, baseValues),
     };
+    for (const name of unresolvedEdits.flatMap(Object.keys)) {
+      edits[name] = values[name];
+    }
 
     const mergeEdits = savedRecord => {
       const savedValues = flattenValues(adapter.buildFormValues(savedRecord));
-      const unseenChanges = pickChangedValues(savedValues, baseValues);
+      let unseenChanges = pickChangedValues(savedValues, baseValues);
+      for (const ownEdits of unresolvedEdits) {
+        unseenChanges = pickChangedValues(unseenChanges, ownEdits);
+      }
       return {
         body: adapter.buildBody(savedValues, edits),
         conflicts: Object.keys(pickChangedValues(edits, savedValues))
@@ -82,16 +93,23 @@ const useRecordSubmit = (form, mutation, { record, adapter, onSuccess }) => {
           .map(name => buildConflict(name, savedValues[name])),
       };
     };
-    return { record, mergeEdits };
+    return { record, edits, mergeEdits };
   };
 
   const submitForm = useFormSubmit(form, mutation, {
     buildVariables,
-    onSuccess,
-    onError: ({ conflicts = [] }) =>
-      conflicts.forEach(({ name, savedValue }) =>
+    onSuccess: savedRecord => {
+      clearUnresolvedEdits();
+      onSuccess(savedRecord);
+    },
+    onError: (error, { edits }) => {
+      if (error.isOutcomeUnknown) {
+        addUnresolvedEdits(edits);
+      }
+      error.conflicts?.forEach(({ name, savedValue }) =>
         setBaseValue(name, savedValue),
-      ),
+      );
+    },
   });
 
   return { submitForm, getBaseValue, setBaseValue };

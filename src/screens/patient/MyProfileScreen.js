@@ -38,6 +38,7 @@ const MyProfileScreen = () => {
 
   const discardChanges = () => {
     resetProfileForm(form, query.data);
+    saveMutation.withdrawRetry();
     discardSheet.close();
   };
 
