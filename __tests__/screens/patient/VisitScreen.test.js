@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../../src/api/errors';
 import { useAppointmentsQuery } from '../../../src/api/services/appointments';
 import VisitScreen from '../../../src/screens/patient/VisitScreen';
@@ -128,6 +128,29 @@ describe('opened from a message', () => {
     await screen.findByText('Dr. Maya Okafor');
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the visit had already failed offline', async () => {
+    let navigation;
+    const VisitWithNavigation = props => {
+      navigation = props.navigation;
+      return <VisitWithLoadedList {...props} />;
+    };
+    await renderScreen(VisitWithNavigation, {
+      params,
+      responses: {
+        'GET /appointments': buildPage([buildAppointment()]),
+        [DETAIL_ROUTE]: new ApiError('offline'),
+        [MESSAGE_ROUTE]: new ApiError('offline'),
+      },
+    });
+    await screen.findByText('Dr. Maya Okafor');
+
+    await act(() => navigation.setParams({ messageId: 'message-1' }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Retry' }),
+    ).toBeOnTheScreen();
   });
 
   it('loads a failed message on Retry', async () => {

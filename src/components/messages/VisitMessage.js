@@ -17,7 +17,8 @@ const VisitMessage = ({ messageId, visitQuery }) => {
   if (!visitQuery.data || hasRefreshError(visitQuery)) {
     return null;
   }
-  return query.isError ? (
+  // A disabled query does not load, so its skeleton would never end.
+  return query.isError || !query.isEnabled ? (
     <RetryNotice query={query} message={t('detail.loadFailed')} />
   ) : (
     <MessageSkeleton />
