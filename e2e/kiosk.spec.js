@@ -110,6 +110,23 @@ test('a lost response is recovered after a restart, and only once', async ({
   }
 });
 
+test('leaving kiosk mode erases an unanswered scan', async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  const code = await issueCode(clinic, patient);
+  const kiosk = await openKiosk(openDevice, clinic);
+  await scanWithLostResponse(kiosk, code);
+  await expectScanning(kiosk);
+  const getCacheItems = () => getDeviceState(kiosk, 'cacheItems');
+  expect(await getCacheItems()).toHaveProperty('unresolvedScans');
+
+  await submitUnlockForm(kiosk, clinic.staff);
+
+  await expect.poll(getCacheItems).not.toHaveProperty('unresolvedScans');
+});
+
 test('Back after a scan stays in the kiosk', async ({
   openDevice,
   clinic,
