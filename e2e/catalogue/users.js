@@ -93,6 +93,13 @@ export const NEW_STAFF = {
   usesTablet: true,
 };
 
+/** Its `records` are a clinic with a location and a provider. */
+export const NEW_STAFF_WITH_LOCATION = {
+  createRecords: createClinic,
+  signIn: (page, { staff }) => signIn(page, staff),
+  usesTablet: true,
+};
+
 export const NEW_KIOSK = {
   createRecords: async () => {
     const clinic = await createClinic();

@@ -1,4 +1,5 @@
 import logins from '../../../dev/logins.json';
+import { openLocationEditor, updateLocation } from '../../support/clinic';
 import { signInByApi } from '../../support/records';
 import {
   LIST_STATES,
@@ -6,8 +7,10 @@ import {
   openSheet,
   tapButton,
   tapTab,
+  typeValues,
+  waitForText,
 } from '../steps';
-import { NEW_STAFF, STAFF } from '../users';
+import { NEW_STAFF, NEW_STAFF_WITH_LOCATION, STAFF } from '../users';
 
 const openClinic = tapTab('Clinic');
 const openLocations = [openClinic, tapButton(/^Locations/)];
@@ -48,6 +51,19 @@ export const clinicScreens = [
     name: 'clinic-location-editor',
     route: 'EditLocation',
     steps: [...openLocations, tapButton(/^Cole Valley Clinic/)],
+  },
+  {
+    name: 'clinic-location-conflict',
+    route: 'EditLocation',
+    user: NEW_STAFF_WITH_LOCATION,
+    steps: [
+      (page, { location }) => openLocationEditor(page, location),
+      typeValues({ City: 'Oakland', Phone: '510 555 0100' }),
+      (_page, clinic) =>
+        updateLocation(clinic, { city: 'Berkeley', phone: '510 555 0142' }),
+      tapButton('Save'),
+      waitForText('Changed while you were editing'),
+    ],
   },
   {
     name: 'clinic-providers',
