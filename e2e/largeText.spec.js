@@ -1,7 +1,12 @@
 import { SCREENS } from './catalogue';
 import { DISPLAYS } from './catalogue/device';
 import { expect, test } from './catalogue/fixtures';
-import { getButton, setDeviceState } from './support/app';
+import {
+  fillFields,
+  getButton,
+  pressButton,
+  setDeviceState,
+} from './support/app';
 
 const openWithLargeText = async (device, screenName) => {
   await device.openScreen(SCREENS.find(({ name }) => name === screenName));
@@ -21,6 +26,16 @@ const listLineBoxes = locator =>
 
 const getCenterY = ({ y, height }) => y + height / 2;
 
+/** Returns the vertical distance between the icon in `row` and the first line of `text`. */
+const getIconOffset = async (row, text) => {
+  const iconBox = await row.locator('[aria-hidden=true]').boundingBox();
+  const [firstLine] = await listLineBoxes(text);
+  return Math.abs(getCenterY(iconBox) - getCenterY(firstLine));
+};
+
+const getHiddenHeight = locator =>
+  locator.evaluate(element => element.scrollHeight - element.clientHeight);
+
 test("the labels of a visit's progress scale to 200%", async ({ device }) => {
   const page = await openWithLargeText(device, 'patient-home');
   const progress = page.getByRole('img', { name: /^Step 3 of 4/ });
@@ -31,12 +46,46 @@ test("the labels of a visit's progress scale to 200%", async ({ device }) => {
 test("a notice's icon is level with its first line", async ({ device }) => {
   const page = await openWithLargeText(device, 'patient-home-barcode');
   const title = page.getByText('Notifications are off');
-  const icon = title.locator('../..').locator('[aria-hidden=true]');
 
-  const [firstLine] = await listLineBoxes(title);
-  const offset = getCenterY(await icon.boundingBox()) - getCenterY(firstLine);
+  expect(await getIconOffset(title.locator('../..'), title)).toBeLessThan(4);
+});
 
-  expect(Math.abs(offset)).toBeLessThan(4);
+test("a field error's icon is level with its first line", async ({
+  device,
+}) => {
+  const page = await openWithLargeText(device, 'clinic-location-editor');
+  await fillFields(page, { City: '' });
+  await pressButton(page, 'Save');
+  await device.waitUntilIdle();
+  const row = page.getByRole('alert');
+
+  expect(await getIconOffset(row, row.getByText(/\w/))).toBeLessThan(4);
+});
+
+test("a condition's icon is level with its first line", async ({ device }) => {
+  const page = await openWithLargeText(device, 'forms-outline');
+  const note = page.getByText('Only if answer 1 is Yes');
+
+  expect(await getIconOffset(note.locator('..'), note)).toBeLessThan(4);
+});
+
+test('the outline shows a short question in full', async ({ device }) => {
+  const page = await openWithLargeText(device, 'forms-outline');
+  const question = page.getByRole('button').getByText(/^Do you take any/);
+
+  expect(await getHiddenHeight(question)).toBe(0);
+});
+
+test("a provider's hours wrap between the two times", async ({ device }) => {
+  const page = await openWithLargeText(device, 'clinic-provider-editor');
+  const hours = page
+    .getByRole('button', { name: /^Monday/ })
+    .getByText(/^1:00/);
+
+  const lineBoxes = await listLineBoxes(hours);
+
+  // "PM" alone would be about a quarter of the first line's width.
+  expect(lineBoxes.at(-1).width).toBeGreaterThan(lineBoxes[0].width / 2);
 });
 
 test('a free time fits on one line', async ({ device }) => {
@@ -57,9 +106,5 @@ test('Request shows its label under the title', async ({ device }) => {
 test("a visit's card shows a short reason in full", async ({ device }) => {
   const page = await openWithLargeText(device, 'patient-appointments');
 
-  const hiddenHeight = await page
-    .getByText(/Left knee pain/)
-    .evaluate(element => element.scrollHeight - element.clientHeight);
-
-  expect(hiddenHeight).toBe(0);
+  expect(await getHiddenHeight(page.getByText(/Left knee pain/))).toBe(0);
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import {
   formatTimeRange,
   formatWeekday,
@@ -23,7 +24,9 @@ const DayHoursSummary = ({ weekday, intervals, locations }) => {
         )}
         {intervals.map((interval, index) => (
           <Column key={index}>
-            <ThemedText align="right">{formatTimeRange(interval)}</ThemedText>
+            <ThemedText align="right">
+              {preventTimeBreak(formatTimeRange(interval))}
+            </ThemedText>
             {Boolean(locationLabels[index]) && (
               <ThemedText variant="small" color="textSubtle" align="right">
                 {locationLabels[index]}

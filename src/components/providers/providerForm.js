@@ -1,4 +1,5 @@
 import i18next from '../../i18n';
+import { preventTimeBreak } from '../../utils/lineBreaks';
 import { parseNumberInput } from '../../utils/numberInput';
 import {
   WEEKDAYS,
@@ -53,7 +54,7 @@ const describeValue = (name, value, locations) => {
   if (DAY_VALUE_NAMES.includes(name)) {
     return {
       label: formatWeekday(DAY_VALUE_NAMES.indexOf(name)),
-      text: formatDayIntervals(value, locations),
+      text: preventTimeBreak(formatDayIntervals(value, locations)),
     };
   }
   if (name === 'visitMinutes') {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
 import { FIXED_SHAPE_MAX_FONT_SCALE } from '../../theme';
 import { isSection } from '../../utils/answers';
 import {
@@ -20,6 +21,7 @@ const QuestionSummary = ({
   isSelected,
 }) => {
   const { t } = useTranslation('forms');
+  const isNarrow = useIsNarrowLayout();
   const isAnswerable = !isSection(question);
   const unselectedTone = isAnswerable ? 'accent' : 'neutral';
   const tone = isSelected ? 'filled' : unselectedTone;
@@ -44,7 +46,7 @@ const QuestionSummary = ({
         <ThemedText
           weight={isAnswerable ? 'medium' : 'bold'}
           color={hasText(question) ? 'textDefault' : 'textPlaceholder'}
-          numberOfLines={2}
+          numberOfLines={isNarrow ? 8 : 2}
         >
           {question.text.trim() || t('outline.untitled')}
         </ThemedText>

@@ -1,12 +1,21 @@
-import { Icon, Row, ThemedText } from '../ui';
+import useIsNarrowLayout from '../../hooks/useIsNarrowLayout';
+import { LeadingIcon, Row, ThemedText } from '../ui';
 
-const SummaryNote = ({ icon, tone, text }) => (
-  <Row align="flex-start" gap="xs">
-    <Icon name={icon} size={18} tone={tone} />
-    <ThemedText variant="small" weight="medium" tone={tone} numberOfLines={3}>
-      {text}
-    </ThemedText>
-  </Row>
-);
+const SummaryNote = ({ icon, tone, text }) => {
+  const isNarrow = useIsNarrowLayout();
+  return (
+    <Row align="flex-start" gap="xs">
+      <LeadingIcon name={icon} size={18} tone={tone} />
+      <ThemedText
+        variant="small"
+        weight="medium"
+        tone={tone}
+        numberOfLines={isNarrow ? 8 : 3}
+      >
+        {text}
+      </ThemedText>
+    </Row>
+  );
+};
 
 export default SummaryNote;

@@ -1,5 +1,5 @@
 import useAnnouncement from '../../hooks/useAnnouncement';
-import Icon from './Icon';
+import LeadingIcon from './LeadingIcon';
 import Row from './Row';
 import ThemedText from './ThemedText';
 
@@ -10,7 +10,7 @@ const FieldMessage = ({ error, hint }) => {
   if (error) {
     return (
       <Row role="alert" align="flex-start" gap="xs">
-        <Icon name="alert-circle" size={20} tone="danger" />
+        <LeadingIcon name="alert-circle" tone="danger" />
         <ThemedText variant="small" weight="semibold" tone="danger">
           {error}
         </ThemedText>
