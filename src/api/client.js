@@ -8,6 +8,8 @@ import {
 import { ApiError, convertAxiosError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15000;
+/** A photo can be slow to upload, and a long PDF slow to render. */
+export const FILE_TRANSFER_TIMEOUT_MS = 60000;
 
 const httpClient = axios.create({
   // A body that is not JSON, such as a proxy's page, must fail instead of replacing cached data.

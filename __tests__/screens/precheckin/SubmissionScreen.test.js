@@ -107,6 +107,16 @@ it('downloads the PDF from the staff route for staff', async () => {
   );
 });
 
+it('allows the PDF 60 s to download', async () => {
+  const { sendRequest } = await renderSubmission(SUBMISSION);
+
+  await pressButton('Share PDF');
+
+  expect(sendRequest).toHaveBeenLastCalledWith(
+    expect.objectContaining({ timeout: 60000 }),
+  );
+});
+
 it('marks a void submission and offers no PDF', async () => {
   await renderScreen(SubmissionScreen, {
     user: STAFF_USER,

@@ -1,6 +1,7 @@
 import { usePlatform } from '../../platform/PlatformContext';
 import { runSystemDialog } from '../../store/lockStore';
 import { useSessionUser } from '../../store/sessionStore';
+import { FILE_TRANSFER_TIMEOUT_MS } from '../client';
 import useApiMutation from '../useApiMutation';
 
 const FILE_NAME_PATTERN = /filename="?([^";]+)/;
@@ -24,6 +25,7 @@ export const useShareExportMutation = appointmentId => {
     buildRequest: format => ({
       method: 'GET',
       url: `${pathPrefix}/appointments/${appointmentId}/${format}`,
+      timeout: FILE_TRANSFER_TIMEOUT_MS,
       responseType: 'blob',
       transformResponse: readAttachment,
     }),

@@ -1,14 +1,11 @@
 import { useIsMutating, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readDataUri } from '../../utils/dataUri';
-import { sendRequest } from '../client';
+import { FILE_TRANSFER_TIMEOUT_MS, sendRequest } from '../client';
 import { PERSISTED_QUERY_OPTIONS } from '../queryClient';
 import { queryKeys } from '../queryKeys';
 import useApiMutation from '../useApiMutation';
 import useRecordMutation from '../useRecordMutation';
-
-/** A photo can take longer than the default timeout on a slow connection. */
-const UPLOAD_TIMEOUT_MS = 60000;
 
 const UPLOAD_MUTATION_KEY = ['cardUpload'];
 
@@ -60,7 +57,7 @@ export const useUploadCardMutation = side => {
       data,
       // Android refuses a FormData body with axios's default content type.
       headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: UPLOAD_TIMEOUT_MS,
+      timeout: FILE_TRANSFER_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) => setUploadedFraction(progress),
     };
   }, UPLOAD_MUTATION_KEY);
