@@ -1,6 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { ApiError } from '../../../src/api/errors';
 import MyProfileScreen from '../../../src/screens/patient/MyProfileScreen';
 import EditLocationScreen from '../../../src/screens/staff/EditLocationScreen';
 import EditProviderScreen from '../../../src/screens/staff/EditProviderScreen';
