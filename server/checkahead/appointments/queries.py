@@ -12,7 +12,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
-    literal,
+    literal_column,
     or_,
     select,
     true,
@@ -41,6 +41,12 @@ from checkahead.errors import NotFoundError
 from checkahead.organisations.models import Location
 from checkahead.scheduling.models import Provider
 from checkahead.web.pagination import Paginator, RowValues, SortColumn
+
+
+def build_status_condition(*statuses: AppointmentStatus) -> ColumnElement[bool]:
+    """With `statuses` as parameters, PostgreSQL would plan the statement again on every call."""
+    return Appointment.status.in_([literal_column(f"'{status}'") for status in statuses])
+
 
 SELECT_APPOINTMENTS = (
     select(
@@ -86,13 +92,10 @@ BELONGS_TO_ORGANISATION = Appointment.org_id == bindparam("org_id")
 IS_VISIBLE = or_(BELONGS_TO_PATIENT, BELONGS_TO_ORGANISATION)
 LATEST_CLOSED_START = bindparam("now", type_=Appointment.sort_at.type) - GRACE_PERIOD
 IS_BEFORE_CLOSE = Appointment.sort_at > LATEST_CLOSED_START
-# With the status as a parameter, PostgreSQL would plan the statement again on every call.
-IS_REQUESTED = Appointment.status == literal(
-    AppointmentStatus.REQUESTED.value, literal_execute=True
-)
+IS_REQUESTED = build_status_condition(AppointmentStatus.REQUESTED)
 IS_UPCOMING = or_(
     IS_REQUESTED,
-    and_(Appointment.status.in_((*BOOKED_STATUSES, AppointmentStatus.ARRIVED)), IS_BEFORE_CLOSE),
+    and_(build_status_condition(*BOOKED_STATUSES, AppointmentStatus.ARRIVED), IS_BEFORE_CLOSE),
 )
 SCOPE_CONDITIONS: dict[AppointmentScope | None, ColumnElement[bool]] = {
     None: true(),
