@@ -42,3 +42,14 @@ def test_existing_row_keeps_its_values_and_gets_version_1(table_name):
     [row] = rows_before
     assert "version" not in row
     assert read_rows(table_name) == [row | {"version": 1}]
+
+
+def test_search_finds_a_patient_from_before_the_prefix_index(patient, staff_client):
+    query = {"query": patient.last_name}
+    db.session.close()
+    downgrade(revision="0004")
+
+    upgrade()
+
+    db.engine.dispose()
+    assert len(staff_client.get("/staff/patients", query_string=query).json["items"]) == 1

@@ -22,12 +22,6 @@ class User(Base):
         CheckConstraint("role = 'staff' OR dob IS NOT NULL", name="patient_has_dob"),
         Index(None, "org_id", "search_name", "id"),
         Index(None, "org_id", "dob"),
-        Index(
-            "ix_users_search_name_trigram",
-            "search_name",
-            postgresql_using="gin",
-            postgresql_ops={"search_name": "gin_trgm_ops"},
-        ),
     )
 
     id: Mapped[UuidPrimaryKey]

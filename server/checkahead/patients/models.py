@@ -49,6 +49,24 @@ class ProfileChange(Base):
     changed_at: Mapped[datetime]
 
 
+class NamePrefix(Base):
+    """The first one, two or three characters of a word in a user's `search_name`.
+
+    A trigger on `users` maintains the rows. The index lists each prefix's users in sort order, so a
+    search stops at the end of its page, however many users match.
+    """
+
+    __tablename__ = "name_prefixes"
+    __table_args__ = (Index(None, "org_id", "prefix", "search_name", "user_id"),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    prefix: Mapped[str] = mapped_column(primary_key=True)
+    org_id: Mapped[UUID]
+    search_name: Mapped[str]
+
+
 class CardImage(Base):
     """One side of an insurance card, as JPEG. Immutable, because submissions refer to it."""
 

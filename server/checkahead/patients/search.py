@@ -4,22 +4,20 @@ from sqlalchemy import ColumnElement, any_, func, or_, select
 
 from checkahead.accounts.actor import Actor
 from checkahead.accounts.models import User
-from checkahead.patients.models import Profile
+from checkahead.patients.models import NamePrefix, Profile
 from checkahead.patients.queries import HAS_ACCOUNT, IDENTITY_COLUMNS, IS_CLINIC_PATIENT
 from checkahead.patients.schemas import PatientMatchQuery, PatientPage, PatientSearchQuery
 from checkahead.patients.search_terms import SearchTerms, parse_search_terms
 from checkahead.web.pagination import PageQuery, Paginator
 
-MIN_SELECTIVE_WORD_LENGTH = 3
+MAX_PREFIX_LENGTH = 3
 
 # Unlike a join, the subquery runs only for the rows of the page.
 PHONE = select(Profile.phone).where(Profile.user_id == User.id).label("phone")
 SELECT_PATIENTS = select(*IDENTITY_COLUMNS, PHONE, HAS_ACCOUNT).where(IS_CLINIC_PATIENT)
-
-INDEXED_SORT_KEY = User.search_name.label("sort_key")
-# PostgreSQL assumes that matches are spread evenly, so it would walk the sorted index from "a" to
-# find "williams". No index provides this order, which makes it use the trigram index and sort.
-UNINDEXED_SORT_KEY = User.search_name.concat("").label("sort_key")
+SELECT_PATIENTS_BY_PREFIX = SELECT_PATIENTS.join_from(
+    User, NamePrefix, (NamePrefix.user_id == User.id) & (NamePrefix.org_id == User.org_id)
+)
 
 
 def search_patients(actor: Actor, search: PatientSearchQuery) -> PatientPage:
@@ -32,22 +30,26 @@ def list_matching_patients(actor: Actor, match: PatientMatchQuery) -> PatientPag
 
 
 def fetch_patient_page(actor: Actor, page: PageQuery, terms: SearchTerms) -> PatientPage:
-    conditions = [build_name_condition(word) for word in terms.name_words]
+    statement = SELECT_PATIENTS
+    sort_columns = (User.search_name, User.id)
+    if terms.name_words:
+        prefix = max(terms.name_words, key=len)[:MAX_PREFIX_LENGTH]
+        statement = SELECT_PATIENTS_BY_PREFIX.where(
+            NamePrefix.prefix == prefix, *map(build_name_condition, terms.name_words)
+        )
+        sort_columns = (NamePrefix.search_name, NamePrefix.user_id)
     if terms.birth_dates or terms.phone_digits:
-        conditions.append(build_number_condition(terms))
-    is_selective = any(len(word) >= MIN_SELECTIVE_WORD_LENGTH for word in terms.name_words)
-    sort_key = UNINDEXED_SORT_KEY if is_selective else INDEXED_SORT_KEY
+        statement = statement.where(build_number_condition(terms))
 
-    statement = SELECT_PATIENTS.add_columns(sort_key).where(*conditions)
-    paginator = Paginator(statement, sort_key, User.id)
+    paginator = Paginator(statement.add_columns(*sort_columns), *sort_columns)
     rows, next_cursor = paginator.fetch_page(page, org_id=actor.org_id)
     return PatientPage(items=rows, next_cursor=next_cursor)
 
 
 def build_name_condition(word: str) -> ColumnElement[bool]:
     return or_(
-        User.search_name.startswith(word, autoescape=True),
-        User.search_name.contains(f" {word}", autoescape=True),
+        NamePrefix.search_name.startswith(word, autoescape=True),
+        NamePrefix.search_name.contains(f" {word}", autoescape=True),
     )
 
 

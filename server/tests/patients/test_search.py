@@ -1,6 +1,8 @@
 import pytest
 
+from tests.support.clients import create_client
 from tests.support.database import capture_statements
+from tests.support.factories import PatientFactory
 
 FIELD_NAMES = ("firstName", "middleName", "lastName", "dob", "phone")
 PATIENTS = [
@@ -69,8 +71,38 @@ def test_empty_query_pages_through_everyone_by_last_name(staff_client):
     assert list_last_names(staff_client, cursor=cursor) == ["O’Dell", "van der Berg", "李"]
 
 
-def test_search_omits_other_organisations(other_staff_client):
-    assert list_last_names(other_staff_client) == []
+def test_name_query_pages_through_its_matches_by_last_name(staff_client):
+    cursor = staff_client.get("/staff/patients?query=ada&limit=1").json["nextCursor"]
+
+    assert list_last_names(staff_client, query="ada", limit=1) == ["Adams"]
+    assert list_last_names(staff_client, query="ada", cursor=cursor) == ["O’Dell"]
+
+
+def test_patient_with_two_matching_names_is_listed_once(staff_client):
+    body = {"firstName": "William", "lastName": "Williams", "dob": "1948-07-02"}
+    staff_client.post("/staff/patients", json=body)
+
+    assert list_last_names(staff_client, query="will") == ["Williams"]
+
+
+@pytest.mark.parametrize(("query", "expected"), [("verel", ["Verel"]), ("quinlan", [])])
+def test_search_follows_a_change_of_name(staff_client, patient_client, query, expected):
+    patient_client.put("/profile", json={"firstName": "Ada", "lastName": "Verel"})
+
+    assert list_last_names(staff_client, query=query) == expected
+
+
+def test_search_finds_a_patient_who_links_the_clinic(staff_client, organisation):
+    client = create_client(PatientFactory(last_name="Verel"))
+
+    client.post("/org/link", json={"inviteCode": organisation.invite_code})
+
+    assert list_last_names(staff_client, query="verel") == ["Verel"]
+
+
+@pytest.mark.parametrize("query", ["", "ada"])
+def test_search_omits_other_organisations(other_staff_client, query):
+    assert list_last_names(other_staff_client, query=query) == []
 
 
 def test_statement_count_does_not_grow_with_results(staff_client):

@@ -24,7 +24,9 @@ def restore_snapshot():
 
 def build_restore_statement(table):
     columns = ", ".join(column.name for column in table.columns if column.computed is None)
-    return f"INSERT INTO {table} ({columns}) SELECT {columns} FROM snapshot.{table}"
+    rows = f"SELECT {columns} FROM snapshot.{table}"
+    # Restoring `users` also fills `name_prefixes`, through its trigger.
+    return f"INSERT INTO {table} ({columns}) {rows} ON CONFLICT DO NOTHING"
 
 
 def list_changed_rows():
