@@ -29,7 +29,11 @@ class ApiModel(BaseModel):
     """A schema with snake_case attributes and camelCase JSON keys."""
 
     model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        # Each schema is compiled on its first use, which shortens start-up.
+        defer_build=True,
     )
 
 
