@@ -18,6 +18,8 @@ from system_tests.support.services import Service
 
 SECRET_KEY = "system-test-secret-key-not-for-production"
 SERVER_DIRECTORY = Path(__file__).parents[2]
+# The development packages slow start-up and enlarge a worker, because libraries import them.
+SERVER_PYTHON = os.environ.get("SERVER_PYTHON", sys.executable)
 WORKER_COMMAND = "celery --quiet --app checkahead.entrypoints.worker worker --concurrency 2"
 SCHEDULER_COMMAND = "checkahead.entrypoints.scheduler"
 
@@ -55,7 +57,8 @@ def build_environment(database_url, redis_url, push_service_url):
 
 def is_available(url):
     try:
-        return httpx.get(url).is_success
+        # `url` is plain HTTP, and loading certificates would take 0.1 s on each poll.
+        return httpx.get(url, verify=False).is_success
     except httpx.TransportError:
         return False
 
@@ -66,7 +69,7 @@ def run_deployment(environment, log_directory, replica_count):
 
     def create_process(name, module_command, is_ready=lambda: True):
         return ChildProcess(
-            [sys.executable, "-m", *module_command.split()],
+            [SERVER_PYTHON, "-m", *module_command.split()],
             log_directory / f"{name}.log",
             is_ready,
             cwd=SERVER_DIRECTORY,
