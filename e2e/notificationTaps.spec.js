@@ -65,6 +65,28 @@ test('a tap marks its message read', async ({
     .toMatchObject({ unreadCount: 0 });
 });
 
+test('a tap leaves a message unread when its text fails to load', async ({
+  openDevice,
+  clinic,
+  patient,
+}) => {
+  const page = await openRegisteredDevice(openDevice, patient);
+  await page.route(/\/api\/messages/, route =>
+    route.request().method() === 'GET'
+      ? route.fulfill({ status: 500 })
+      : route.continue(),
+  );
+  await sendMessage(clinic, patient);
+
+  await tapNotification(page);
+
+  await expect(
+    page.getByRole('heading', { name: 'Message', exact: true }),
+  ).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  expect(await patient.api.get('/messages')).toMatchObject({ unreadCount: 1 });
+});
+
 test('"Pre check-in" opens the wizard from the background', async ({
   openDevice,
   clinic,

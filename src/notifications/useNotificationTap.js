@@ -34,10 +34,8 @@ const useNotificationTap = () => {
       buildTapAction(destination, routes[index]),
     );
     // A push holds no staff-written text, so that stays unread until a screen shows it.
-    if (
-      destination.params.messageId ||
-      (message && message.kind !== 'general')
-    ) {
+    const showsText = Boolean(destination.params.messageId);
+    if (message && (showsText || message.kind !== 'general')) {
       markReadMutation.mutate(tap.messageId);
     }
   });
