@@ -1,10 +1,10 @@
 import { sizes } from '../../theme';
-import { Card, Skeleton, SkeletonLines } from '../ui';
+import { Card, PlaceholderGroup, SkeletonLines } from '../ui';
 import VisitHeroPlaceholders from './VisitHeroPlaceholders';
 
 /** The loading state of VisitHero and VisitNextStepCard. */
 const VisitSkeleton = () => (
-  <Skeleton gap="md">
+  <PlaceholderGroup gap="md">
     <Card variant="hero" gap="lg">
       <SkeletonLines
         color="accentLine"
@@ -17,7 +17,7 @@ const VisitSkeleton = () => (
       <SkeletonLines widths={['55%', '95%', '40%']} />
       <SkeletonLines widths={['100%']} lineHeight={sizes.shortcutTile} />
     </Card>
-  </Skeleton>
+  </PlaceholderGroup>
 );
 
 export default VisitSkeleton;

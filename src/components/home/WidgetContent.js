@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Skeleton, ThemedText } from '../ui';
+import { Button, Column, PlaceholderGroup, ThemedText } from '../ui';
 
 /** Renders `children` once `query` has data, and a compact loading or error state until then. */
 const WidgetContent = ({ query, skeleton, children }) => {
@@ -8,7 +8,7 @@ const WidgetContent = ({ query, skeleton, children }) => {
     return children;
   }
   if (!query.isError) {
-    return <Skeleton gap="lg">{skeleton}</Skeleton>;
+    return <PlaceholderGroup gap="lg">{skeleton}</PlaceholderGroup>;
   }
   const isOffline = query.error.kind === 'offline';
   return (

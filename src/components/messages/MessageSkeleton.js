@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes } from '../../theme';
-import { Card, Row, Skeleton, SkeletonLines } from '../ui';
+import { Card, Row, PlaceholderGroup, SkeletonLines } from '../ui';
 
 /** The loading state of MessageCard. */
 const MessageSkeleton = () => {
   const styles = useStyles();
 
   return (
-    <Skeleton>
+    <PlaceholderGroup>
       <Card gap="lg">
         <Row gap="md">
           <View style={styles.icon} />
@@ -15,7 +15,7 @@ const MessageSkeleton = () => {
         </Row>
         <SkeletonLines widths={['100%', '90%', '55%']} />
       </Card>
-    </Skeleton>
+    </PlaceholderGroup>
   );
 };
 

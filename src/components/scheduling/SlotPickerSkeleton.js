@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes } from '../../theme';
-import { Row, Skeleton } from '../ui';
+import { Row, PlaceholderGroup } from '../ui';
 
 const ROWS = [
   { cellCount: 5, height: sizes.dateTileHeight },
@@ -12,7 +12,7 @@ const SlotPickerSkeleton = () => {
   const styles = useStyles();
 
   return (
-    <Skeleton gap="sm">
+    <PlaceholderGroup gap="sm">
       {ROWS.map(({ cellCount, height }, rowIndex) => (
         <Row key={rowIndex}>
           {Array.from({ length: cellCount }, (_, cellIndex) => (
@@ -20,7 +20,7 @@ const SlotPickerSkeleton = () => {
           ))}
         </Row>
       ))}
-    </Skeleton>
+    </PlaceholderGroup>
   );
 };
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radii } from '../../theme';
 import Card from './Card';
 import Row from './Row';
-import Skeleton from './Skeleton';
+import PlaceholderGroup from './PlaceholderGroup';
 import SkeletonLines from './SkeletonLines';
 
 const LINE_WIDTHS = ['70%', '90%', '45%'];
@@ -12,7 +12,7 @@ const SkeletonCards = ({ count = 3 }) => {
   const styles = useStyles();
 
   return (
-    <Skeleton gap="md">
+    <PlaceholderGroup gap="md">
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
@@ -21,7 +21,7 @@ const SkeletonCards = ({ count = 3 }) => {
           </Row>
         </Card>
       ))}
-    </Skeleton>
+    </PlaceholderGroup>
   );
 };
 

@@ -36,7 +36,7 @@ export { default as SegmentedControl } from './SegmentedControl';
 export { default as SelectField } from './SelectField';
 export { default as ShortcutTile } from './ShortcutTile';
 export { default as SingleTapButton } from './SingleTapButton';
-export { default as Skeleton } from './Skeleton';
+export { default as PlaceholderGroup } from './PlaceholderGroup';
 export { default as SkeletonCards } from './SkeletonCards';
 export { default as SkeletonLines } from './SkeletonLines';
 export { default as StateMessage } from './StateMessage';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Column from './Column';
 
 /** A Column of placeholders, which a screen reader announces as one "Loading" element. */
-const Skeleton = columnProps => {
+const PlaceholderGroup = columnProps => {
   const { t } = useTranslation();
   return (
     <Column
@@ -14,4 +14,4 @@ const Skeleton = columnProps => {
   );
 };
 
-export default Skeleton;
+export default PlaceholderGroup;
