@@ -10,6 +10,7 @@ from checkahead.patients.schemas import PatientMatchQuery, PatientPage, PatientS
 from checkahead.patients.search_terms import SearchTerms, parse_search_terms
 from checkahead.web.pagination import PageQuery, Paginator
 
+# The longest prefix that the trigger function `replace_name_prefixes` stores.
 MAX_PREFIX_LENGTH = 3
 
 # Unlike a join, the subquery runs only for the rows of the page.
